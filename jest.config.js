@@ -1,0 +1,30 @@
+const shared = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  roots: ["app", "src", "server", "dev", "test"].map((folder) => `<rootDir>/${folder}`),
+};
+
+const esmOnly =
+  "uuid|@exodus/bytes|htmlparser2|domhandler|domutils|dom-serializer|domelementtype|entities|postgrator|timezones-ical-library|react-error-boundary";
+const untranspiled =
+  "(jest-)?react-native|@react-native|@react-navigation|@?expo|nativewind|@shopify|standard-navigation";
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "rules",
+      testMatch: ["**/*.test.ts"],
+      transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+      transformIgnorePatterns: [`/node_modules/(?!.*(${esmOnly})/)`],
+    },
+    {
+      ...shared,
+      displayName: "components",
+      preset: "jest-expo",
+      testMatch: ["**/*.test.tsx"],
+      setupFilesAfterEnv: ["<rootDir>/test/support/componentSetup.ts"],
+      transformIgnorePatterns: [`/node_modules/(?!${untranspiled}|.*(${esmOnly})/)`],
+    },
+  ],
+};
