@@ -1,0 +1,2 @@
+export { MomentProvider, useFormats, useMoment, useToday } from "./moment";
+export { createRequiredContext } from "./requiredContext";

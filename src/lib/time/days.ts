@@ -1,0 +1,63 @@
+import { UTCDateMini } from "@date-fns/utc/date/mini";
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+
+/** A calendar date with no zone, as `YYYY-MM-DD`. Days compare and sort as text. */
+export type Day = string;
+/** Minutes since midnight on a wall clock. */
+export type TimeOfDay = number;
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+export type DayParts = { year: number; month: number; date: number };
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : String(value));
+
+/** The instant at which a day starts in UTC. */
+export const utcMidnight = (day: Day): Instant => Date.parse(day);
+
+export function utcDay(instant: Instant): Day {
+  const date = new Date(instant);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
+
+export const daysInMonth = (year: number, month: number): number =>
+  getDaysInMonth(new UTCDateMini(year, month - 1, 1));
+
+/** Months run from 1. Null when there is no such date, or its year does not have four digits. */
+export function dayFrom(year: number, month: number, date: number): Day | null {
+  const day = `${year}-${twoDigits(month)}-${twoDigits(date)}`;
+  return day.length === 10 && utcDay(Date.UTC(year, month - 1, date)) === day ? day : null;
+}
+
+export const partsOf = (day: Day): DayParts => ({
+  year: Number(day.slice(0, 4)),
+  month: Number(day.slice(5, 7)),
+  date: Number(day.slice(8, 10)),
+});
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
+
+export const plusDays = (day: Day, days: number): Day =>
+  utcDay(addDays(new UTCDateMini(utcMidnight(day)), days).getTime());
+
+export const plusMonths = (day: Day, months: number): Day =>
+  utcDay(addMonths(new UTCDateMini(utcMidnight(day)), months).getTime());
+
+export const daysBetween = (from: Day, to: Day): number => (utcMidnight(to) - utcMidnight(from)) / DAY;
+
+/** The first date with this weekday that is on or after `day`. */
+export const nextWeekday = (day: Day, weekday: number): Day =>
+  plusDays(day, (weekday - weekdayOf(day) + 7) % 7);
+
+/** `HH:mm`, for files and tools. Screens use `Formats`. */
+export const isoTime = (time: TimeOfDay): string =>
+  `${twoDigits(Math.floor(time / 60))}:${twoDigits(time % 60)}`;
+
+export const fromIsoTime = (text: string): TimeOfDay =>
+  Number(text.slice(0, 2)) * 60 + Number(text.slice(3, 5));

@@ -1,0 +1,4 @@
+export * from "./clock";
+export * from "./days";
+export * from "./formats";
+export * from "./zones";

@@ -1,0 +1,10 @@
+export { gameIdsOfTeam, removeGames, removeTeam } from "./cascade";
+export { type Core, type CoreServices, openCore, stableId } from "./core";
+export type { Database } from "./database";
+export { type Draft, UNTOUCHED } from "./draft";
+export type { PhotoStore } from "./photos";
+export type { Committed, ReadableStore, Records } from "./records";
+export * from "./schemas";
+export { type KeyValueStorage, MAX_TIMING_MIN, type Settings } from "./settings";
+export { derived, type Tables } from "./tables";
+export { keyOf, supersedes, type Version, type VersionRef } from "./versions";

@@ -1,0 +1,15 @@
+import { z } from "zod";
+
+import { id, instant } from "./fields";
+
+export const importBatch = z.object({
+  id,
+  sourceType: z.enum(["pdf", "image", "sheet", "ics", "web", "text"]),
+  teamId: id,
+  createdAt: instant,
+  itemCount: z.int().min(0),
+  /** The calendar name or web address by which a later import is known to be the same source. */
+  origin: z.string().nullable().default(null),
+  /** What the source called the player's team. */
+  listedAs: z.string().nullable().default(null),
+});
