@@ -1,0 +1,80 @@
+import { clsx } from "clsx";
+import type { ComponentProps, ReactElement } from "react";
+import { View } from "react-native";
+
+import { Crest, Pill, Text } from "@/components/ui";
+import { useFormats, useMoment } from "@/lib/hooks";
+import { dotted } from "@/lib/text";
+import type { Moment } from "@/lib/time";
+import type { Game, GameLog } from "@/records";
+import { useTables } from "@/records/hooks";
+import { sportById } from "@/sports";
+import { seasonOn } from "@/teams";
+
+import { dayOf, teamOf } from "../facts";
+import { numberInDay } from "../lists";
+import { countdownTo, RESULTS, scoreOf, startTimeOf } from "../wording";
+
+const DECIDED = { overtime: " in overtime", shootout: " in a shootout" };
+
+function standingOf(game: Game, log: GameLog | undefined, moment: Moment): ComponentProps<typeof Pill> {
+  if (game.cancelled) return { label: "Cancelled", tint: "loss", icon: "close-circle-outline" };
+  if (!log) return { label: countdownTo(game, moment), tint: "gold", icon: "time-outline" };
+  if (!log.result) return { label: "Logged", tint: "muted" };
+  const { name, tint } = RESULTS[log.result];
+  return { label: name + (log.decidedIn ? DECIDED[log.decidedIn] : ""), tint };
+}
+
+function Side({ name, color }: { name: string; color?: string }): ReactElement {
+  return (
+    <View className="flex-1 items-center gap-2">
+      <Crest name={name} color={color} size={52} />
+      <Text variant="strong" numberOfLines={3} className="max-w-full text-center">
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+/** The two teams, with the start between them until there is a score. */
+export function Scoreboard({ game }: { game: Game }): ReactElement {
+  const tables = useTables();
+  const formats = useFormats();
+  const moment = useMoment();
+  const team = teamOf(tables, game);
+  const log = tables.log.get(game.id);
+  const score = log && scoreOf(log);
+  const time = startTimeOf(game, formats) ?? "";
+  const [digits] = /\d+\D\d+/.exec(time) ?? [];
+  const place = numberInDay(tables, game);
+  return (
+    <View className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Pill {...standingOf(game, log, moment)} />
+        <Text variant="caption" className="shrink">
+          {dotted(
+            sportById(tables, team.sportId).name,
+            place ? `Game ${place}` : seasonOn(tables, team.id, dayOf(game))?.name,
+          )}
+        </Text>
+      </View>
+      <View className="flex-row gap-1">
+        <Side name={team.name} color={team.color} />
+        <View className="max-w-[44%] items-center pt-2">
+          <Text
+            variant="figure"
+            tone={game.cancelled ? "muted" : "brand"}
+            maxFontSizeMultiplier={1.3}
+            className={clsx(game.cancelled && "line-through")}
+          >
+            {score ?? digits ?? "vs"}
+          </Text>
+          <Text variant="caption" className="text-center">
+            {dotted(!score && time.replace(digits ?? "", "").trim(), formats.day(dayOf(game)))}
+          </Text>
+        </View>
+        <Side name={game.opponent} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { SportField } from "./SportField";
+export { SportIcon } from "./SportIcon";
+export const CustomSportsRow = (): null => null;

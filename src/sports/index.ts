@@ -1,0 +1,1 @@
+export { allSports, type Sport, sportById } from "./catalogue";

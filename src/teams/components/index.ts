@@ -1,0 +1,4 @@
+export { QuickTeamEditor } from "./QuickTeamEditor";
+export { SeasonEditor } from "./SeasonEditor";
+export { TeamEditorScreen } from "./TeamEditorScreen";
+export { TeamField } from "./TeamField";

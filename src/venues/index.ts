@@ -1,0 +1,3 @@
+export { deleteVenue, ensureVenue, saveVenue } from "./commands";
+export { type MapApp, needsAddress, openDirections } from "./directions";
+export { venueNamed, venueOf, venuesByName } from "./lookups";

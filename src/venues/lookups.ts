@@ -1,0 +1,19 @@
+import { nameKey } from "@/lib/text";
+import { derived, type Tables, type Venue } from "@/records";
+
+export const venuesByName = derived(["venue"], ({ venue }): readonly Venue[] =>
+  [...venue.values()].sort((a, b) => a.name.localeCompare(b.name)),
+);
+
+const byKey = derived(
+  ["venue"],
+  ({ venue }) => new Map([...venue.values()].map((one) => [nameKey(one.name), one])),
+);
+
+export const venueNamed = (tables: Pick<Tables, "venue">, name: string): Venue | undefined =>
+  byKey(tables).get(nameKey(name));
+
+export const venueOf = (
+  tables: Pick<Tables, "venue">,
+  { venueId }: { venueId: string | null },
+): Venue | undefined => (venueId === null ? undefined : tables.venue.get(venueId));
