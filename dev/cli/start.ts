@@ -1,0 +1,3 @@
+import { runExpo } from "./expo";
+
+runExpo("start", "dev", "--web", "--localhost", "--port", process.env.WEB_PORT ?? "8081");

@@ -1,0 +1,3 @@
+import type { PanelProps } from "./types";
+
+export const SyncPanel = (_props: PanelProps): null => null;

@@ -1,0 +1,3 @@
+import type { Runtime } from "../../app/runtime";
+
+export type PanelProps = { runtime: Runtime };

@@ -1,0 +1,3 @@
+import type { GlanceServices } from "@/glance";
+
+export const glanceStandIns: GlanceServices = {};

@@ -1,0 +1,3 @@
+import type { HighlightServices } from "@/highlights";
+
+export const highlightStandIns: HighlightServices = {};

@@ -1,0 +1,3 @@
+import type { ReminderServices } from "@/reminders";
+
+export const reminderStandIns: ReminderServices = {};

@@ -1,0 +1,3 @@
+import type { SourceServices } from "@/sources/hooks";
+
+export const sourceStandIns: SourceServices = {};

@@ -1,0 +1,3 @@
+import type { SyncServices } from "@/sync";
+
+export const syncStandIns: SyncServices = {};

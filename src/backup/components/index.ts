@@ -1,0 +1,2 @@
+export const ExportRow = (): null => null;
+export const RestoreRow = (): null => null;

@@ -1,0 +1,5 @@
+import { createRequiredContext } from "@/lib/hooks";
+
+import type { Calendar } from ".";
+
+export const [CalendarProvider, useCalendar] = createRequiredContext<Calendar>("Calendar");

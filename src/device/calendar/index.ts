@@ -1,0 +1,3 @@
+import type { CalendarServices } from "@/calendar";
+
+export const calendarServices: CalendarServices = {};

@@ -1,0 +1,3 @@
+import type { ScanServices } from "@/scans/hooks";
+
+export const scanServices: ScanServices = {};

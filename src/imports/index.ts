@@ -1,0 +1,1 @@
+export type { Answers, Doubt, Proposal, ProposedGame, Question } from "./proposal";

@@ -1,0 +1,5 @@
+import { createRequiredContext } from "@/lib/hooks";
+
+import type { Reminders } from ".";
+
+export const [RemindersProvider, useReminders] = createRequiredContext<Reminders>("Reminders");

@@ -1,0 +1,5 @@
+import { createRequiredContext } from "@/lib/hooks";
+
+export type ScanServices = object;
+
+export const [ScanServicesProvider, useScanServices] = createRequiredContext<ScanServices>("Scan services");

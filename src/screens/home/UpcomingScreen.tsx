@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { DetailPage } from "@/components/ui";
+import { upcomingGames } from "@/games";
+import { GamesByMonth } from "@/games/components";
+import { useMoment } from "@/lib/hooks";
+import { plural } from "@/lib/text";
+import { useTables } from "@/records/hooks";
+
+import { AddGamesButton, AddGamesRows } from "../AddGames";
+
+export function UpcomingScreen(): ReactElement {
+  const games = upcomingGames(useTables(), useMoment().now);
+  return (
+    <DetailPage
+      title="Upcoming"
+      subtitle={plural(games.length, "game")}
+      action={<AddGamesButton />}
+      scroll={false}
+    >
+      <GamesByMonth games={games} empty={<AddGamesRows />} />
+    </DetailPage>
+  );
+}

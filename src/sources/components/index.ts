@@ -1,0 +1,1 @@
+export const IncomingShareHost = (): null => null;
