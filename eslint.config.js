@@ -7,7 +7,7 @@ const LAYERS = [
   ...["lib", "theme", "components", "records"],
   ...["sports", "venues", "teams", "games"],
   ...["reminders", "calendar", "glance"],
-  ...["highlights", "logs", "stats", "achievements", "share", "recap"],
+  ...["highlights", "logs", "stats", "share", "achievements", "recap"],
   ...["imports", "patterns", "readers", "scans", "sources"],
   ...["ask", "sync", "backup"],
   ...["screens", "device"],
