@@ -1,1 +1,3 @@
-export const reviewRoutes = {};
+import { ReviewScreen } from "@/imports/components";
+
+export const reviewRoutes = { ImportReview: { screen: ReviewScreen, linking: "review" } };
