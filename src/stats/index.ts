@@ -1,5 +1,11 @@
-import type { Game, Season, Tables } from "@/records";
-
-/** "2-1-0", or null when no game against this opponent has a result. */
-export const recordAgainstOpponent = (_tables: Tables, _game: Game): string | null => null;
-export const recordInSeason = (_tables: Tables, _season: Season): string | null => null;
+export {
+  gamesOfSeason,
+  type Group,
+  groupGames,
+  type Grouping,
+  recordAgainstOpponent,
+  recordInSeason,
+} from "./groups";
+export { type LoggedGame, type LoggedGames, loggedGames, loggedGamesOfTeam } from "./loggedGames";
+export { type WinLoss, winLossNote, winLossOf, winLossText, winShare, winShareText } from "./results";
+export { type Streak, streaksOf, type StreakTest, streakText, wonOutright } from "./streaks";

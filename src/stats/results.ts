@@ -1,0 +1,66 @@
+import { RESULTS } from "@/games";
+import { dotted, listOf, plural } from "@/lib/text";
+
+import type { LoggedGames } from "./loggedGames";
+
+export type WinLoss = {
+  wins: number;
+  losses: number;
+  ties: number;
+  /** The games that have a result. */
+  decided: number;
+  /** Those of the wins and losses that came in overtime or a shootout. */
+  extraWins: number;
+  extraLosses: number;
+  forfeits: number;
+};
+
+/** Forfeits count as wins and losses. A game with no result counts as nothing. */
+export function winLossOf(games: LoggedGames): WinLoss {
+  const all = { W: 0, L: 0, T: 0 };
+  const extra = { W: 0, L: 0, T: 0 };
+  let forfeits = 0;
+  for (const { log } of games) {
+    if (!log.result) continue;
+    const { letter } = RESULTS[log.result];
+    all[letter]++;
+    if (letter !== log.result) forfeits++;
+    else if (log.decidedIn) extra[letter]++;
+  }
+  return {
+    wins: all.W,
+    losses: all.L,
+    ties: all.T,
+    decided: all.W + all.L + all.T,
+    extraWins: extra.W,
+    extraLosses: extra.L,
+    forfeits,
+  };
+}
+
+/** "8-3-1", or null when no game has a result. */
+export const winLossText = ({ wins, losses, ties, decided }: WinLoss): string | null =>
+  decided > 0 ? `${wins}-${losses}-${ties}` : null;
+
+/** From 0 to 1, with a tie as half a win. */
+export const winShare = ({ wins, ties, decided }: WinLoss): number | null =>
+  decided > 0 ? (wins + ties / 2) / decided : null;
+
+/** "71% win rate". */
+export function winShareText(winLoss: WinLoss): string | null {
+  const share = winShare(winLoss);
+  return share === null ? null : `${Math.round(share * 100)}% win rate`;
+}
+
+/** What W-L-T leaves unsaid: "1 win and 6 losses in OT/SO · 2 forfeits". Empty when there is nothing. */
+export function winLossNote({ extraWins, extraLosses, forfeits }: WinLoss): string {
+  const extra = [
+    extraWins > 0 ? plural(extraWins, "win") : "",
+    extraLosses > 0 ? plural(extraLosses, "loss", "losses") : "",
+  ].filter(Boolean);
+  return dotted(extra.length > 0 && `${listOf(extra)} in OT/SO`, forfeits > 0 && plural(forfeits, "forfeit"));
+}
+
+/** The latest games that have a result, the earliest first. */
+export const recentForm = (games: LoggedGames, count: number = 5): LoggedGames =>
+  games.filter(({ log }) => log.result).slice(-count);
