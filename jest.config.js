@@ -1,6 +1,6 @@
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-  roots: ["app", "src", "server", "dev", "test"].map((folder) => `<rootDir>/${folder}`),
+  modulePathIgnorePatterns: ["<rootDir>/(ios|android|dist|bench|dev/dist|\\.cache)/"],
 };
 
 const esmOnly =
