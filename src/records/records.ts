@@ -18,10 +18,14 @@ export type Committed<Result = void> = {
   undo: () => Promise<unknown>;
 };
 
+type CommitListener = (before: Tables, after: Tables) => void;
+
 export type Records = {
   store: ReadableStore<Tables>;
   /** Runs a command on the latest records, saves its writes in one transaction, and then changes the store. */
   commit: <Result>(command: (draft: Draft) => Result) => Promise<Committed<Result>>;
+  /** Hears of each command on this device that wrote something, but not of merges. Returns a way to stop. */
+  onCommit: (listener: CommitListener) => () => void;
   /**
    * Takes in versions made elsewhere, keeping their stamps. Those that win are saved in one transaction, and
    * those that break their schema are handed back. `synced` says that the server has them already.
@@ -54,6 +58,7 @@ export async function openRecords(database: Database, clock: Clock): Promise<Rec
   ]);
   const store = createStore<Tables>(() => initial);
   const enqueue = createTaskQueue();
+  const commitListeners = new Set<CommitListener>();
 
   async function save(versions: Version[], synced: boolean): Promise<void> {
     if (versions.length === 0) return;
@@ -68,6 +73,7 @@ export async function openRecords(database: Database, clock: Clock): Promise<Rec
       const { draft, writes } = createDraft(before, deletions, clock.now());
       const result = command(draft);
       await save([...writes.values()], false);
+      if (writes.size > 0) for (const listener of commitListeners) listener(before, store.getState());
       return { result, undo: () => commit((next) => revert(next, writes.values(), before)) };
     });
 
@@ -106,6 +112,10 @@ export async function openRecords(database: Database, clock: Clock): Promise<Rec
   return {
     store,
     commit,
+    onCommit(listener) {
+      commitListeners.add(listener);
+      return () => commitListeners.delete(listener);
+    },
     merge,
     versions: (keys) => enqueue(() => queries.readVersions(database, keys)),
     unsynced: () => enqueue(() => queries.readUnsynced(database)),
