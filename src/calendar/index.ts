@@ -1,10 +1,2 @@
-import type { Reconciler } from "@/lib/tasks";
-import type { Core } from "@/records";
-
-export type CalendarServices = object;
-export type Calendar = Reconciler;
-
-export const createCalendar = (_core: Core, _services: CalendarServices): Calendar => ({
-  watch: () => () => undefined,
-  reconcile: async () => undefined,
-});
+export { type Calendar, createCalendar } from "./calendar";
+export type { CalendarServices, DeviceCalendar, EventDetails, ListedEvent } from "./deviceCalendar";

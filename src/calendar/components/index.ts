@@ -1,5 +1,2 @@
-import type { Game, Team } from "@/records";
-
-export const GameCalendarRow = (_props: { game: Game }): null => null;
-export const TeamCalendarRow = (_props: { team: Team }): null => null;
-export const CalendarChoiceRow = (): null => null;
+export { CalendarChoiceRow } from "./CalendarChoiceRow";
+export { GameCalendarRow, TeamCalendarRow } from "./CalendarSwitch";

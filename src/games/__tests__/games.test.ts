@@ -2,7 +2,21 @@ import { HOUR, momentOf } from "@/lib/time";
 
 import { testCore } from "../../../test/support/device";
 import { addGame, addTeam } from "../../../test/support/records";
-import { availabilityOf, changeGame, dayOf, deleteGame, endGameNow, endOf, knownOpponents, markViewed, numberInDay, setAvailability, statusOf, upcomingGames, waitingGames } from "..";
+import {
+  availabilityOf,
+  changeGame,
+  dayOf,
+  deleteGame,
+  endGameNow,
+  endOf,
+  knownOpponents,
+  markViewed,
+  numberInDay,
+  setAvailability,
+  statusOf,
+  upcomingGames,
+  waitingGames,
+} from "..";
 import { saveGame } from "../commands";
 import { gameForm, gameFormOf } from "../form";
 import { countdownTo } from "../wording";
@@ -21,14 +35,20 @@ describe("status", () => {
     const { core, clock, tables, game } = await withGame({ movedFrom: Date.UTC(2027, 0, 14) });
     expect(statusOf(tables(), game, clock.now())).toBe("changed");
     await markViewed(core, game);
-    expect([endOf(game) - 1, endOf(game)].map((now) => statusOf(tables(), game, now))).toEqual(["scheduled", "awaitingLog"]);
+    expect([endOf(game) - 1, endOf(game)].map((now) => statusOf(tables(), game, now))).toEqual([
+      "scheduled",
+      "awaitingLog",
+    ]);
     expect(tables().game.get(game.id)).toBe(game);
   });
 
   it("puts cancelled before logged", async () => {
     const { core, clock, tables, game } = await withGame();
     await logIt(core, game.id);
-    expect([game, { ...game, cancelled: true }].map((one) => statusOf(tables(), one, clock.now()))).toEqual(["logged", "cancelled"]);
+    expect([game, { ...game, cancelled: true }].map((one) => statusOf(tables(), one, clock.now()))).toEqual([
+      "logged",
+      "cancelled",
+    ]);
   });
 
   it("awaits a log as soon as the player says the game is over", async () => {
@@ -51,7 +71,12 @@ describe("lists", () => {
 
   it("leave Out and logged games off the waiting list, and set apart those over 14 days old", async () => {
     const { core, clock, tables } = await withGame();
-    for (const [id, day] of Object.entries({ old: "2026-12-24", recent: "2026-12-26", out: "2027-01-02", logged: "2027-01-03" })) {
+    for (const [id, day] of Object.entries({
+      old: "2026-12-24",
+      recent: "2026-12-26",
+      out: "2027-01-02",
+      logged: "2027-01-03",
+    })) {
       await addGame(core, `${day}T12:00`, { id });
     }
     await setAvailability(core, "out", "out");
@@ -71,7 +96,8 @@ describe("lists", () => {
     const { core, tables } = await withGame();
     await addTeam(core, { id: "kicks", sportId: "soccer" });
     await addGame(core, "2027-01-14T20:00", { teamId: "kicks", opponent: "Rovers" });
-    for (const [index, opponent] of ["the otters", "Otters 2", "TBD"].entries()) await addGame(core, `2027-02-0${index + 1}T20:00`, { opponent });
+    for (const [index, opponent] of ["the otters", "Otters 2", "TBD"].entries())
+      await addGame(core, `2027-02-0${index + 1}T20:00`, { opponent });
     expect(knownOpponents(tables(), "ice-hockey")).toEqual(["Otters 2", "the otters"]);
   });
 });
@@ -103,13 +129,20 @@ describe("editing by hand", () => {
     const { core, clock, game } = await withGame({ zone: "America/Chicago", sourceKey: "uid-1" });
     clock.travel("Europe/London");
     const { result } = await saveGame(core, { ...gameFormOf(game), time: 22 * 60 + 15 });
-    expect(result).toMatchObject({ zone: "America/Chicago", sourceKey: "uid-1", startAt: game.startAt + HOUR });
+    expect(result).toMatchObject({
+      zone: "America/Chicago",
+      sourceKey: "uid-1",
+      startAt: game.startAt + HOUR,
+    });
   });
 
   it("needs an opponent, and a time unless the game is past", async () => {
     const { core, game } = await withGame();
     const timeless = { ...gameFormOf(game), time: null };
-    expect(["2027-01-13", "2027-01-14"].map((today) => gameForm(today).safeParse(timeless).success)).toEqual([false, true]);
+    expect(["2027-01-13", "2027-01-14"].map((today) => gameForm(today).safeParse(timeless).success)).toEqual([
+      false,
+      true,
+    ]);
     await expect(changeGame(core, game.id, { opponent: " " })).rejects.toThrow("Who are you playing?");
   });
 });

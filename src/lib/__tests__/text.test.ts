@@ -7,5 +7,12 @@ it("treats names as the same whatever their case, spacing, apostrophes or leadin
 });
 
 it("makes a crest's letters from any name", () => {
-  expect(["Night Owls", "The Otters", "49ers", "O'Malley's Pub", "🦉", ""].map(initialsOf)).toEqual(["NO", "OT", "49", "OP", "🦉", "?"]);
+  expect(["Night Owls", "The Otters", "49ers", "O'Malley's Pub", "🦉", ""].map(initialsOf)).toEqual([
+    "NO",
+    "OT",
+    "49",
+    "OP",
+    "🦉",
+    "?",
+  ]);
 });

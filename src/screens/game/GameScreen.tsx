@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 
 import { GameCalendarRow } from "@/calendar/components";
 import { Card, Columns, DetailPage, RoundButton, Row, Rows, Section } from "@/components/ui";
-import { dayOf, startTimeOf, teamOf } from "@/games";
+import { dayOf, endOf, isOpen, startTimeOf, teamOf } from "@/games";
 import { Scoreboard } from "@/games/components";
-import { useFormats } from "@/lib/hooks";
+import { useFormats, useMoment } from "@/lib/hooks";
 import { dotted } from "@/lib/text";
 import { formatMinutes } from "@/lib/time";
 import { GameLogSections } from "@/logs/components";
@@ -25,6 +25,7 @@ export function GameScreen({ game }: { game: Game }): ReactElement {
   const navigation = useNavigation();
   const tables = useTables();
   const formats = useFormats();
+  const { now } = useMoment();
   const venue = venueOf(tables, game);
   const edit = (): void => navigation.navigate("GameEditor", { gameId: game.id });
   return (
@@ -56,7 +57,7 @@ export function GameScreen({ game }: { game: Game }): ReactElement {
                   onPress={edit}
                 />
                 <NotesRow game={game} />
-                <GameCalendarRow game={game} />
+                {isOpen(tables, game) && now < endOf(game) && <GameCalendarRow game={game} />}
               </Rows>
             </Section>
           </>

@@ -22,27 +22,40 @@ describe("pasted coordinates", () => {
     expect(readCoordinates(text)).toEqual({ lat: 43.65, lng: -79.38 });
   });
 
-  it.each(["", "Rink 2", "12, 400 River Road", "95.1, 10.2", "https://maps.app.goo.gl/abc123"])("are not found in %j", (text) => {
-    expect(readCoordinates(text)).toBeNull();
-  });
+  it.each(["", "Rink 2", "12, 400 River Road", "95.1, 10.2", "https://maps.app.goo.gl/abc123"])(
+    "are not found in %j",
+    (text) => {
+      expect(readCoordinates(text)).toBeNull();
+    },
+  );
 
   it("read back as they are written, whole degrees too", () => {
-    expect(readCoordinates(writeCoordinates({ lat: 45, lng: -0.0000012 }))).toEqual({ lat: 45, lng: -0.0000012 });
+    expect(readCoordinates(writeCoordinates({ lat: 45, lng: -0.0000012 }))).toEqual({
+      lat: 45,
+      lng: -0.0000012,
+    });
   });
 });
 
 describe("directions", () => {
   const venue = { name: "Rink 2", address: null, lat: null, lng: null, addressAsked: false };
-  const urlFor = (kind, fields) => openDirections({ kind, open: async (url) => url }, { ...venue, ...fields });
+  const urlFor = (kind, fields) =>
+    openDirections({ kind, open: async (url) => url }, { ...venue, ...fields });
 
   it("use coordinates, else the address as text, else the name", async () => {
-    expect(await urlFor("apple", { lat: 43.65, lng: -79.38, address: "x" })).toBe("https://maps.apple.com/?daddr=43.65,-79.38");
-    expect(await urlFor("android", { address: "A&B Rd #2 (rear)" })).toBe("geo:0,0?q=A%26B%20Rd%20%232%20%28rear%29");
+    expect(await urlFor("apple", { lat: 43.65, lng: -79.38, address: "x" })).toBe(
+      "https://maps.apple.com/?daddr=43.65,-79.38",
+    );
+    expect(await urlFor("android", { address: "A&B Rd #2 (rear)" })).toBe(
+      "geo:0,0?q=A%26B%20Rd%20%232%20%28rear%29",
+    );
     expect(await urlFor("android", {})).toBe("geo:0,0?q=Rink%202");
   });
 
   it("ask for an address only once", () => {
-    expect([venue, { ...venue, addressAsked: true }, { ...venue, address: "1 Main" }].map(needsAddress)).toEqual([true, false, false]);
+    expect(
+      [venue, { ...venue, addressAsked: true }, { ...venue, address: "1 Main" }].map(needsAddress),
+    ).toEqual([true, false, false]);
   });
 });
 
@@ -51,7 +64,9 @@ it("finds a schedule's venue again after the player renamed it, and refuses a se
   const ensure = async (name) => (await core.records.commit((draft) => ensureVenue(draft, name))).result;
   await saveVenue(core, { ...(await ensure("RINK 2")), name: "Riverside Arena" });
   expect([(await ensure("Rink 2")).name, tables().venue.size]).toEqual(["Riverside Arena", 1]);
-  await expect(saveVenue(core, { id: "other", name: "riverside arena" })).rejects.toThrow("already have a venue");
+  await expect(saveVenue(core, { id: "other", name: "riverside arena" })).rejects.toThrow(
+    "already have a venue",
+  );
 });
 
 it("leaves games and teams with no venue when theirs is deleted", async () => {

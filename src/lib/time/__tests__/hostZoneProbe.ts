@@ -1,7 +1,12 @@
 import { formatsFor, instantOf, nextWeekday, plusDays, plusMonths, resolveWallTime, wallTimeAt } from "..";
 
 const zone = "America/New_York";
-const formats = formatsFor({ now: instantOf("2027-03-14", 30, zone), zone, locale: "en-US", uses24Hours: false });
+const formats = formatsFor({
+  now: instantOf("2027-03-14", 30, zone),
+  zone,
+  locale: "en-US",
+  uses24Hours: false,
+});
 
 process.stdout.write(
   JSON.stringify([
