@@ -1,88 +1,35 @@
-import { derived, type Tables } from "@/records";
+import { cachedPer } from "@/lib/memo";
+import { derived, type Tables, type Team } from "@/records";
 
-type Role = { id: string; name: string };
+import { BUILT_IN_SPORTS } from "./builtIn";
+import { customSport } from "./custom";
+import type { Role, Sport, Stat } from "./types";
 
-export type Sport = {
-  id: string;
-  name: string;
-  /** A MaterialCommunityIcons name. */
-  icon: string;
-  roles: readonly Role[];
-  /** The length of a full game, for sports whose rates need one. */
-  regulation: { length: number; unit: "minutes" | "innings" } | null;
-};
-
-const roles = (...names: string[]): Role[] => names.map((name) => ({ id: name.toLowerCase(), name }));
-const minutes = (length: number): Sport["regulation"] => ({ length, unit: "minutes" });
-const innings = (length: number): Sport["regulation"] => ({ length, unit: "innings" });
-
-const BUILT_IN: readonly Sport[] = [
-  {
-    id: "ice-hockey",
-    name: "Ice hockey",
-    icon: "hockey-sticks",
-    roles: roles("Skater", "Goalie"),
-    regulation: minutes(60),
-  },
-  {
-    id: "roller-hockey",
-    name: "Roller hockey",
-    icon: "rollerblade",
-    roles: roles("Skater", "Goalie"),
-    regulation: minutes(60),
-  },
-  {
-    id: "soccer",
-    name: "Soccer",
-    icon: "soccer",
-    roles: roles("Outfield", "Keeper"),
-    regulation: minutes(90),
-  },
-  { id: "basketball", name: "Basketball", icon: "basketball", roles: [], regulation: null },
-  {
-    id: "baseball",
-    name: "Baseball",
-    icon: "baseball-bat",
-    roles: roles("Batter", "Pitcher"),
-    regulation: innings(9),
-  },
-  {
-    id: "softball",
-    name: "Softball",
-    icon: "baseball",
-    roles: roles("Batter", "Pitcher"),
-    regulation: innings(7),
-  },
-  {
-    id: "volleyball",
-    name: "Volleyball",
-    icon: "volleyball",
-    roles: roles("Hitter", "Setter", "Libero"),
-    regulation: null,
-  },
-  { id: "tennis", name: "Tennis", icon: "tennis", roles: roles("Singles", "Doubles"), regulation: null },
-  {
-    id: "pickleball",
-    name: "Pickleball",
-    icon: "table-tennis",
-    roles: roles("Doubles", "Singles"),
-    regulation: null,
-  },
-];
-
-const UNKNOWN: Sport = {
+const UNKNOWN = customSport({
   id: "unknown",
   name: "Other sport",
-  icon: "trophy-outline",
-  roles: [],
-  regulation: null,
-};
+  isSetBased: false,
+  hasDoubles: false,
+  statDefs: [],
+});
 
 export const allSports = derived(["sport"], ({ sport }): readonly Sport[] => [
-  ...BUILT_IN,
-  ...[...sport.values()].map(({ id, name }) => ({ ...UNKNOWN, id, name })),
+  ...BUILT_IN_SPORTS,
+  ...[...sport.values()].map(customSport).sort((a, b) => a.name.localeCompare(b.name)),
 ]);
 
 /** Never missing, since a team can sync before its custom sport does. */
 export const sportById = (tables: Pick<Tables, "sport">, id: string): Sport =>
   allSports(tables).find((sport) => sport.id === id) ?? UNKNOWN;
+
+/** The roles that a log names. With none it is the team's role, or else the sport's first. */
+export function rolesOf(sport: Sport, team: Pick<Team, "role">, roleIds: readonly string[] = []): Role[] {
+  const named = sport.roles.filter(({ id }) => roleIds.includes(id));
+  return named.length > 0 ? named : [sport.roles.find(({ id }) => id === team.role) ?? sport.roles[0]];
+}
+
+/** Every stat that can be entered in any role of a sport, each once. */
+export const enteredStats = cachedPer((sport: Sport): readonly Stat[] => {
+  const stats = sport.roles.flatMap(({ main, further }) => [...main, ...further]);
+  return [...new Map(stats.map((stat) => [stat.key, stat])).values()];
+});

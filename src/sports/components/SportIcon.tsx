@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import type { ColorName } from "@/theme";
 import { usePalette } from "@/theme/hooks";
 
-import type { Sport } from "../catalogue";
+import type { Sport } from "../types";
 
 type Props = { sport: Sport; size?: number; tone?: ColorName };
 

@@ -1,0 +1,26 @@
+import { PlayerError } from "@/lib/errors";
+import type { Draft, GameLog, RecordInput } from "@/records";
+import { rolesOf, sportById } from "@/sports";
+
+import { deriveResult } from "./result";
+
+/** `id` is the game's. A `result` is an override where it differs from what the scores or sets say. */
+export type LogInput = Omit<RecordInput<"log">, "resultOverridden" | "loggedAt"> &
+  Partial<Pick<GameLog, "loggedAt">>;
+
+/** Writes a game's whole log. Without roles it takes the team's. */
+export function putLog(draft: Draft, input: LogInput): GameLog {
+  const game = draft.get("game", input.id);
+  const team = game && draft.get("team", game.teamId);
+  if (!team) throw new PlayerError("This game has been deleted, so it can't be logged.");
+  const derived = deriveResult(input);
+  const result = input.result ?? derived;
+  return draft.put("log", {
+    ...input,
+    result,
+    resultOverridden: result !== derived,
+    roles: rolesOf(sportById(draft.tables, team.sportId), team, input.roles).map(({ id }) => id),
+    stats: Object.fromEntries(Object.entries(input.stats ?? {}).filter(([, value]) => value !== null)),
+    loggedAt: input.loggedAt ?? draft.get("log", input.id)?.loggedAt ?? draft.now,
+  });
+}

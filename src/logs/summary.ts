@@ -1,0 +1,20 @@
+import type { GameLog, Team } from "@/records";
+import { formatStat, playedOf, type Role, rolesOf, type Sport, type Stat, statValue } from "@/sports";
+
+export type StatFigure = { stat: Stat; value: number; text: string };
+
+/** What a log records in each of its roles, the main stats first. Roles with nothing recorded are left out. */
+export function statLines(sport: Sport, team: Team, log: GameLog): { role: Role; figures: StatFigure[] }[] {
+  const played = playedOf(sport, team, log);
+  return rolesOf(sport, team, log.roles).flatMap((role) => {
+    const figures = [...role.main, ...role.further].flatMap((stat) => {
+      const value = statValue(stat, played);
+      return value === null ? [] : { stat, value, text: formatStat(stat, value) };
+    });
+    return figures.length > 0 ? { role, figures } : [];
+  });
+}
+
+/** "11–7, 8–11, 11–9". */
+export const setScores = ({ sets }: Pick<GameLog, "sets">): string =>
+  sets.map(({ our, their }) => `${our}–${their}`).join(", ");
