@@ -17,7 +17,8 @@ const MIGRATIONS: readonly string[] = [
      synced INTEGER NOT NULL,
      PRIMARY KEY (type, id)
    );
-   CREATE INDEX records_deleted ON records (type, id, updated_at) WHERE data IS NULL;`,
+   CREATE INDEX records_deleted ON records (type, id, updated_at) WHERE data IS NULL;
+   CREATE INDEX records_unsynced ON records (type, id, updated_at) WHERE NOT synced;`,
 ];
 
 export async function migrate(database: Database, steps: readonly string[] = MIGRATIONS): Promise<void> {

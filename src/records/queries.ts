@@ -73,4 +73,4 @@ export async function writeSynced(database: Database, refs: readonly VersionRef[
 }
 
 export const writeNoneSynced = (database: Database): Promise<void> =>
-  database.execAsync("UPDATE records SET synced = 0");
+  database.execAsync("UPDATE records SET synced = 0 WHERE synced");

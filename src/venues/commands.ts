@@ -1,16 +1,8 @@
 import { PlayerError } from "@/lib/errors";
 import { nameKey } from "@/lib/text";
-import {
-  type Committed,
-  type Core,
-  type Draft,
-  type RecordInput,
-  stableId,
-  UNTOUCHED,
-  type Venue,
-} from "@/records";
+import { type Committed, type Core, type Draft, type RecordInput, UNTOUCHED, type Venue } from "@/records";
 
-import { venueNamed } from "./lookups";
+import { venueIdFor, venueNamed } from "./lookups";
 
 export const saveVenue = ({ records }: Core, venue: RecordInput<"venue">): Promise<Committed<Venue>> =>
   records.commit((draft) => {
@@ -32,10 +24,8 @@ export const deleteVenue = ({ records }: Core, venueId: string): Promise<Committ
     }
   });
 
-/** The venue that a schedule names, made if it is new. It is still found after the player has renamed it. */
+/** The venue that a schedule names, made if it is new. */
 export function ensureVenue(draft: Draft, name: string): Venue {
-  const id = stableId("venue", nameKey(name));
-  return (
-    venueNamed(draft.tables, name) ?? draft.get("venue", id) ?? draft.put("venue", { id, name }, UNTOUCHED)
-  );
+  const id = venueIdFor(draft.tables, name);
+  return draft.get("venue", id) ?? draft.put("venue", { id, name }, UNTOUCHED);
 }

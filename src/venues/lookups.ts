@@ -1,5 +1,5 @@
 import { nameKey } from "@/lib/text";
-import { derived, type Tables, type Venue } from "@/records";
+import { derived, stableId, type Tables, type Venue } from "@/records";
 
 export const venuesByName = derived(["venue"], ({ venue }): readonly Venue[] =>
   [...venue.values()].sort((a, b) => a.name.localeCompare(b.name)),
@@ -12,6 +12,10 @@ const byKey = derived(
 
 export const venueNamed = (tables: Pick<Tables, "venue">, name: string): Venue | undefined =>
   byKey(tables).get(nameKey(name));
+
+/** The id that a schedule's name for a venue stands for. It still holds after the player renames the venue. */
+export const venueIdFor = (tables: Pick<Tables, "venue">, name: string): string =>
+  venueNamed(tables, name)?.id ?? stableId("venue", nameKey(name));
 
 export const venueOf = (
   tables: Pick<Tables, "venue">,

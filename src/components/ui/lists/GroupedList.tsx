@@ -8,7 +8,13 @@ import { useViewport } from "@/theme/hooks";
 
 import { Section } from "../Section";
 
-export type ListGroup<Item> = { key: string; label?: string; note?: string; items: readonly Item[] };
+export type ListGroup<Item> = {
+  key: string;
+  label?: string;
+  note?: string;
+  action?: { label: string; onPress: () => void };
+  items: readonly Item[];
+};
 
 type Props<Item> = {
   groups: readonly ListGroup<Item>[];
@@ -46,7 +52,7 @@ export function GroupedList<Item>({
 
   const renderCell = ({ item: { group, item, first, last } }: { item: Cell<Item> }): ReactElement => (
     <View className={clsx("gap-3", last && "pb-6")}>
-      {first && group.label ? <Section label={group.label} note={group.note} /> : null}
+      {first && group.label ? <Section label={group.label} note={group.note} action={group.action} /> : null}
       <View
         className={clsx(
           "overflow-hidden border-x border-t border-line bg-card",
