@@ -1,6 +1,6 @@
 import { fromIsoWallTime } from "@/lib/time";
 
-import { clock, device, type Permission, setClock } from "./standIns/device";
+import { clock, device, type Permission, requestPermission, setClock } from "./standIns/device";
 
 const OPTIONS = ["sample", "now", "assistance", "notifications"];
 
@@ -16,6 +16,7 @@ export function applyAddressOptions(): { sample: string | null } {
   );
   if (now) setClock(fromIsoWallTime(now, clock.region().zone));
   if (assistance) device.setState({ assistance: assistance !== "off" });
+  if (sample !== null) requestPermission("notifications");
   if (notifications) device.setState({ notifications: notifications as Permission });
   for (const name of OPTIONS) address.searchParams.delete(name);
   history.replaceState(null, "", address);

@@ -11,6 +11,7 @@ import { SchemeView } from "../brand/SchemeView";
 import { RoundButton } from "../controls/RoundButton";
 import { Reveal } from "../frames/Reveal";
 import { Text } from "../Text";
+import { OneAtATime } from "./OneAtATime";
 
 type Props = {
   title: string;
@@ -38,6 +39,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const outerScheme = useScheme();
   return (
+<OneAtATime>
     <Modal
       transparent
       statusBarTranslucent
@@ -84,6 +86,6 @@ export function Sheet({
           </View>
         </KeyboardAvoidingView>
       </SchemeView>
-    </Modal>
+    </Modal></OneAtATime>
   );
 }
