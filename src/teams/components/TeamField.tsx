@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { ChoiceField, Crest } from "@/components/ui";
 import { useTables } from "@/records/hooks";
 
-import { sportAndRole, teamsByName } from "../lookups";
 import { QuickTeamEditor } from "./QuickTeamEditor";
+import { teamChoices } from "./teamChoices";
 
 type Props = { value: string | null; onChange: (teamId: string) => void; error?: string };
 
@@ -13,14 +13,7 @@ export function TeamField(field: Props): ReactElement {
   const tables = useTables();
   const [adding, setAdding] = useState(false);
   const chosen = tables.team.get(field.value ?? "");
-  const choices = teamsByName(tables)
-    .filter((team) => !team.archived || team === chosen)
-    .map((team) => ({
-      value: team.id,
-      label: team.name,
-      detail: sportAndRole(tables, team),
-      leading: <Crest name={team.name} color={team.color} />,
-    }));
+  const choices = teamChoices(tables, chosen);
   return (
     <>
       <ChoiceField

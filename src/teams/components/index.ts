@@ -2,3 +2,4 @@ export { QuickTeamEditor } from "./QuickTeamEditor";
 export { SeasonEditor } from "./SeasonEditor";
 export { TeamEditorScreen } from "./TeamEditorScreen";
 export { TeamField } from "./TeamField";
+export { TeamQuestion } from "./TeamQuestion";
