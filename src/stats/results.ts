@@ -1,6 +1,8 @@
 import { RESULTS } from "@/games";
 import { dotted, listOf, plural } from "@/lib/text";
+import { type Played, WIN_RATE } from "@/sports";
 
+import { figureOf } from "./figures";
 import type { LoggedGames } from "./loggedGames";
 
 export type WinLoss = {
@@ -16,7 +18,7 @@ export type WinLoss = {
 };
 
 /** Forfeits count as wins and losses. A game with no result counts as nothing. */
-export function winLossOf(games: LoggedGames): WinLoss {
+export function winLossOf(games: readonly Pick<Played, "log">[]): WinLoss {
   const all = { W: 0, L: 0, T: 0 };
   const extra = { W: 0, L: 0, T: 0 };
   let forfeits = 0;
@@ -42,14 +44,10 @@ export function winLossOf(games: LoggedGames): WinLoss {
 export const winLossText = ({ wins, losses, ties, decided }: WinLoss): string | null =>
   decided > 0 ? `${wins}-${losses}-${ties}` : null;
 
-/** From 0 to 1, with a tie as half a win. */
-export const winShare = ({ wins, ties, decided }: WinLoss): number | null =>
-  decided > 0 ? (wins + ties / 2) / decided : null;
-
-/** "71% win rate". */
-export function winShareText(winLoss: WinLoss): string | null {
-  const share = winShare(winLoss);
-  return share === null ? null : `${Math.round(share * 100)}% win rate`;
+/** "71% win rate", with a tie as half a win. */
+export function winRateText(games: readonly Played[]): string | null {
+  const { value } = figureOf(WIN_RATE, games);
+  return value === null ? null : `${Math.round(value * 100)}% win rate`;
 }
 
 /** What W-L-T leaves unsaid: "1 win and 6 losses in OT/SO · 2 forfeits". Empty when there is nothing. */

@@ -1,4 +1,5 @@
 import { plural } from "@/lib/text";
+import { type Role, statValue } from "@/sports";
 
 import type { LoggedGame, LoggedGames } from "./loggedGames";
 
@@ -43,6 +44,14 @@ export function streaksOf(games: LoggedGames, test: StreakTest): Streaks {
 
 /** A tie ends a win streak, and so does a forfeit of either kind. Win streaks run over one team's games. */
 export const wonOutright: StreakTest = ({ log }) => (log.result ? log.result === "W" : null);
+
+/** Scoring streaks run over the games of one sport and role. */
+export const scoredAtLeast =
+  ({ stat, atLeast }: Role["scoring"][number]): StreakTest =>
+  (logged) => {
+    const value = statValue(stat, logged);
+    return value === null ? null : value >= atLeast;
+  };
 
 /** "5 games, 1 not recorded". */
 export function streakText({ games, length }: Streak): string {
