@@ -1,10 +1,14 @@
-import type { Reconciler } from "@/lib/tasks";
-import type { Core } from "@/records";
-
-export type ReminderServices = object;
-export type Reminders = Reconciler;
-
-export const createReminders = (_core: Core, _services: ReminderServices): Reminders => ({
-  watch: () => () => undefined,
-  reconcile: async () => undefined,
-});
+export {
+  type Button,
+  BUTTON_LABELS,
+  CATEGORIES,
+  type Category,
+  type Channel,
+  CHANNEL_NAMES,
+  channelOf,
+  CHANNELS,
+  readId,
+} from "./kinds";
+export type { Listed, Notifier, Press } from "./notifier";
+export { notificationsIfIn, planNotifications } from "./plan";
+export { createReminders, type Reminders, type ReminderServices } from "./reminders";

@@ -1,7 +1,12 @@
-import type { Reminders, ReminderServices } from "@/reminders";
+import * as library from "@notifee/react-native";
+import { Platform } from "react-native";
 
-export const reminderServices: ReminderServices = {};
+import type { ReminderServices } from "@/reminders";
 
-export function listenForNotifications(
-  _open: () => Promise<{ reminders: Reminders; refresh: () => Promise<void> }>,
-): void {}
+import { createAdapter } from "./adapter";
+
+// The only file that loads Notifee. The rest take it as an argument, so that tests can hand in a fake.
+const { notifier, listen } = createAdapter(library, Platform.OS === "ios" ? "ios" : "android");
+
+export const reminderServices: ReminderServices = { notifier };
+export const listenForNotifications = listen;
