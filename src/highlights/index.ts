@@ -1,10 +1,3 @@
-import type { Reconciler } from "@/lib/tasks";
-import type { Core } from "@/records";
-
-export type HighlightServices = object;
-export type Photos = Reconciler;
-
-export const createPhotos = (_core: Core, _services: HighlightServices): Photos => ({
-  watch: () => () => undefined,
-  reconcile: async () => undefined,
-});
+export { entryOf, type HighlightEntry, isBlank, isSameEntry, putHighlights } from "./commands";
+export { highlightsOf } from "./lists";
+export { createPhotos, type HighlightServices, type Photos, type PictureRequest } from "./photos";

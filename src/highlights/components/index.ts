@@ -1,0 +1,2 @@
+export { HighlightGrid } from "./HighlightGrid";
+export { HighlightsScreen } from "./HighlightsScreen";
