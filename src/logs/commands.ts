@@ -1,4 +1,5 @@
 import { PlayerError } from "@/lib/errors";
+import type { Instant } from "@/lib/time";
 import type { Draft, GameLog, RecordInput } from "@/records";
 import { rolesOf, sportById } from "@/sports";
 
@@ -8,19 +9,23 @@ import { deriveResult } from "./result";
 export type LogInput = Omit<RecordInput<"log">, "resultOverridden" | "loggedAt"> &
   Partial<Pick<GameLog, "loggedAt">>;
 
-/** Writes a game's whole log. Without roles it takes the team's. */
-export function putLog(draft: Draft, input: LogInput): GameLog {
+/** Writes a game's whole log, stamped as `draft.put` stamps it. Without roles it takes the team's. */
+export function putLog(draft: Draft, input: LogInput, at?: Instant): GameLog {
   const game = draft.get("game", input.id);
   const team = game && draft.get("team", game.teamId);
   if (!team) throw new PlayerError("This game has been deleted, so it can't be logged.");
   const derived = deriveResult(input);
   const result = input.result ?? derived;
-  return draft.put("log", {
-    ...input,
-    result,
-    resultOverridden: result !== derived,
-    roles: rolesOf(sportById(draft.tables, team.sportId), team, input.roles).map(({ id }) => id),
-    stats: Object.fromEntries(Object.entries(input.stats ?? {}).filter(([, value]) => value !== null)),
-    loggedAt: input.loggedAt ?? draft.get("log", input.id)?.loggedAt ?? draft.now,
-  });
+  return draft.put(
+    "log",
+    {
+      ...input,
+      result,
+      resultOverridden: result !== derived,
+      roles: rolesOf(sportById(draft.tables, team.sportId), team, input.roles).map(({ id }) => id),
+      stats: Object.fromEntries(Object.entries(input.stats ?? {}).filter(([, value]) => value !== null)),
+      loggedAt: input.loggedAt ?? draft.get("log", input.id)?.loggedAt ?? draft.now,
+    },
+    at,
+  );
 }
