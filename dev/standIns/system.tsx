@@ -38,8 +38,8 @@ export const systemStandIns: SystemServices = {
   DateTimePicker,
   haptic: () => undefined,
   openSystemSettings: async () => openPanel("Device"),
-  async pickFile(mimeTypes) {
-    const file = (await getDocumentAsync({ type: mimeTypes, base64: false })).assets?.[0]?.file;
+  async pickFile() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     return file ? pickedFileOf(file) : null;
   },
   /** The share sheet is a download. */

@@ -1,2 +1,2 @@
-export const ExportRow = (): null => null;
-export const RestoreRow = (): null => null;
+export { ExportRow } from "./ExportRow";
+export { RestoreRow } from "./RestoreRow";

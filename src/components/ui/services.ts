@@ -19,8 +19,8 @@ export type SystemServices = {
   haptic: (kind: "choice" | "success") => void;
   /** Hands a file to the system's share sheet. */
   shareFile: (file: SharedFile) => Promise<void>;
-  /** Opens the system's file picker. Null when the player backs out. */
-  pickFile: (mimeTypes: string[]) => Promise<PickedFile | null>;
+  /** Offers files of every type, since mail apps and drives often mislabel them. Null when the player backs out. */
+  pickFile: () => Promise<PickedFile | null>;
   /** Opens Laceup's page in the system settings. */
   openSystemSettings: () => Promise<void>;
 };

@@ -9,8 +9,8 @@ export function fileAt(uri: string, name: string, mimeType: string | null): Pick
   return { name, mimeType, size: file.size, read: () => file.bytes() };
 }
 
-export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+export async function pickFile(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
   const asset = assets?.[0];
   return asset ? fileAt(asset.uri, asset.name, asset.mimeType ?? null) : null;
 }
