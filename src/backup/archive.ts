@@ -20,14 +20,24 @@ export function pack(json: string, photos: Photos): Uint8Array {
 
 function entriesOf(zip: Uint8Array): [path: string, bytes: Uint8Array][] {
   let unpacked = 0;
-  function filter({ name, size, originalSize }: { name: string; size: number; originalSize: number }): boolean {
+  function filter({
+    name,
+    size,
+    originalSize,
+  }: {
+    name: string;
+    size: number;
+    originalSize: number;
+  }): boolean {
     refuseOver("withPhotos", (unpacked += Math.max(size, originalSize)));
     return RECORDS_PATH.test(name) || PHOTO_PATH.test(name);
   }
   try {
     return Object.entries(unzipSync(zip, { filter }));
   } catch (cause) {
-    throw cause instanceof PlayerError ? cause : new PlayerError("That .zip file is cut short or damaged.", { cause });
+    throw cause instanceof PlayerError
+      ? cause
+      : new PlayerError("That .zip file is cut short or damaged.", { cause });
   }
 }
 

@@ -10,7 +10,8 @@ import { refuseOver } from "./limits";
 const nameFor = ({ clock }: Core, what: string, extension: string): string =>
   `laceup-${what}-${dayAt(clock.now(), clock.region().zone)}.${extension}`;
 
-export const photoIdsIn = (tables: Tables): string[] => [...tables.highlight.values()].flatMap(({ photoId }) => photoId ?? []);
+export const photoIdsIn = (tables: Tables): string[] =>
+  [...tables.highlight.values()].flatMap(({ photoId }) => photoId ?? []);
 
 export async function gamesSheetFile(core: Core): Promise<SharedFile> {
   const content = await writeGamesSheet(core.records.store.getState(), core.clock.now());
@@ -21,7 +22,8 @@ export async function gamesSheetFile(core: Core): Promise<SharedFile> {
 export async function backupFile(core: Core, withPhotos: boolean): Promise<SharedFile> {
   const tables = core.records.store.getState();
   const json = writeBackup(tables, core.settings.store.getState(), core.clock.now());
-  if (!withPhotos) return { name: nameFor(core, "backup", "json"), mimeType: "application/json", content: json };
+  if (!withPhotos)
+    return { name: nameFor(core, "backup", "json"), mimeType: "application/json", content: json };
 
   const photos: Photos = new Map();
   let size = json.length;

@@ -2,7 +2,15 @@ import { z } from "zod";
 
 import { PlayerError } from "@/lib/errors";
 import type { Instant } from "@/lib/time";
-import { isRecordType, MAX_TIMING_MIN, RECORD_TYPES, schemas, type Settings, type Tables, type Version } from "@/records";
+import {
+  isRecordType,
+  MAX_TIMING_MIN,
+  RECORD_TYPES,
+  schemas,
+  type Settings,
+  type Tables,
+  type Version,
+} from "@/records";
 
 const APP = "Laceup";
 const FORMAT = 1;
@@ -13,7 +21,11 @@ const stamp = z.int().min(0).max(Date.UTC(3000, 0));
 const minutes = z.int().min(0).max(MAX_TIMING_MIN);
 const header = z.object({ app: z.literal(APP), format: z.int().min(1) });
 const timing = z.object({ reminderLeadMin: minutes, logNudgeMin: minutes, timingUpdatedAt: stamp });
-const body = z.object({ exportedAt: z.iso.datetime(), settings: timing, records: z.record(z.string(), z.array(z.unknown())) });
+const body = z.object({
+  exportedAt: z.iso.datetime(),
+  settings: timing,
+  records: z.record(z.string(), z.array(z.unknown())),
+});
 const stamped = z.object({ updatedAt: stamp });
 
 export type Backup = {
@@ -27,7 +39,13 @@ export type Backup = {
 /** Every record, with the settings that are not tied to a device. Sync keys are never in it. */
 export function writeBackup(tables: Tables, settings: Settings, now: Instant): string {
   const records = Object.fromEntries(RECORD_TYPES.map((type) => [type, [...tables[type].values()]]));
-  return JSON.stringify({ app: APP, format: FORMAT, exportedAt: new Date(now).toISOString(), settings: timing.parse(settings), records });
+  return JSON.stringify({
+    app: APP,
+    format: FORMAT,
+    exportedAt: new Date(now).toISOString(),
+    settings: timing.parse(settings),
+    records,
+  });
 }
 
 function parseJson(text: string): unknown {
@@ -35,25 +53,35 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch (cause) {
     const ours = text.slice(0, 100).includes(`"${APP}"`);
-    throw new PlayerError(ours ? "That backup is cut short or damaged. Export it again." : NOT_A_BACKUP, { cause });
+    throw new PlayerError(ours ? "That backup is cut short or damaged. Export it again." : NOT_A_BACKUP, {
+      cause,
+    });
   }
 }
 
 function versionOf(type: string, record: unknown): Version[] {
   const { data: fields } = isRecordType(type) ? schemas[type].safeParse(record) : {};
   const updatedAt = stamped.safeParse(record).data?.updatedAt;
-  return fields && updatedAt !== undefined ? [{ type, id: fields.id, updatedAt, data: { ...fields, updatedAt } }] : [];
+  return fields && updatedAt !== undefined
+    ? [{ type, id: fields.id, updatedAt, data: { ...fields, updatedAt } }]
+    : [];
 }
 
 export function readBackup(text: string): Backup {
   const json = parseJson(text);
   const format = header.safeParse(json).data?.format;
   if (!format) throw new PlayerError(NOT_A_BACKUP);
-  if (format > FORMAT) throw new PlayerError("That backup is from a newer version of Laceup. Update the app to restore it.");
+  if (format > FORMAT)
+    throw new PlayerError("That backup is from a newer version of Laceup. Update the app to restore it.");
   const { data } = body.safeParse(json);
   if (!data) throw new PlayerError("That backup is missing some of its parts. Export it again.");
   const tables = Object.entries(data.records);
   const versions = tables.flatMap(([type, records]) => records.flatMap((record) => versionOf(type, record)));
   const total = tables.reduce((sum, [, records]) => sum + records.length, 0);
-  return { exportedAt: Date.parse(data.exportedAt), settings: data.settings, versions, damaged: total - versions.length };
+  return {
+    exportedAt: Date.parse(data.exportedAt),
+    settings: data.settings,
+    versions,
+    damaged: total - versions.length,
+  };
 }

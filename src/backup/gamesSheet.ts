@@ -1,18 +1,24 @@
 import { availabilityOf, gamesInOrder, RESULTS, statusOf, teamOf, wallTimeOf } from "@/games";
+import { groupBy } from "@/lib/lists";
+import { cached } from "@/lib/memo";
 import { capitalize } from "@/lib/text";
 import { type Instant, isoTime } from "@/lib/time";
 import type { Game, Highlight, Tables } from "@/records";
 import { enteredStats, formatStat, rolesOf, sportById, type Stat } from "@/sports";
 import { seasonOn } from "@/teams";
 import { venueOf } from "@/venues";
-import { groupBy } from "@/lib/lists";
-import { cached } from "@/lib/memo";
 
 type Cell = string | number | null | undefined;
 type Row = Record<string, Cell>;
 type StatColumn = Pick<Stat, "key" | "label" | "type">;
 
-const STATUSES = { scheduled: "Scheduled", changed: "Changed", cancelled: "Cancelled", awaitingLog: "Not logged", logged: "Logged" };
+const STATUSES = {
+  scheduled: "Scheduled",
+  changed: "Changed",
+  cancelled: "Cancelled",
+  awaitingLog: "Not logged",
+  logged: "Logged",
+};
 const AVAILABILITIES = { unknown: null, in: "In", out: "Out" };
 
 /** What a spreadsheet would run. Such text gets a leading apostrophe; numbers are never text here. */
@@ -37,7 +43,11 @@ function gameCells(tables: Tables, game: Game, highlights: Highlight[], now: Ins
     Season: seasonOn(tables, team.id, day)?.name,
     Status: STATUSES[statusOf(tables, game, now)],
     Availability: AVAILABILITIES[availabilityOf(tables, game.id)],
-    Role: log && rolesOf(sport, team, log.roles).map(({ name }) => name).join(", "),
+    Role:
+      log &&
+      rolesOf(sport, team, log.roles)
+        .map(({ name }) => name)
+        .join(", "),
     Result: log?.result && RESULTS[log.result].name,
     "Our score": log?.ourScore,
     "Their score": log?.theirScore,
@@ -53,10 +63,16 @@ function gameCells(tables: Tables, game: Game, highlights: Highlight[], now: Ins
 export async function writeGamesSheet(tables: Tables, now: Instant): Promise<string> {
   const highlights = groupBy(tables.highlight.values(), ({ gameId }) => gameId);
   // A custom sport's own record also has the stats that the player has since hidden.
-  const statsOf = cached((sportId: string): readonly StatColumn[] => tables.sport.get(sportId)?.statDefs ?? enteredStats(sportById(tables, sportId)));
+  const statsOf = cached(
+    (sportId: string): readonly StatColumn[] =>
+      tables.sport.get(sportId)?.statDefs ?? enteredStats(sportById(tables, sportId)),
+  );
   const headers = new Set<string>(["Date"]);
   const data = gamesInOrder(tables).map((game) => {
-    const row = Object.assign(Object.create(null) as Row, gameCells(tables, game, highlights.get(game.id) ?? [], now));
+    const row = Object.assign(
+      Object.create(null) as Row,
+      gameCells(tables, game, highlights.get(game.id) ?? [], now),
+    );
     for (const stat of statsOf(teamOf(tables, game).sportId)) {
       const value = tables.log.get(game.id)?.stats[stat.key];
       if (typeof value !== "number") continue;

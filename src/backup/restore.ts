@@ -19,10 +19,15 @@ export type RestorePlan = {
 const isZip = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b;
 
 /** Reads a backup and compares it with this device. Nothing is changed. */
-export async function planRestore({ records, photoStore, clock }: Core, file: PickedFile): Promise<RestorePlan> {
+export async function planRestore(
+  { records, photoStore, clock }: Core,
+  file: PickedFile,
+): Promise<RestorePlan> {
   refuseOver(/\.zip$/i.test(file.name) ? "withPhotos" : "records", file.size);
   const bytes = await file.read();
-  const { json, photos } = isZip(bytes) ? (await import("./archive")).unpack(bytes) : { json: bytes, photos: new Map() };
+  const { json, photos } = isZip(bytes)
+    ? (await import("./archive")).unpack(bytes)
+    : { json: bytes, photos: new Map() };
   refuseOver("records", json.length);
   const { legacyHookDecode } = await import("@exodus/bytes/encoding-lite.js");
   const backup = readBackup(legacyHookDecode(json));
@@ -33,13 +38,18 @@ export async function planRestore({ records, photoStore, clock }: Core, file: Pi
   for (const version of backup.versions) {
     const current = held.get(keyOf(version));
     if (supersedes(version, current)) plan.news.push(version);
-    else if (current?.data === null) plan.deletedSince.push({ ...version, updatedAt: Math.max(clock.now(), current.updatedAt + 1) });
+    else if (current?.data === null)
+      plan.deletedSince.push({ ...version, updatedAt: Math.max(clock.now(), current.updatedAt + 1) });
   }
   return plan;
 }
 
 /** Merges a backup in. Whatever is newer on this device stays, and nothing is removed. */
-export async function restore({ records, settings, photoStore }: Core, plan: RestorePlan, bringBack: boolean): Promise<void> {
+export async function restore(
+  { records, settings, photoStore }: Core,
+  plan: RestorePlan,
+  bringBack: boolean,
+): Promise<void> {
   await records.merge(bringBack ? [...plan.news, ...plan.deletedSince] : plan.news, false);
   for (const id of photoIdsIn(records.store.getState())) {
     const jpeg = plan.photos.get(id);

@@ -17,8 +17,13 @@ const fields = schemas.game
 export type GameForm = z.input<typeof fields>;
 
 /** Only a game in the past may go without a time. */
-export const gameForm = (today: Day): typeof fields =>
-  fields.refine(({ day, time }) => time !== null || day < today, { path: ["time"], error: "Choose a time" });
+export const needingTime = <Fields extends z.ZodType<{ day: Day; time: TimeOfDay | null }>>(
+  form: Fields,
+  today: Day,
+): Fields =>
+  form.refine(({ day, time }) => time !== null || day < today, { path: ["time"], error: "Choose a time" });
+
+export const gameForm = (today: Day): typeof fields => needingTime(fields, today);
 
 export function gameFormOf(game: Game): GameForm {
   const { day, time } = wallTimeOf(game);
@@ -50,7 +55,8 @@ export const newGameForm = (
   notes: "",
 });
 
-const NOON: TimeOfDay = 12 * 60;
+/** Where a game with no time is put in its day. */
+export const NOON: TimeOfDay = 12 * 60;
 
 /** A start that the player left alone is kept exactly. One that they changed is no longer news of a move. */
 export function gameFromForm(

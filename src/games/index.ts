@@ -1,5 +1,6 @@
 export { changeGame, deleteGame, endGameNow, markViewed, saveGame, setAvailability } from "./commands";
 export { availabilityOf, dayOf, endOf, gameById, statusOf, teamOf, wallTimeOf } from "./facts";
+export { needingTime, NOON } from "./form";
 export {
   gamesInOrder,
   gamesOfTeam,

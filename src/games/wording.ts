@@ -1,6 +1,7 @@
 import { dotted, plural } from "@/lib/text";
 import { dayAt, daysBetween, type Formats, type Instant, MINUTE, type Moment, wallTimeAt } from "@/lib/time";
 import type { Game, GameLog, GameResult } from "@/records";
+import { setsWonAndLost } from "@/sports";
 
 import { endOf } from "./facts";
 
@@ -30,9 +31,15 @@ export const RESULTS = {
   forfeitL: { letter: "L", name: "Loss by forfeit", tint: "loss" },
 } as const satisfies Record<GameResult, object>;
 
-/** "5–3", or null unless both scores are known. */
-export const scoreOf = ({ ourScore, theirScore }: GameLog): string | null =>
-  ourScore === null || theirScore === null ? null : `${ourScore}–${theirScore}`;
+/** "5–3". Unless both scores are known, it is the sets won and lost, or null with no sets either. */
+export function scoreOf({
+  ourScore,
+  theirScore,
+  sets,
+}: Pick<GameLog, "ourScore" | "theirScore"> & Partial<Pick<GameLog, "sets">>): string | null {
+  if (ourScore !== null && theirScore !== null) return `${ourScore}–${theirScore}`;
+  return sets?.length ? Object.values(setsWonAndLost(sets)).join("–") : null;
+}
 
 /** Where a game was moved from: its old time, or its old date when that changed. */
 export function formerStart({ startAt, zone }: Game, movedFrom: Instant, formats: Formats): string {

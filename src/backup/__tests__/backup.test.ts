@@ -16,7 +16,8 @@ function picked({ name = "backup.json", content }) {
   return { name, mimeType: null, size: bytes.length, read: async () => bytes };
 }
 
-const restoreFrom = async (core, file, bringBack = false) => restore(core, await planRestore(core, picked(file)), bringBack);
+const restoreFrom = async (core, file, bringBack = false) =>
+  restore(core, await planRestore(core, picked(file)), bringBack);
 
 async function player() {
   const device = await testCore();
@@ -42,9 +43,13 @@ describe("restore", () => {
   it("brings photos too, also from a backup that was unpacked and zipped again", async () => {
     const [old, wiped] = [await player(), await testCore()];
     await old.core.photoStore.write(PHOTO_ID, Uint8Array.of(255, 216, 7));
-    await old.core.records.commit((draft) => draft.put("highlight", { id: "h", gameId: "first", photoId: PHOTO_ID, createdAt: draft.now }));
+    await old.core.records.commit((draft) =>
+      draft.put("highlight", { id: "h", gameId: "first", photoId: PHOTO_ID, createdAt: draft.now }),
+    );
     const files = Object.entries(unzipSync((await backupFile(old.core, true)).content));
-    await restoreFrom(wiped.core, { content: zipSync(Object.fromEntries(files.map(([path, bytes]) => [`My backup/${path}`, bytes]))) });
+    await restoreFrom(wiped.core, {
+      content: zipSync(Object.fromEntries(files.map(([path, bytes]) => [`My backup/${path}`, bytes]))),
+    });
     expect([...(await wiped.core.photoStore.read(PHOTO_ID))]).toEqual([255, 216, 7]);
   });
 
@@ -64,7 +69,9 @@ describe("restore", () => {
   it("reads a backup that an editor saved again as indented UTF-16", async () => {
     const { content } = await backupFile((await player()).core, false);
     const { core, tables } = await testCore();
-    await restoreFrom(core, { content: Buffer.from(`\uFEFF${JSON.stringify(JSON.parse(content), null, 2)}`, "utf16le") });
+    await restoreFrom(core, {
+      content: Buffer.from(`\uFEFF${JSON.stringify(JSON.parse(content), null, 2)}`, "utf16le"),
+    });
     expect(tables().game.size).toBe(2);
   });
 
@@ -100,25 +107,46 @@ describe("the spreadsheet", () => {
   it("has every game, with zero as 0 and an unknown stat as an empty cell", async () => {
     const { core } = await player();
     await core.records.commit((draft) => {
-      draft.put("log", { id: "first", result: "W", ourScore: 5, theirScore: 0, stats: { goals: 0, assists: null }, loggedAt: draft.now });
+      draft.put("log", {
+        id: "first",
+        result: "W",
+        ourScore: 5,
+        theirScore: 0,
+        stats: { goals: 0, assists: null },
+        loggedAt: draft.now,
+      });
       draft.put("log", { id: "second", stats: { assists: 2 }, loggedAt: draft.now });
     });
     expect(await rowsOf(core)).toMatchObject([
-      { Date: "2027-01-06", Time: "21:15", Opponent: "Otters", Result: "Win", "Their score": "0", Goals: "0", Assists: "" },
+      {
+        Date: "2027-01-06",
+        Time: "21:15",
+        Opponent: "Otters",
+        Result: "Win",
+        "Their score": "0",
+        Goals: "0",
+        Assists: "",
+      },
       { Date: "2027-01-13", Result: "", "Their score": "", Goals: "", Assists: "2" },
     ]);
   });
 
-  it.each(["=1+1", "+SUM(A1)", "-2+3", "@cmd", '=HYPERLINK("x",\n"y")'])("keeps %j as text", async (notes) => {
-    const { core } = await player();
-    await changeGame(core, "first", { notes });
-    expect((await rowsOf(core))[0].Notes).toBe(`'${notes}`);
-  });
+  it.each(["=1+1", "+SUM(A1)", "-2+3", "@cmd", '=HYPERLINK("x",\n"y")'])(
+    "keeps %j as text",
+    async (notes) => {
+      const { core } = await player();
+      await changeGame(core, "first", { notes });
+      expect((await rowsOf(core))[0].Notes).toBe(`'${notes}`);
+    },
+  );
 
   it("keeps a hidden custom stat, a negative figure and a label that a game's own column has", async () => {
     const { core } = await player();
     const stat = { type: "decimal", higherIsBetter: true, aggregate: "sum" };
-    const statDefs = [{ ...stat, key: "a", label: "Time" }, { ...stat, key: "b", label: "=Par", hidden: true }];
+    const statDefs = [
+      { ...stat, key: "a", label: "Time" },
+      { ...stat, key: "b", label: "=Par", hidden: true },
+    ];
     await core.records.commit((draft) => {
       draft.put("sport", { id: "golf", name: "Disc golf", isSetBased: false, hasDoubles: false, statDefs });
       draft.patch("team", "owls", { sportId: "golf" });

@@ -20,17 +20,41 @@ function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
       await attempt(make().then(shareFile), "Couldn't make the file. Check that this device has space.");
       setMaking(null);
     }
-    return <Button small icon="share-outline" label={kind} spokenLabel={`Export ${kind}`} busy={making === kind} onPress={share} />;
+    return (
+      <Button
+        small
+        icon="share-outline"
+        label={kind}
+        spokenLabel={`Export ${kind}`}
+        busy={making === kind}
+        onPress={share}
+      />
+    );
   }
 
   return (
     <Sheet title="Export" message="Your games are yours. Save them wherever you like." onClose={onClose}>
       <Rows>
-        <Row title="Full backup" detail="Everything, ready to restore" control={exportButton(withPhotos ? "ZIP" : "JSON", () => backupFile(core, withPhotos))} />
-        {photos > 0 && <SwitchRow title="Include photos" detail={plural(photos, "photo")} value={withPhotos} onChange={setWithPhotos} />}
+        <Row
+          title="Full backup"
+          detail="Everything, ready to restore"
+          control={exportButton(withPhotos ? "ZIP" : "JSON", () => backupFile(core, withPhotos))}
+        />
+        {photos > 0 && (
+          <SwitchRow
+            title="Include photos"
+            detail={plural(photos, "photo")}
+            value={withPhotos}
+            onChange={setWithPhotos}
+          />
+        )}
       </Rows>
       <Rows>
-        <Row title="Games and stats" detail="For any spreadsheet" control={exportButton("CSV", () => gamesSheetFile(core))} />
+        <Row
+          title="Games and stats"
+          detail="For any spreadsheet"
+          control={exportButton("CSV", () => gamesSheetFile(core))}
+        />
       </Rows>
     </Sheet>
   );
@@ -40,7 +64,12 @@ export function ExportRow(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Row icon="share-outline" title="Export" detail="A backup and a spreadsheet" onPress={() => setOpen(true)} />
+      <Row
+        icon="share-outline"
+        title="Export"
+        detail="A backup and a spreadsheet"
+        onPress={() => setOpen(true)}
+      />
       {open && <ExportSheet onClose={() => setOpen(false)} />}
     </>
   );

@@ -18,7 +18,12 @@ export function RestoreRow(): ReactElement {
 
   return (
     <>
-      <Row icon="archive-outline" title="Restore" detail="From a Laceup backup" onPress={() => attempt(choose(), "Couldn't open that file.")} />
+      <Row
+        icon="archive-outline"
+        title="Restore"
+        detail="From a Laceup backup"
+        onPress={() => attempt(choose(), "Couldn't open that file.")}
+      />
       {plan && <RestoreSheet plan={plan} onClose={() => setPlan(null)} />}
     </>
   );

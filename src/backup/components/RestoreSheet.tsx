@@ -17,7 +17,13 @@ export function RestoreSheet({ plan, onClose }: { plan: RestorePlan; onClose: ()
   const { backup, news, deletedSince, photos } = plan;
 
   async function merge(): Promise<void> {
-    if (!(await attempt(restore(core, plan, bringBack), "Couldn't finish restoring. Free some space and try again."))) return;
+    if (
+      !(await attempt(
+        restore(core, plan, bringBack),
+        "Couldn't finish restoring. Free some space and try again.",
+      ))
+    )
+      return;
     onClose();
     showToast("Backup restored");
   }
@@ -30,18 +36,34 @@ export function RestoreSheet({ plan, onClose }: { plan: RestorePlan; onClose: ()
       footer={<Button label="Restore" onPress={merge} />}
     >
       <Rows>
-        <Row icon="archive-outline" title={`Backup of ${formats.day(dayAt(backup.exportedAt, zone), "withYear")}`} detail={summaryOf(backup.versions)} />
+        <Row
+          icon="archive-outline"
+          title={`Backup of ${formats.day(dayAt(backup.exportedAt, zone), "withYear")}`}
+          detail={summaryOf(backup.versions)}
+        />
         <Row
           icon="sparkles-outline"
           tint="win"
           title="New to this device"
-          detail={dotted(news.length > 0 && summaryOf(news), photos.size > 0 && plural(photos.size, "photo")) || "Nothing"}
+          detail={
+            dotted(news.length > 0 && summaryOf(news), photos.size > 0 && plural(photos.size, "photo")) ||
+            "Nothing"
+          }
         />
         {deletedSince.length > 0 && (
-          <SwitchRow icon="arrow-undo-outline" tint="gold" title="Bring back what was deleted since" detail={summaryOf(deletedSince)} value={bringBack} onChange={setBringBack} />
+          <SwitchRow
+            icon="arrow-undo-outline"
+            tint="gold"
+            title="Bring back what was deleted since"
+            detail={summaryOf(deletedSince)}
+            value={bringBack}
+            onChange={setBringBack}
+          />
         )}
       </Rows>
-      {backup.damaged > 0 && <Notice title={`${plural(backup.damaged, "damaged entry", "damaged entries")} will be left out`} />}
+      {backup.damaged > 0 && (
+        <Notice title={`${plural(backup.damaged, "damaged entry", "damaged entries")} will be left out`} />
+      )}
     </Sheet>
   );
 }

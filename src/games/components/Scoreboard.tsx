@@ -8,21 +8,24 @@ import { dotted } from "@/lib/text";
 import type { Moment } from "@/lib/time";
 import type { Game, GameLog } from "@/records";
 import { useTables } from "@/records/hooks";
-import { sportById } from "@/sports";
+import { type Sport, sportById } from "@/sports";
 import { seasonOn } from "@/teams";
 
 import { dayOf, teamOf } from "../facts";
 import { numberInDay } from "../lists";
 import { countdownTo, RESULTS, scoreOf, startTimeOf } from "../wording";
 
-const DECIDED = { overtime: " in overtime", shootout: " in a shootout" };
-
-function standingOf(game: Game, log: GameLog | undefined, moment: Moment): ComponentProps<typeof Pill> {
+function standingOf(
+  game: Game,
+  log: GameLog | undefined,
+  sport: Sport,
+  moment: Moment,
+): ComponentProps<typeof Pill> {
   if (game.cancelled) return { label: "Cancelled", tint: "loss", icon: "close-circle-outline" };
   if (!log) return { label: countdownTo(game, moment), tint: "gold", icon: "time-outline" };
   if (!log.result) return { label: "Logged", tint: "muted" };
   const { name, tint } = RESULTS[log.result];
-  return { label: name + (log.decidedIn ? DECIDED[log.decidedIn] : ""), tint };
+  return { label: dotted(name, log.decidedIn && sport.deciders[log.decidedIn]), tint };
 }
 
 function Side({ name, color }: { name: string; color?: string }): ReactElement {
@@ -42,6 +45,7 @@ export function Scoreboard({ game }: { game: Game }): ReactElement {
   const formats = useFormats();
   const moment = useMoment();
   const team = teamOf(tables, game);
+  const sport = sportById(tables, team.sportId);
   const log = tables.log.get(game.id);
   const score = log && scoreOf(log);
   const time = startTimeOf(game, formats) ?? "";
@@ -50,12 +54,9 @@ export function Scoreboard({ game }: { game: Game }): ReactElement {
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Pill {...standingOf(game, log, moment)} />
+        <Pill {...standingOf(game, log, sport, moment)} />
         <Text variant="caption" className="shrink">
-          {dotted(
-            sportById(tables, team.sportId).name,
-            place ? `Game ${place}` : seasonOn(tables, team.id, dayOf(game))?.name,
-          )}
+          {dotted(sport.name, place ? `Game ${place}` : seasonOn(tables, team.id, dayOf(game))?.name)}
         </Text>
       </View>
       <View className="flex-row gap-1">

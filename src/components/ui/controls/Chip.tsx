@@ -12,18 +12,28 @@ type Props = {
   icon?: IconName;
   /** Given for a chip that is one of several choices. */
   selected?: boolean;
+  /** Several of the choices can be on at once. */
+  multiple?: boolean;
   /** For something that could be added. */
   dashed?: boolean;
   spokenLabel?: string;
 };
 
-export function Chip({ label, onPress, icon, selected, dashed = false, spokenLabel }: Props): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  selected,
+  multiple,
+  dashed = false,
+  spokenLabel,
+}: Props): ReactElement {
   const tone = selected ? "on-brand" : dashed ? "muted" : "brand";
   const look = selected ? "bg-brand" : dashed ? "border border-dashed border-muted" : "bg-brand-tint";
   return (
     <Touchable
       label={spokenLabel ?? label}
-      role={selected === undefined ? "button" : "radio"}
+      role={selected === undefined ? "button" : multiple ? "checkbox" : "radio"}
       aria-checked={selected}
       onPress={onPress}
       className="min-h-11 max-w-full justify-center py-1"

@@ -11,11 +11,11 @@ export function UnderlineTabs<Value>({ label, choices, value, onChange }: Choice
     <View className="border-b border-line">
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" aria-label={label} className="flex-row gap-5">
-          {choices.map((choice) => {
+          {choices.map((choice, index) => {
             const chosen = choice.value === value;
             return (
               <Touchable
-                key={choice.label}
+                key={index}
                 role="tab"
                 label={choice.label}
                 aria-selected={chosen}

@@ -11,6 +11,8 @@ export type TextBoxProps = Omit<TextInputProps, "value" | "onChange" | "onChange
   invalid?: boolean;
   /** For the one input that a screen is about. */
   large?: boolean;
+  /** With no box and no type of its own: `className` gives it both. */
+  bare?: boolean;
   ref?: Ref<TextInput>;
 };
 
@@ -21,6 +23,7 @@ export function TextBox({
   onChange,
   invalid,
   large,
+  bare,
   className,
   ...rest
 }: TextBoxProps): ReactElement {
@@ -36,10 +39,13 @@ export function TextBox({
       cursorColor={palette.brand}
       textAlignVertical={rest.multiline ? "top" : "center"}
       className={clsx(
-        "rounded-control bg-card px-4 py-3 font-regular text-ink focus:border-brand web:outline-none",
-        large ? "border-2 text-18" : "border text-16",
-        rest.multiline ? "min-h-24" : "min-h-[52px]",
-        invalid ? "border-loss" : "border-line",
+        "text-ink web:outline-none",
+        !bare && [
+          "rounded-control bg-card px-4 py-3 font-regular focus:border-brand",
+          large ? "border-2 text-18" : "border text-16",
+          rest.multiline ? "min-h-24" : "min-h-[52px]",
+          invalid ? "border-loss" : "border-line",
+        ],
         className,
       )}
       {...rest}
