@@ -1,1 +1,5 @@
-export const reminderRoutes = {};
+import { RemindersScreen } from "@/reminders/components";
+
+export const reminderRoutes = {
+  Reminders: { screen: RemindersScreen, linking: "reminders" },
+};

@@ -4,9 +4,13 @@ export const CHANNEL_NAMES = { reminders: "Game reminders", nudges: "Log nudges"
 export type Channel = keyof typeof CHANNEL_NAMES;
 export const CHANNELS = Object.keys(CHANNEL_NAMES) as Channel[];
 
+/** The two that every game is given ahead of time. */
+export const TIMED_KINDS = ["reminder", "nudge"] as const;
+
+export type TimedKind = (typeof TIMED_KINDS)[number];
 /** The kinds of notification that describe a game, and so can go stale. */
-export type GameKind = "reminder" | "nudge" | "moved";
-export type Kind = GameKind | "unsaved" | "last" | "test";
+export type GameKind = TimedKind | "moved";
+type Kind = GameKind | "unsaved" | "last" | "test";
 
 /** A game keeps its ids when it moves, so that its notifications are replaced in place. */
 export const idOf = (kind: Kind, gameId?: string): string => (gameId ? `${kind}:${gameId}` : kind);

@@ -8,7 +8,7 @@ import type { ReminderReconciler } from "./reconciler";
 const STORAGE_KEY = "reminders/asking";
 
 /** How far asking has got. "Postponed" means that the player closed our own sheet before the system's prompt. */
-export type Asking = "unasked" | "postponed" | "asked";
+type Asking = "unasked" | "postponed" | "asked";
 
 export type Permission = {
   /** Null until it has been read from storage. */

@@ -3,14 +3,12 @@ import { compareText } from "@/lib/lists";
 import { DAY, type Instant, MINUTE, type Moment } from "@/lib/time";
 import { type Game, LIMITS, type Settings, type Tables } from "@/records";
 
-import { type GameKind, idOf } from "./kinds";
+import { type GameKind, idOf, TIMED_KINDS } from "./kinds";
 import { type Content, contentOf, LAST_NOTICE } from "./wording";
 
 /** iOS holds 64. The rest is room for the last notice, for late ones and for those that the widget puts back. */
 const WINDOW = 48;
 const NUDGE_KEEPS_FOR = DAY;
-
-export const TIMED_KINDS = ["reminder", "nudge"] as const;
 
 /** Everything that a plan depends on. */
 export type Situation = { tables: Tables; settings: Settings; moment: Moment };

@@ -1,6 +1,5 @@
-import type { Game } from "@/records";
-
-export const GameRemindersSection = (_props: { game: Game }): null => null;
-export const ReminderBanners = (): null => null;
-export const RemindersRow = (): null => null;
-export const ReminderHost = (): null => null;
+export { GameRemindersSection } from "./GameRemindersSection";
+export { ReminderBanners } from "./ReminderBanners";
+export { ReminderHost } from "./ReminderHost";
+export { RemindersRow } from "./RemindersRow";
+export { RemindersScreen } from "./RemindersScreen";
