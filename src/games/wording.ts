@@ -38,7 +38,8 @@ export function scoreOf({
   sets,
 }: Pick<GameLog, "ourScore" | "theirScore"> & Partial<Pick<GameLog, "sets">>): string | null {
   if (ourScore !== null && theirScore !== null) return `${ourScore}–${theirScore}`;
-  return sets?.length ? Object.values(setsWonAndLost(sets)).join("–") : null;
+  const { won, lost } = setsWonAndLost(sets ?? []);
+  return won + lost > 0 ? `${won}–${lost}` : null;
 }
 
 /** Where a game was moved from: its old time, or its old date when that changed. */

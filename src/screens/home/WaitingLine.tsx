@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button, Crest, Row } from "@/components/ui";
-import { dayOf } from "@/games";
+import { dayOf, numberInDay } from "@/games";
 import { useFormats } from "@/lib/hooks";
 import { dotted } from "@/lib/text";
 import type { Game } from "@/records";
@@ -12,13 +12,14 @@ import { sportById } from "@/sports";
 export function WaitingLine({ game }: { game: Game }): ReactElement {
   const navigation = useNavigation();
   const tables = useTables();
-  const day = useFormats().relativeDay(dayOf(game));
+  const place = numberInDay(tables, game);
+  const day = dotted(useFormats().relativeDay(dayOf(game)), place !== null && `Game ${place}`);
   const team = tables.team.get(game.teamId);
   return (
     <Row
       leading={team && <Crest name={team.name} color={team.color} />}
       title={`vs ${game.opponent}`}
-      detail={dotted(day, team && sportById(tables, team.sportId).name)}
+      detail={dotted(day, place === null && team && sportById(tables, team.sportId).name)}
       onPress={() => navigation.navigate("Game", { gameId: game.id })}
       control={
         <Button

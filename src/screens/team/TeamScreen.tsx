@@ -13,13 +13,14 @@ import {
   Section,
   UnderlineTabs,
 } from "@/components/ui";
-import { endOf, gamesOfTeam } from "@/games";
-import { GamesByMonth } from "@/games/components";
-import { useMoment } from "@/lib/hooks";
-import { plural } from "@/lib/text";
+import { endOf, gamesOfTeam, startTimeOf } from "@/games";
+import { GameLine, GamesByMonth } from "@/games/components";
+import { useFormats, useMoment } from "@/lib/hooks";
+import { dotted, plural } from "@/lib/text";
 import type { Game, Team } from "@/records";
 import { useTables } from "@/records/hooks";
 import { useViewport } from "@/theme/hooks";
+import { venueOf } from "@/venues";
 
 import { AddGamesButton, AddGamesRows } from "../AddGames";
 import { SeasonsPanel } from "./SeasonsPanel";
@@ -37,7 +38,9 @@ export function TeamScreen({ team }: { team: Team }): ReactElement {
   const navigation = useNavigation();
   const { now } = useMoment();
   const { isTablet } = useViewport();
-  const games = gamesOfTeam(useTables(), team.id);
+  const tables = useTables();
+  const formats = useFormats();
+  const games = gamesOfTeam(tables, team.id);
   const [chosenTab, setTab] = useState<Tab>(team.archived ? "past" : "upcoming");
   const tab = isTablet && chosenTab === "seasons" ? "upcoming" : chosenTab;
   const seasons = <SeasonsPanel team={team} />;
@@ -87,6 +90,7 @@ export function TeamScreen({ team }: { team: Team }): ReactElement {
     >
       <GamesByMonth
         {...views[tab]}
+        renderGame={(game) => <GameLine game={game} detail={dotted(startTimeOf(game, formats), venueOf(tables, game)?.name)} />}
         aside={aside}
         header={
           <UnderlineTabs

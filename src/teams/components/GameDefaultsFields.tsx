@@ -4,12 +4,14 @@ import { useWatch } from "react-hook-form";
 import { Bound, CountField, FieldPair } from "@/components/ui";
 import { useTables } from "@/records/hooks";
 import { sportById } from "@/sports";
+import { TrackedStatsField } from "@/sports/components";
 import { VenueField } from "@/venues/components";
 
 import type { TeamFieldsProps } from "../hooks";
 
 export function GameDefaultsFields({ control }: TeamFieldsProps): ReactElement {
-  const { regulation } = sportById(useTables(), useWatch({ control, name: "team.sportId" }));
+  const sport = sportById(useTables(), useWatch({ control, name: "team.sportId" }));
+  const { regulation } = sport;
   return (
     <>
       <Bound control={control} name="team.defaultVenueId">
@@ -32,6 +34,7 @@ export function GameDefaultsFields({ control }: TeamFieldsProps): ReactElement {
           </Bound>
         )}
       </FieldPair>
+      <Bound control={control} name="team.untrackedStats">{(field) => <TrackedStatsField {...field} sport={sport} />}</Bound>
     </>
   );
 }
