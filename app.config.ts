@@ -55,6 +55,23 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    [
+      "expo-share-intent",
+      {
+        iosShareExtensionName: "Import to Laceup",
+        iosActivationRules: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+          NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+          NSExtensionActivationSupportsImageWithMaxCount: 20,
+          NSExtensionActivationSupportsFileWithMaxCount: 20,
+        },
+        preprocessorInjectJS:
+          "metas.renderedPage = document.contentType === 'text/html' ? document.documentElement.outerHTML : '';",
+        androidIntentFilters: ["text/*", "image/*", "application/*"],
+        androidMultiIntentFilters: ["image/*"],
+      },
+    ],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
     "expo-background-task",
   ],

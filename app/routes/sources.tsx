@@ -1,8 +1,10 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
 
-export const sourceRoutes = {
-  Import: {
-    screen: (_props: StaticScreenProps<{ teamId?: string } | undefined>): null => null,
-    linking: "import",
-  },
-};
+import { ImportScreen } from "@/sources/components";
+
+function ImportRoute({ route }: StaticScreenProps<{ teamId?: string } | undefined>): ReactElement {
+  return <ImportScreen teamId={route.params?.teamId} />;
+}
+
+export const sourceRoutes = { Import: { screen: ImportRoute, linking: "import" } };

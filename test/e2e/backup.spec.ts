@@ -5,11 +5,17 @@ import papa from "papaparse";
 import { button, choose, expect, launch, sheet, tab, test, text } from "./support/app";
 
 async function exported(page, kind) {
-  const [download] = await Promise.all([page.waitForEvent("download"), button(page, `Export ${kind}`).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    button(page, `Export ${kind}`).click(),
+  ]);
   return readFileSync(await download.path(), "utf8");
 }
 
-test("acceptance check 11: Export gives JSON and CSV files with every game, and the JSON restores", async ({ page, browser }) => {
+test("acceptance check 11: Export gives JSON and CSV files with every game, and the JSON restores", async ({
+  page,
+  browser,
+}) => {
   await launch(page, { path: "/settings", sample: 60 });
   await button(page, /^Export,/).click();
   const json = await exported(page, "JSON");

@@ -1,4 +1,17 @@
-import { addGame, button, expect, field, launch, launchWithTeam, pick, radio, setClock, sheet, test, text } from "./support/app";
+import {
+  addGame,
+  button,
+  expect,
+  field,
+  launch,
+  launchWithTeam,
+  pick,
+  radio,
+  setClock,
+  sheet,
+  test,
+  text,
+} from "./support/app";
 
 test("a game is added, edited, cancelled, restored and deleted by hand", async ({ page }) => {
   await launchWithTeam(page);
@@ -42,7 +55,9 @@ test("a game in progress can be called over, and then waits to be logged", async
 
 test("a venue with only a name asks once for its address", async ({ page }) => {
   await launch(page, { sample: true, path: "/upcoming" });
-  await button(page, /Sandlot Saints/).first().click();
+  await button(page, /Sandlot Saints/)
+    .first()
+    .click();
   await button(page, "Directions").click();
   await field(page, "Address").fill("5 Park Lane");
   await button(page, "Save and get directions").click();

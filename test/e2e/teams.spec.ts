@@ -1,4 +1,18 @@
-import { addGame, button, expect, field, inPanel, launch, launchWithTeam, pick, radio, sheet, tab, test, text } from "./support/app";
+import {
+  addGame,
+  button,
+  expect,
+  field,
+  inPanel,
+  launch,
+  launchWithTeam,
+  pick,
+  radio,
+  sheet,
+  tab,
+  test,
+  text,
+} from "./support/app";
 
 test("acceptance check 1: a fresh install offers Add team and Import, and no sign-in", async ({ page }) => {
   await launch(page, { notifications: "unasked" });

@@ -90,7 +90,9 @@ export function TeamScreen({ team }: { team: Team }): ReactElement {
     >
       <GamesByMonth
         {...views[tab]}
-        renderGame={(game) => <GameLine game={game} detail={dotted(startTimeOf(game, formats), venueOf(tables, game)?.name)} />}
+        renderGame={(game) => (
+          <GameLine game={game} detail={dotted(startTimeOf(game, formats), venueOf(tables, game)?.name)} />
+        )}
         aside={aside}
         header={
           <UnderlineTabs

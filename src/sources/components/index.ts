@@ -1,1 +1,2 @@
-export const IncomingShareHost = (): null => null;
+export { ImportScreen } from "./ImportScreen";
+export { IncomingShareHost } from "./IncomingShareHost";

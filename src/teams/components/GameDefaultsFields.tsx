@@ -34,7 +34,9 @@ export function GameDefaultsFields({ control }: TeamFieldsProps): ReactElement {
           </Bound>
         )}
       </FieldPair>
-      <Bound control={control} name="team.untrackedStats">{(field) => <TrackedStatsField {...field} sport={sport} />}</Bound>
+      <Bound control={control} name="team.untrackedStats">
+        {(field) => <TrackedStatsField {...field} sport={sport} />}
+      </Bound>
     </>
   );
 }

@@ -105,7 +105,16 @@ export async function addGame(page: Page, { opponent = "Otters", date = "2027-01
 }
 
 /** Taps something that opens the file or photo picker, and picks these. */
-export async function choose(opener: Locator, ...files: { name: string; content: string | Buffer; mimeType?: string }[]) {
+export async function choose(
+  opener: Locator,
+  ...files: { name: string; content: string | Buffer; mimeType?: string }[]
+) {
   const [chooser] = await Promise.all([opener.page().waitForEvent("filechooser"), opener.click()]);
-  await chooser.setFiles(files.map(({ name, content, mimeType = "application/octet-stream" }) => ({ name, mimeType, buffer: Buffer.from(content) })));
+  await chooser.setFiles(
+    files.map(({ name, content, mimeType = "application/octet-stream" }) => ({
+      name,
+      mimeType,
+      buffer: Buffer.from(content),
+    })),
+  );
 }

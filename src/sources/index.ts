@@ -1,0 +1,1 @@
+export { type Handover, handoverOfText } from "./handover";
