@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { PlayerError } from "@/lib/errors";
 import type { Grid, Progress, Scanner, Watch } from "@/readers";
 
-import type { Outcome, ScanRequest } from "./messages";
+import { CANCELLED, type Outcome, type ScanRequest } from "./messages";
 
 export type Job = ScanRequest & {
   id: number;
@@ -19,7 +19,7 @@ let lastId = 0;
 function run(request: ScanRequest, { onProgress, signal }: Watch): Promise<Grid[]> {
   return new Promise((resolve, reject) => {
     const id = ++lastId;
-    const cancel = (): void => finish({ refusal: "The import was cancelled." });
+    const cancel = (): void => finish({ refusal: CANCELLED });
     function finish(outcome: Outcome): void {
       signal?.removeEventListener("abort", cancel);
       jobs.setState((all) => all.filter((job) => job.id !== id), true);

@@ -9,3 +9,4 @@ export type Outcome = { grids: Grid[] } | { refusal: string };
 export type WorkerMessage = Outcome | { progress: Progress };
 
 export const READER_STOPPED = "The reader stopped before it was done. Try fewer pages or pictures at a time.";
+export const CANCELLED = "The import was cancelled.";

@@ -1,0 +1,2 @@
+export { default as SCANNER_FILES } from "./engine/files.json";
+export { createScanner } from "./engine/scanner";

@@ -1,0 +1,111 @@
+import { around, emOf, median, middleY, overlapX, type Piece, widthOf } from "../page";
+import { isUpright, type Line } from "./lines";
+import { cellOf, isWrapped, landmarksIn, repeatsItself, type Sheet, stacksOf } from "./stacks";
+
+/** What lies above a line: white space in ems, and perhaps a rule. */
+type Gap = { size: number; ruled: boolean };
+
+/** The lines from `start` up to `end`. */
+type Run = { start: number; end: number };
+
+/** From one baseline to the capitals below it, in ems: the most inside a row, and the least between whole lines. */
+const [WIDEST_LEADING, TIGHTEST_LEADING] = [1.25, 0.22];
+const MOST_LINES_IN_CELL = 5;
+
+const EDGE: Gap = { size: Infinity, ruled: false };
+
+function gapsOf({ lines, rules }: Sheet): Gap[] {
+  const level = rules.filter((rule) => !isUpright(rule));
+  return lines.map((line, index) => {
+    const above = lines[index - 1];
+    if (!above) return EDGE;
+    const phrases = [...above.phrases, ...line.phrases];
+    const between = level.filter((rule) => rule.top > middleY(above) && rule.top < middleY(line));
+    // An underline is no longer than its own words.
+    const ruledOff = phrases.filter((phrase) =>
+      between.some((rule) => overlapX(rule, phrase) > widthOf(phrase) / 2),
+    );
+    const ruled = ruledOff.length > 0.7 * phrases.length;
+    return { size: (line.top - above.bottom) / median(phrases.map(emOf)), ruled };
+  });
+}
+
+function splitWhere({ start, end }: Run, parts: (index: number) => boolean): Run[] {
+  const runs: Run[] = [];
+  for (let index = start; index < end; index++) {
+    if (index === start || parts(index)) runs.push({ start: index, end: index });
+    runs.at(-1)!.end++;
+  }
+  return runs;
+}
+
+const isDateHeading = ({ phrases }: Line, row: readonly Line[]): boolean =>
+  phrases.every((phrase) => landmarksIn(phrase).includes("date")) &&
+  phrases[0]!.left < around(row).left + 2 * emOf(phrases[0]!);
+
+/** Whether several lines are one row of a table or a list, in which some cells take more than a line. */
+function isOneRow({ start, end }: Run, gaps: readonly Gap[], sheet: Sheet): boolean {
+  if (end - start > 3 * MOST_LINES_IN_CELL) return false;
+  const lines = sheet.lines.slice(start, end);
+  const stacks = stacksOf(lines);
+  if (stacks.length < 2) return false;
+  if (stacks.some((stack) => stack.phrases.length > MOST_LINES_IN_CELL || repeatsItself(stack))) return false;
+
+  const inner = gaps.slice(start + 1, end).map(({ size }) => size);
+  const widest = Math.max(...inner);
+  if (widest < TIGHTEST_LEADING) return true;
+  if (inner[0]! >= TIGHTEST_LEADING && isDateHeading(lines[0]!, lines)) return false;
+
+  const outer = [gaps[start] ?? EDGE, gaps[end] ?? EDGE];
+  const hasGame = lines.some((line) => line.phrases.some((phrase) => landmarksIn(phrase).length > 0));
+  const isRagged = stacks.some(({ phrases }) => phrases.length < lines.length);
+  const standsApart = outer.every(({ size }) => size > widest + 0.2);
+  if (standsApart && (isRagged || lines[0]!.phrases.some(({ text }) => /\d/.test(text)))) return true;
+  if (
+    standsApart &&
+    stacks.some(
+      (stack) => landmarksIn(cellOf(stack, stacks, sheet)).length > stack.phrases.flatMap(landmarksIn).length,
+    )
+  )
+    return true;
+
+  const tall = stacks.filter(({ phrases }) => phrases.length > 1);
+  const isBoxed = outer.every(({ ruled, size }) => ruled || size > widest + 0.2);
+  const hasTail = hasGame && lines[0]!.phrases.length === stacks.length && tall.length <= stacks.length / 2;
+  return (
+    (isBoxed || (hasTail && tall[0] !== stacks[0])) &&
+    isRagged &&
+    tall.every((stack) => isWrapped(stack, stacks, sheet))
+  );
+}
+
+/** Parts a run at its widest gaps, again and again, until each part is one row. */
+function rowsIn(run: Run, gaps: readonly Gap[], sheet: Sheet): Run[] {
+  if (run.end - run.start === 1 || isOneRow(run, gaps, sheet)) return [run];
+  const widest = Math.max(...gaps.slice(run.start + 1, run.end).map(({ size }) => size));
+  const parts = splitWhere(run, (index) => !(gaps[index]!.size < widest - 0.15));
+  const rows: Run[] = [];
+  for (const row of parts.flatMap((part) => rowsIn(part, gaps, sheet))) {
+    // Where all lines are evenly spaced, the tail of a wrapped cell comes out as a row of its own.
+    const last = rows.at(-1);
+    if (last && row.end - row.start === 1 && isOneRow({ start: last.start, end: row.end }, gaps, sheet))
+      last.end = row.end;
+    else rows.push(row);
+  }
+  return rows;
+}
+
+/** The page's rows of cells. An empty row marks a break, such as the one between two cards. */
+export function rowsOf(sheet: Sheet): Piece[][] {
+  const gaps = gapsOf(sheet);
+  const runs = splitWhere(
+    { start: 0, end: gaps.length },
+    (index) => gaps[index]!.ruled || gaps[index]!.size > WIDEST_LEADING,
+  ).flatMap((run) => rowsIn(run, gaps, sheet));
+  const usual = median(runs.slice(1).map(({ start }) => gaps[start]!.size));
+  return runs.flatMap(({ start, end }) => {
+    const stacks = stacksOf(sheet.lines.slice(start, end));
+    const cells = stacks.map((stack) => cellOf(stack, stacks, sheet));
+    return start > 0 && gaps[start]!.size > 1.3 * usual + 0.6 ? [[], cells] : [cells];
+  });
+}
