@@ -3,6 +3,10 @@ const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
+const buildScanner = require("../scripts/buildScanner");
+
+buildScanner(__dirname);
+
 const root = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [root];

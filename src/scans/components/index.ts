@@ -1,1 +1,1 @@
-export const ScanHost = (): null => null;
+export { ScanHost } from "./ScanHost";
