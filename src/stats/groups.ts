@@ -1,9 +1,9 @@
 import { dayOf, gamesInOrder, gamesOfTeam, isUnnamed, teamOf } from "@/games";
 import { firstIndexWhere, groupBy } from "@/lib/lists";
-import { cached } from "@/lib/memo";
+import { cached, cachedPer } from "@/lib/memo";
 import { nameKey } from "@/lib/text";
 import { DAY, type Instant, utcMidnight } from "@/lib/time";
-import type { Game, Season, Tables } from "@/records";
+import { derived, type Game, type Season, type Tables } from "@/records";
 import { seasonOn } from "@/teams";
 import { venueOf } from "@/venues";
 
@@ -13,10 +13,10 @@ import { winLossOf, winLossText } from "./results";
 const keyOfName = cached(nameKey);
 const keyOfOpponent = cached((name: string) => (isUnnamed(name) ? null : nameKey(name)));
 
-const seasonOf = ({ game }: Pick<LoggedGame, "game">, tables: Tables): Season | undefined =>
+const seasonOf = ({ game }: Pick<LoggedGame, "game">, tables: Pick<Tables, "season">): Season | undefined =>
   seasonOn(tables, game.teamId, dayOf(game));
 
-type Reader = (logged: LoggedGame, tables: Tables) => string | null | undefined;
+type Reader = (logged: LoggedGame, tables: Pick<Tables, "season" | "venue">) => string | null | undefined;
 
 const GROUPINGS = {
   opponent: {
@@ -41,13 +41,20 @@ export type Grouping = keyof typeof GROUPINGS;
 /** The key of a venue, team or season is its id. A name is in its latest spelling. */
 export type Group = { key: string; name: string; games: LoggedGames };
 
+const grouped = derived(["season", "venue"], (tables) =>
+  cachedPer((games: LoggedGames) =>
+    cached((by: Grouping): readonly Group[] => {
+      const read: { key: Reader; name: Reader } = GROUPINGS[by];
+      return [...groupBy(games, (logged) => read.key(logged, tables))].flatMap(([key, members]) =>
+        key ? { key, name: read.name(members.at(-1) as LoggedGame, tables) ?? "", games: members } : [],
+      );
+    }),
+  ),
+);
+
 /** In the order of their first games. A game with no partner, venue, season or named opponent is left out. */
-export function groupGames(tables: Tables, games: LoggedGames, by: Grouping): Group[] {
-  const read: { key: Reader; name: Reader } = GROUPINGS[by];
-  return [...groupBy(games, (logged) => read.key(logged, tables))].flatMap(([key, members]) =>
-    key ? { key, name: read.name(members.at(-1) as LoggedGame, tables) ?? "", games: members } : [],
-  );
-}
+export const groupGames = (tables: Tables, games: LoggedGames, by: Grouping): readonly Group[] =>
+  grouped(tables)(games)(by);
 
 /** Looks only at the team's games around the season's dates. */
 export function gamesOfSeason(tables: Tables, season: Season): LoggedGames {

@@ -1,4 +1,5 @@
 export { type Career, careersIn, careersOf } from "./careers";
+export type { Bar } from "./charts";
 export {
   bestGames,
   countsTowards,
@@ -18,8 +19,9 @@ export {
   recordAgainstOpponent,
   recordInSeason,
 } from "./groups";
-export { headlineFigures } from "./headline";
+export { gameFigures, headlineFigures, knownHeadlines } from "./headline";
 export {
+  LOG_TABLES,
   loggedAmong,
   type LoggedGame,
   type LoggedGames,
@@ -28,6 +30,19 @@ export {
   teamsIn,
 } from "./loggedGames";
 export { countedStats, GAMES_PLAYED, milestonesOf } from "./milestones";
-export { type WinLoss, winLossNote, winLossOf, winLossText, winRateText } from "./results";
+export { recentForm, type WinLoss, winLossNote, winLossOf, winLossText, winRateText } from "./results";
+export { scoringStreakName, scoringStreaksIn, type StreakKind, winStreaksIn } from "./scope";
+export type { Selection } from "./selection";
 export { scoredAtLeast, type Streak, streaksOf, type StreakTest, streakText, wonOutright } from "./streaks";
-export { figureText, formulaText, gameNoun, perGameText, recordedText, valueText } from "./wording";
+export {
+  datesText,
+  figureCaption,
+  figurePhrase,
+  figureText,
+  formulaText,
+  gameNoun,
+  perGameText,
+  recordedText,
+  shortLabel,
+  valueText,
+} from "./wording";

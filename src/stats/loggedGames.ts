@@ -1,6 +1,6 @@
 import { gamesInOrder, teamOf } from "@/games";
 import { groupBy } from "@/lib/lists";
-import { cached } from "@/lib/memo";
+import { cached, cachedPer } from "@/lib/memo";
 import { derived, type Game, type GameLog, type Tables, type Team } from "@/records";
 import { type Played, playedOf, type Sport, sportById } from "@/sports";
 
@@ -36,4 +36,6 @@ export const loggedGamesOfTeam = (tables: LogTables, teamId: string): LoggedGame
   byTeam(tables).get(teamId) ?? [];
 
 /** The teams of these games, the one that played last first. */
-export const teamsIn = (games: LoggedGames): Team[] => [...new Set(games.map(({ team }) => team).reverse())];
+export const teamsIn = cachedPer((games: LoggedGames): readonly Team[] => [
+  ...new Set(games.map(({ team }) => team).reverse()),
+]);

@@ -1,5 +1,6 @@
 import { RESULTS } from "@/games";
 import { dotted, listOf, plural } from "@/lib/text";
+import type { GameLog, GameResult } from "@/records";
 import { type Played, WIN_RATE } from "@/sports";
 
 import { figureOf } from "./figures";
@@ -18,7 +19,7 @@ export type WinLoss = {
 };
 
 /** Forfeits count as wins and losses. A game with no result counts as nothing. */
-export function winLossOf(games: readonly Pick<Played, "log">[]): WinLoss {
+export function winLossOf(games: readonly { log: Pick<GameLog, "result" | "decidedIn"> }[]): WinLoss {
   const all = { W: 0, L: 0, T: 0 };
   const extra = { W: 0, L: 0, T: 0 };
   let forfeits = 0;
@@ -59,6 +60,12 @@ export function winLossNote({ extraWins, extraLosses, forfeits }: WinLoss): stri
   return dotted(extra.length > 0 && `${listOf(extra)} in OT/SO`, forfeits > 0 && plural(forfeits, "forfeit"));
 }
 
-/** The latest games that have a result, the earliest first. */
-export const recentForm = (games: LoggedGames, count: number = 5): LoggedGames =>
-  games.filter(({ log }) => log.result).slice(-count);
+/** The latest results, the earliest of them first. */
+export function recentForm(games: LoggedGames, count: number = 5): GameResult[] {
+  const results: GameResult[] = [];
+  for (let index = games.length - 1; index >= 0 && results.length < count; index--) {
+    const result = games[index]?.log.result;
+    if (result) results.unshift(result);
+  }
+  return results;
+}

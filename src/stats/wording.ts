@@ -1,8 +1,10 @@
-import { plural } from "@/lib/text";
-import { formatRate, formatStat, formatTotal, type Rate, type Sport } from "@/sports";
+import { dayOf, RESULTS, scoreOf } from "@/games";
+import { capitalize, plural } from "@/lib/text";
+import type { Formats } from "@/lib/time";
+import { formatRate, formatStat, formatTotal, type Rate, type Sport, statPhrase } from "@/sports";
 
 import { type Figure, isRate, type Measure } from "./figures";
-import { type LoggedGames, teamsIn } from "./loggedGames";
+import { type LoggedGame, type LoggedGames, teamsIn } from "./loggedGames";
 
 /** A figure over several games: 12, .357, 140.1. A yes/no stat gives a count, a share or a yes. */
 export function figureText({ measure, value }: Pick<Figure, "measure" | "value">): string {
@@ -43,3 +45,47 @@ export const recordedText = ({ recorded }: Pick<Figure, "recorded">, sport?: Spo
 /** The formula that was used for these games, or each of them where their teams keep different stats. */
 export const formulaText = (rate: Rate, games: LoggedGames): string =>
   [...new Set(teamsIn(games).map(({ untrackedStats }) => rate.formula(untrackedStats)))].join(", or ");
+
+/** "12 goals", ".357 AVG". */
+export function figurePhrase(figure: Figure): string {
+  const { measure, value } = figure;
+  if (isRate(measure)) return `${figureText(figure)} ${measure.abbr}`;
+  return measure.aggregate === "sum" && value !== null
+    ? statPhrase(measure, value)
+    : `${measure.label} ${figureText(figure)}`;
+}
+
+/** For a screen reader: "Goals, 10, 1.00 a game, 10 games recorded". */
+export const figureInWords = (figure: Figure, sport: Sport): string =>
+  [
+    figure.measure.label,
+    figure.value === null ? "unknown" : figureText(figure),
+    figureNote(figure, sport),
+    recordedText(figure, sport),
+  ]
+    .filter(Boolean)
+    .join(", ");
+
+/** "W 5–3", or as much of it as is known. */
+export const outcomeText = ({ log }: LoggedGame): string =>
+  [log.result && RESULTS[log.result].letter, scoreOf(log)].filter(Boolean).join(" ");
+
+/** "Oct 7 to Dec 9", from the first of these games to the last. */
+export function datesText(games: LoggedGames, formats: Formats): string {
+  const days = [...games.slice(0, 1), ...games.slice(-1)].map(({ game }) =>
+    formats.day(dayOf(game), "short"),
+  );
+  return [...new Set(days)].join(" to ");
+}
+
+const LONGEST_LABEL = 12;
+
+/** A rate with a long name goes by its letters. */
+export const shortLabel = (measure: Measure): string =>
+  isRate(measure) && measure.label.length > LONGEST_LABEL ? measure.abbr : measure.label;
+
+/** What stands under a figure: "Goal" under 1, "Goals" under 2. */
+export const figureCaption = ({ measure, value }: Figure): string =>
+  !isRate(measure) && measure.type === "count" && value === 1 && measure.label === capitalize(measure.many)
+    ? capitalize(measure.one)
+    : shortLabel(measure);

@@ -1,1 +1,2 @@
-export const CelebrationHost = (): null => null;
+export { AchievementsSection } from "./AchievementsSection";
+export { CelebrationHost } from "./CelebrationHost";

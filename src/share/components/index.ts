@@ -1,3 +1,4 @@
-import type { Game } from "@/records";
-
-export const ShareGameButton = (_props: { game: Game }): null => null;
+export { CardCrest, CardFigures, CardText, TeamBackdrop } from "./cardParts";
+export { ShareCard } from "./ShareCard";
+export { ShareGameButton } from "./ShareGameButton";
+export { ShareSheet } from "./ShareSheet";

@@ -1,0 +1,2 @@
+export { markAllCelebrated } from "./celebrations";
+export { achievementsIn } from "./derive";

@@ -1,0 +1,1 @@
+export { SeasonReviewScreen } from "./SeasonReviewScreen";

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { dayOf, RESULTS, scoreOf } from "@/games";
+import { useFormats } from "@/lib/hooks";
+import { dotted } from "@/lib/text";
+import { setScores } from "@/logs";
+import { gameFigures, type LoggedGame } from "@/stats";
+
+import { CardCrest, CardFigures, CardText } from "./cardParts";
+import { ShareCard } from "./ShareCard";
+
+function Side({ name, color }: { name: string; color?: string }): ReactElement {
+  return (
+    <View className="flex-1 items-center gap-2">
+      <CardCrest name={name} color={color} />
+      <CardText variant="detail" weight="semibold" className="max-w-full text-center">
+        {name}
+      </CardText>
+    </View>
+  );
+}
+
+/** A game's score and stat line. Notes, the venue and the partner's name stay private. */
+export function GameCard({ logged }: { logged: LoggedGame }): ReactElement {
+  const formats = useFormats();
+  const { game, log, team, sport } = logged;
+  const score = scoreOf(log) ?? "vs";
+  return (
+    <ShareCard team={team} heading={formats.day(dayOf(game), "withYear")}>
+      <View className="-mx-2 flex-row gap-1">
+        <Side name={team.name} color={team.color} />
+        <View className="h-14 justify-center">
+          <CardText variant={score.length > 5 ? "title" : score.length > 4 ? "figure" : "score"}>
+            {score}
+          </CardText>
+        </View>
+        <Side name={game.opponent} />
+      </View>
+      {log.result && (
+        <View className="self-center rounded-full bg-gold-fill px-4 py-1.5">
+          <CardText variant="label" tone="on-gold">
+            {dotted(RESULTS[log.result].name, log.decidedIn && sport.deciders[log.decidedIn])}
+          </CardText>
+        </View>
+      )}
+      {log.sets.length > 0 && <CardText variant="heading">{setScores(log)}</CardText>}
+      <CardFigures figures={gameFigures(logged)} />
+    </ShareCard>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { Chip } from "@/components/ui";
+import { dayOf } from "@/games";
+import { useFormats } from "@/lib/hooks";
+
+import { barsByGame, barsBySeason } from "../charts";
+import { type Figure, isRate } from "../figures";
+import type { Group } from "../groups";
+import { useOpenGames } from "../hooks";
+import type { Scope } from "../scope";
+import { selectionOf } from "../selection";
+import { ChartCard } from "./ChartCard";
+
+type Props = { scope: Scope; figures: readonly Figure[]; seasons: readonly Group[] };
+
+/** With no more bars than this, each has room for its date. */
+const DATED_BARS = 4;
+
+/** Charts by game and by season, of whichever of the figures is chosen. */
+export function Trends({ scope, figures, seasons }: Props): ReactElement | null {
+  const formats = useFormats();
+  const openGames = useOpenGames();
+  const [chosenKey, setChosenKey] = useState<string>();
+  const measures = figures.flatMap(({ measure, value }) => (value === null ? [] : measure));
+  const measure =
+    measures.find(({ key }) => key === chosenKey) ?? measures.find((one) => !isRate(one)) ?? measures[0];
+  if (!measure) return null;
+
+  const byGame = barsByGame(measure, scope.games);
+  const dates = scope.games.slice(-byGame.length).map(({ game }) => formats.day(dayOf(game), "short"));
+  const isDated = byGame.length <= DATED_BARS;
+  const open = (): void => openGames({ ...selectionOf(scope, measure.label), measureKey: measure.key });
+  return (
+    <View className="gap-3">
+      <ChartCard
+        title={`${measure.label} by game`}
+        bars={isDated ? byGame.map((bar, index) => ({ ...bar, label: dates[index] })) : byGame}
+        ends={isDated ? [] : [...dates.slice(0, 1), ...dates.slice(-1)]}
+        onPress={open}
+      />
+      {measures.length > 1 && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-my-1">
+          <View role="radiogroup" aria-label="Stat to chart" className="flex-row gap-2">
+            {measures.map(({ key, label }) => (
+              <Chip
+                key={key}
+                label={label}
+                selected={key === measure.key}
+                onPress={() => setChosenKey(key)}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      )}
+      {seasons.length > 1 && (
+        <ChartCard
+          title={`${measure.label} by season`}
+          bars={barsBySeason(measure, seasons)}
+          onPress={open}
+        />
+      )}
+    </View>
+  );
+}
