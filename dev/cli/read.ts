@@ -3,7 +3,7 @@ import { parseArgs } from "node:util";
 
 import { z } from "zod";
 
-import { doubtsOf, type Proposal, type ProposedGame } from "@/imports";
+import { asFirstImport, type Proposal, type ProposedGame } from "@/imports";
 import { PlayerError } from "@/lib/errors";
 import { fromIsoWallTime, instantOf, isoTime, isZone, type Moment, wallTimeAt } from "@/lib/time";
 
@@ -33,7 +33,7 @@ function rowOf(game: ProposedGame, moment: Moment): object {
     game.day === null || game.time === null
       ? game
       : wallTimeAt(instantOf(game.day, game.time, game.zone), moment.zone);
-  const doubts = doubtsOf(game, moment.now);
+  const { doubts } = game;
   return {
     date: day,
     time: time === null ? null : isoTime(time),
@@ -59,7 +59,7 @@ async function answer({ text, file, team = null, now, zone }: Request): Promise<
       ? readFile(file, moment, team)
       : readTyped(text ?? "", moment, team));
     const said = [...proposal.questions.map((question) => question.text), ...proposal.notices];
-    return { games: proposal.games.map((game) => rowOf(game, moment)), message: said.join(" ") || null };
+    return { games: asFirstImport(proposal.games, moment.now).map((game) => rowOf(game, moment)), message: said.join(" ") || null };
   } catch (error) {
     if (error instanceof PlayerError) return { games: [], message: error.message };
     throw error;

@@ -12,4 +12,6 @@ export const importBatch = z.object({
   origin: z.string().nullable().default(null),
   /** What the source called the player's team. */
   listedAs: z.string().nullable().default(null),
+  /** The earlier imports that were found to be the same source. */
+  follows: z.array(id).default([]),
 });

@@ -1,0 +1,101 @@
+import { PlayerError } from "@/lib/errors";
+import { groupBy } from "@/lib/lists";
+import { cached } from "@/lib/memo";
+import { momentOf } from "@/lib/time";
+import { type Committed, type Core, type Draft, stableId, type Team, UNTOUCHED } from "@/records";
+import { ensureVenue } from "@/venues";
+
+import { fieldsOf, type Scheduled } from "./differences";
+import { type Entry } from "./entries";
+import { type Import, reviewOf } from "./review";
+import type { AddedRow, MatchedRow, RemovedRow, ReviewRow } from "./rows";
+import { listedNameOf } from "./sources";
+
+export type Applied = { added: number; changed: number; removed: number };
+
+/**
+ * Every device derives the same id from the same row, so a schedule imported on two of them is one set of games.
+ * A game that has since been moved or renamed still holds its id, and the row then takes the next.
+ */
+function idFor(draft: Draft, teamId: string, entry: Entry): string {
+  const { day, time, opponentKey, repeat } = entry.unedited?.day ? entry.unedited : entry;
+  for (let attempt = 0; ; attempt++) {
+    const id = stableId("game", teamId, `${day} ${time}`, opponentKey, repeat, attempt);
+    if (!draft.get("game", id)) return id;
+  }
+}
+
+function add(draft: Draft, team: Team, importBatchId: string, { entry, stated, sourceSaid }: AddedRow): void {
+  const scheduled = { venueId: team.defaultVenueId, durationMin: team.gameLengthMin, ...stated } as Scheduled;
+  const game = {
+    ...scheduled,
+    id: idFor(draft, team.id, entry),
+    teamId: team.id,
+    zone: entry.zone,
+    timeKnown: entry.time !== null,
+    importBatchId,
+    sourceKey: entry.sourceKey,
+    imported: { ...scheduled, ...sourceSaid },
+  };
+  draft.put("game", game, entry.unedited ? draft.now : UNTOUCHED);
+}
+
+/** Takes the ticked rows of one game, and notes what the source now says about it. */
+function update(draft: Draft, rows: readonly MatchedRow[], isTaken: (row: ReviewRow) => boolean): void {
+  const { game, entry, stated, sourceSaid, doubts } = rows[0] as MatchedRow;
+  const taken = rows.filter(isTaken).flatMap(({ fields }) => fields);
+  if (taken.length === 0 && doubts.length > 0) return;
+  // News that was left unticked is not noted, or next time it would pass for the player's own edit.
+  const declined = rows.flatMap((row) => (isTaken(row) || row.held === "byHand" ? [] : row.fields));
+  const { opponent, startAt, durationMin, venueId, cancelled } = game.imported ?? game;
+  const before = { opponent, startAt, durationMin, venueId, cancelled };
+  const imported = { ...before, ...sourceSaid, ...fieldsOf(before, declined) };
+  const noted = { ...game, imported, sourceKey: entry.sourceKey ?? game.sourceKey };
+
+  if (taken.length > 0) {
+    const moved = { zone: entry.zone, timeKnown: true, movedFrom: game.timeKnown ? game.startAt : null };
+    draft.put("game", { ...noted, ...fieldsOf(stated, taken), ...(taken.includes("startAt") && moved) });
+  } else if (noted.sourceKey !== game.sourceKey || JSON.stringify(imported) !== JSON.stringify(game.imported)) {
+    draft.put("game", noted, UNTOUCHED);
+  }
+}
+
+function cancel(draft: Draft, { game: { id, imported } }: RemovedRow): void {
+  draft.patch("game", id, { cancelled: true, imported: imported && { ...imported, cancelled: true } });
+}
+
+/**
+ * Saves the rows that `isChosen` picks, in one transaction. They are matched again inside it, so that neither a
+ * second tap nor a sync that has just arrived can add a game twice.
+ */
+export const applyImport = (
+  { records, clock, newId }: Core,
+  subject: Import,
+  isChosen: (row: ReviewRow) => boolean,
+): Promise<Committed<Applied>> =>
+  records.commit((draft) => {
+    const team = draft.get("team", subject.teamId);
+    if (!team) throw new PlayerError("That team has been deleted, so nothing was imported.");
+    const { rows, follows } = reviewOf(draft.tables, momentOf(clock), subject);
+    const isTaken = (row: ReviewRow): boolean => row.tickable && isChosen(row);
+    const taken = rows.filter(isTaken);
+    const batchId = newId();
+    const keepVenue = cached((name: string) => ensureVenue(draft, name));
+    const applied = { added: 0, changed: 0, removed: 0 };
+
+    for (const row of taken) {
+      if (row.kind === "removed") cancel(draft, row);
+      else if (row.entry.venue !== null && (row.kind === "added" || row.fields.includes("venueId"))) keepVenue(row.entry.venue);
+      if (row.kind === "added") add(draft, team, batchId, row);
+      if (row.kind !== "unchanged") applied[row.kind]++;
+    }
+    const matched = rows.filter((row) => "fields" in row);
+    for (const ofGame of groupBy(matched, ({ game }) => game).values()) update(draft, ofGame, isTaken);
+
+    const { sourceType, origin, listedAs } = subject.proposal;
+    if (taken.length > 0 || (listedAs !== null && listedAs !== listedNameOf(draft.tables, team.id))) {
+      const batch = { id: batchId, teamId: team.id, createdAt: draft.now, itemCount: taken.length };
+      draft.put("importBatch", { ...batch, sourceType, origin, listedAs, follows });
+    }
+    return applied;
+  });

@@ -1,0 +1,91 @@
+import { gamesOfTeam } from "@/games";
+import { cached } from "@/lib/memo";
+import type { Moment } from "@/lib/time";
+import type { Game, Tables } from "@/records";
+import { venueIdFor } from "@/venues";
+
+import { differencesOf, statedBy } from "./differences";
+import { gapsIn, withDoubts } from "./doubts";
+import { type Edit, entriesOf, type Entry } from "./entries";
+import { match, type Matching } from "./matching";
+import type { Pair } from "./pairing";
+import type { Doubt, Proposal } from "./proposal";
+import type { AddedRow, MatchedRow, Move, RemovedRow, ReviewRow } from "./rows";
+import { inHomeZone } from "./travel";
+
+/** A proposal for one team, with what the player has settled about it so far. */
+export type Import = {
+  teamId: string;
+  proposal: Proposal;
+  /** By the key of the row. */
+  edits?: ReadonlyMap<string, Edit>;
+  /** The answers to "Same game, moved?", by the key of the new row. */
+  sameGame?: ReadonlyMap<string, boolean>;
+};
+
+export type Review = Pick<Matching, "span" | "follows"> & { rows: ReviewRow[] };
+
+const GUESSED: Doubt = {
+  about: "game",
+  reason: "The number of games that day has changed, so this was paired by the nearest time.",
+};
+
+/** Works out what an import would do, and saves nothing. */
+export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zone">, { teamId, proposal, edits, sameGame }: Import): Review {
+  const entries = entriesOf(inHomeZone(proposal.games, gamesOfTeam(tables, teamId), zone), edits);
+  const { pairs, moves, missing, span, follows } = match(tables, teamId, proposal.origin, entries);
+  const venueIdOf = cached((name: string) => venueIdFor(tables, name));
+
+  function readingOf(entry: Entry, game?: Game): Pick<AddedRow, "key" | "entry" | "stated" | "sourceSaid"> {
+    const stated = statedBy(entry, venueIdOf, game);
+    const sourceSaid = entry.unedited ? statedBy(entry.unedited, venueIdOf, game) : stated;
+    return { key: entry.key, entry, stated, sourceSaid };
+  }
+
+  function addedRow(entry: Entry, move: Move | null): AddedRow {
+    const gaps = gapsIn(entry, now);
+    const doubts = withDoubts(entry.doubts, gaps);
+    const [ticked, tickable] = [doubts.length === 0, gaps.length === 0];
+    return { ...readingOf(entry), kind: "added", doubts, move, ticked, tickable };
+  }
+
+  function matchedRows(entry: Entry, { game, guessed }: Pair, move: Move | null): MatchedRow[] {
+    const reading = readingOf(entry, game);
+    const { stated, sourceSaid } = reading;
+    const { news, byHand } = differencesOf(game, stated, now);
+    const chosen = entry.unedited !== null || move !== null;
+    const doubts = guessed && !chosen ? [...entry.doubts, GUESSED] : entry.doubts;
+    const row = { ...reading, game, doubts, move, held: null, ticked: false };
+    if (news.length + byHand.length === 0) return [{ ...row, kind: "unchanged", fields: [], tickable: false }];
+
+    // What the player has just entered or confirmed is not something to protect them from.
+    const kept = byHand.filter((field) => stated[field] === sourceSaid[field] && !(move && field === "startAt"));
+    const offered = [...news, ...byHand.filter((field) => !kept.includes(field))];
+    const change = { ...row, kind: "changed", tickable: true } as const;
+    const held = tables.log.has(game.id) ? "logged" : null;
+    const ticked = chosen || (!held && doubts.length === 0);
+    const rows: MatchedRow[] = [
+      { ...change, fields: offered, held, ticked },
+      { ...change, key: `by hand ${entry.key}`, fields: kept, held: "byHand", move: null },
+    ];
+    return rows.filter(({ fields }) => fields.length > 0);
+  }
+
+  const moveFrom = new Map<string, Move>();
+  const fromSource = entries.flatMap((entry): ReviewRow[] => {
+    const pair = pairs.get(entry.key);
+    if (pair) return matchedRows(entry, pair, null);
+    const from = moves.get(entry.key);
+    if (!from) return [addedRow(entry, null)];
+    const move = { from, to: entry, same: sameGame?.get(entry.key) ?? null };
+    moveFrom.set(from.id, move);
+    return move.same ? matchedRows(entry, { game: from, guessed: false }, move) : [addedRow(entry, move)];
+  });
+
+  const removed = missing.flatMap(({ game, covered }): RemovedRow[] => {
+    const move = moveFrom.get(game.id) ?? null;
+    if (move?.same) return [];
+    return [{ kind: "removed", key: game.id, game, covered, move, doubts: [], ticked: false, tickable: true }];
+  });
+  return { rows: [...fromSource, ...removed], span, follows };
+}

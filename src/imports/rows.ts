@@ -1,0 +1,45 @@
+import type { Game } from "@/records";
+
+import type { Field, Scheduled } from "./differences";
+import type { Entry } from "./entries";
+import type { Doubt } from "./proposal";
+
+/** "Same game, moved?", asked on both the missing game and the new row. Null until it is answered. */
+export type Move = { from: Game; to: Entry; same: boolean | null };
+
+type Shared = {
+  key: string;
+  /** Whether it starts ticked. */
+  ticked: boolean;
+  tickable: boolean;
+  doubts: readonly Doubt[];
+  move: Move | null;
+};
+
+type FromSource = Shared & {
+  entry: Entry;
+  stated: Partial<Scheduled>;
+  /** `stated` without the player's edit. */
+  sourceSaid: Partial<Scheduled>;
+};
+
+export type AddedRow = FromSource & { kind: "added" };
+
+/** A game that both the league and the player have changed gets a row for each, so that they are ticked apart. */
+export type MatchedRow = FromSource & {
+  kind: "changed" | "unchanged";
+  game: Game;
+  fields: readonly Field[];
+  /** Why a sure change starts unticked. */
+  held: "byHand" | "logged" | null;
+};
+
+/** `covered` when the game is within the dates of the import, so that its absence means something. */
+export type RemovedRow = Shared & { kind: "removed"; game: Game; covered: boolean };
+
+export type ReviewRow = AddedRow | MatchedRow | RemovedRow;
+
+/** The rows that the player has ticked or unticked, by key. */
+export type Ticks = ReadonlyMap<string, boolean>;
+
+export const isTicked = (row: ReviewRow, ticks: Ticks): boolean => row.tickable && (ticks.get(row.key) ?? row.ticked);
