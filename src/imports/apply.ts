@@ -2,11 +2,12 @@ import { PlayerError } from "@/lib/errors";
 import { groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
 import { momentOf } from "@/lib/time";
-import { type Committed, type Core, type Draft, stableId, type Team, UNTOUCHED } from "@/records";
+import { putLog } from "@/logs";
+import { type Committed, type Core, type Draft, type Game, stableId, type Team, UNTOUCHED } from "@/records";
 import { ensureVenue } from "@/venues";
 
 import { fieldsOf, type Scheduled } from "./differences";
-import { type Entry } from "./entries";
+import type { Entry } from "./entries";
 import { type Import, reviewOf } from "./review";
 import type { AddedRow, MatchedRow, RemovedRow, ReviewRow } from "./rows";
 import { listedNameOf } from "./sources";
@@ -25,7 +26,7 @@ function idFor(draft: Draft, teamId: string, entry: Entry): string {
   }
 }
 
-function add(draft: Draft, team: Team, importBatchId: string, { entry, stated, sourceSaid }: AddedRow): void {
+function add(draft: Draft, team: Team, importBatchId: string, { entry, stated, sourceSaid }: AddedRow): Game {
   const scheduled = { venueId: team.defaultVenueId, durationMin: team.gameLengthMin, ...stated } as Scheduled;
   const game = {
     ...scheduled,
@@ -37,7 +38,7 @@ function add(draft: Draft, team: Team, importBatchId: string, { entry, stated, s
     sourceKey: entry.sourceKey,
     imported: { ...scheduled, ...sourceSaid },
   };
-  draft.put("game", game, entry.unedited ? draft.now : UNTOUCHED);
+  return draft.put("game", game, entry.unedited ? draft.now : UNTOUCHED);
 }
 
 /** Takes the ticked rows of one game, and notes what the source now says about it. */
@@ -84,10 +85,15 @@ export const applyImport = (
     const applied = { added: 0, changed: 0, removed: 0 };
 
     for (const row of taken) {
-      if (row.kind === "removed") cancel(draft, row);
-      else if (row.entry.venue !== null && (row.kind === "added" || row.fields.includes("venueId"))) keepVenue(row.entry.venue);
-      if (row.kind === "added") add(draft, team, batchId, row);
       if (row.kind !== "unchanged") applied[row.kind]++;
+      if (row.kind === "removed") {
+        cancel(draft, row);
+        continue;
+      }
+      const { venue } = row.entry;
+      if (venue !== null && (row.kind === "added" || row.fields.includes("venueId"))) keepVenue(venue);
+      const { id } = row.kind === "added" ? add(draft, team, batchId, row) : row.game;
+      if (row.log) putLog(draft, { ...row.log, id }, UNTOUCHED);
     }
     const matched = rows.filter((row) => "fields" in row);
     for (const ofGame of groupBy(matched, ({ game }) => game).values()) update(draft, ofGame, isTaken);

@@ -1,3 +1,4 @@
+export { acceptAll } from "./accept";
 export { applyImport } from "./apply";
 export { asFirstImport } from "./entries";
 export type { Answers, Doubt, Proposal, ProposedGame, Question } from "./proposal";

@@ -1,4 +1,4 @@
-import { gamesOfTeam } from "@/games";
+import { availabilityOf, gamesOfTeam } from "@/games";
 import { cached } from "@/lib/memo";
 import type { Moment } from "@/lib/time";
 import type { Game, Tables } from "@/records";
@@ -7,6 +7,8 @@ import { venueIdFor } from "@/venues";
 import { differencesOf, statedBy } from "./differences";
 import { gapsIn, withDoubts } from "./doubts";
 import { type Edit, entriesOf, type Entry } from "./entries";
+import { type LogReading, NO_LOG, readLog } from "./gameLogs/cells";
+import type { LogPlan } from "./gameLogs/columns";
 import { match, type Matching } from "./matching";
 import type { Pair } from "./pairing";
 import type { Doubt, Proposal } from "./proposal";
@@ -21,6 +23,8 @@ export type Import = {
   edits?: ReadonlyMap<string, Edit>;
   /** The answers to "Same game, moved?", by the key of the new row. */
   sameGame?: ReadonlyMap<string, boolean>;
+  /** Given when the rows' results and stats are to be brought in as logs. */
+  logPlan?: LogPlan | null;
 };
 
 export type Review = Pick<Matching, "span" | "follows"> & { rows: ReviewRow[] };
@@ -31,7 +35,7 @@ const GUESSED: Doubt = {
 };
 
 /** Works out what an import would do, and saves nothing. */
-export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zone">, { teamId, proposal, edits, sameGame }: Import): Review {
+export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zone">, { teamId, proposal, edits, sameGame, logPlan }: Import): Review {
   const entries = entriesOf(inHomeZone(proposal.games, gamesOfTeam(tables, teamId), zone), edits);
   const { pairs, moves, missing, span, follows } = match(tables, teamId, proposal.origin, entries);
   const venueIdOf = cached((name: string) => venueIdFor(tables, name));
@@ -42,11 +46,18 @@ export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zo
     return { key: entry.key, entry, stated, sourceSaid };
   }
 
+  function logIn({ startAt, cancelled, extras }: Entry, game?: Game): LogReading {
+    const played = startAt !== null && startAt < now && !cancelled;
+    const settled = game && (game.cancelled || tables.log.has(game.id) || availabilityOf(tables, game.id) === "out");
+    return logPlan && played && !settled ? readLog(logPlan, extras) : NO_LOG;
+  }
+
   function addedRow(entry: Entry, move: Move | null): AddedRow {
     const gaps = gapsIn(entry, now);
-    const doubts = withDoubts(entry.doubts, gaps);
-    const [ticked, tickable] = [doubts.length === 0, gaps.length === 0];
-    return { ...readingOf(entry), kind: "added", doubts, move, ticked, tickable };
+    const { log, doubts: unread } = logIn(entry);
+    const doubts = [...withDoubts(entry.doubts, gaps), ...unread];
+    const [ticked, tickable] = [doubts.length === 0 || entry.unedited !== null, gaps.length === 0];
+    return { ...readingOf(entry), kind: "added", log, doubts, move, ticked, tickable };
   }
 
   function matchedRows(entry: Entry, { game, guessed }: Pair, move: Move | null): MatchedRow[] {
@@ -54,9 +65,10 @@ export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zo
     const { stated, sourceSaid } = reading;
     const { news, byHand } = differencesOf(game, stated, now);
     const chosen = entry.unedited !== null || move !== null;
-    const doubts = guessed && !chosen ? [...entry.doubts, GUESSED] : entry.doubts;
-    const row = { ...reading, game, doubts, move, held: null, ticked: false };
-    if (news.length + byHand.length === 0) return [{ ...row, kind: "unchanged", fields: [], tickable: false }];
+    const { log, doubts: unread } = logIn(entry, game);
+    const doubts = [...entry.doubts, ...(guessed && !chosen ? [GUESSED] : []), ...unread];
+    const row = { ...reading, game, log, doubts, move, held: null, ticked: false };
+    if (news.length + byHand.length === 0 && !log) return [{ ...row, kind: "unchanged", fields: [], tickable: false }];
 
     // What the player has just entered or confirmed is not something to protect them from.
     const kept = byHand.filter((field) => stated[field] === sourceSaid[field] && !(move && field === "startAt"));
@@ -66,9 +78,9 @@ export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zo
     const ticked = chosen || (!held && doubts.length === 0);
     const rows: MatchedRow[] = [
       { ...change, fields: offered, held, ticked },
-      { ...change, key: `by hand ${entry.key}`, fields: kept, held: "byHand", move: null },
+      { ...change, key: `by hand ${entry.key}`, fields: kept, held: "byHand", move: null, log: null },
     ];
-    return rows.filter(({ fields }) => fields.length > 0);
+    return rows.filter((one) => one.fields.length > 0 || one.log);
   }
 
   const moveFrom = new Map<string, Move>();

@@ -2,6 +2,7 @@ import type { Game } from "@/records";
 
 import type { Field, Scheduled } from "./differences";
 import type { Entry } from "./entries";
+import type { ImportedLog } from "./gameLogs/cells";
 import type { Doubt } from "./proposal";
 
 /** "Same game, moved?", asked on both the missing game and the new row. Null until it is answered. */
@@ -21,6 +22,8 @@ type FromSource = Shared & {
   stated: Partial<Scheduled>;
   /** `stated` without the player's edit. */
   sourceSaid: Partial<Scheduled>;
+  /** The log that ticking it would write. */
+  log: ImportedLog | null;
 };
 
 export type AddedRow = FromSource & { kind: "added" };

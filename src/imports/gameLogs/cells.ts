@@ -1,0 +1,71 @@
+import { deriveResult } from "@/logs";
+import { type GameLog, LIMITS } from "@/records";
+
+import type { Doubt } from "../proposal";
+import { isBlank, type LogPlan, type Meaning, readCount, readStat } from "./columns";
+import { readOutcome } from "./outcome";
+
+export type ImportedLog = Omit<GameLog, "id" | "updatedAt" | "loggedAt" | "resultOverridden">;
+
+/** A cell that can't be read is left unknown, and its row is flagged. */
+export type LogReading = { log: ImportedLog | null; doubts: readonly Doubt[] };
+
+export const NO_LOG: LogReading = { log: null, doubts: [] };
+
+const SAT_OUT = /^\s*(dnp|did not (play|dress)|didn['’]?t play|inactive|absent|injured|scratch(ed)?)\b/i;
+
+type Building = ImportedLog & { forfeit: boolean; scoresInOneCell: boolean };
+
+function takeOutcome(log: Building, cell: string, asSets: boolean): boolean {
+  const outcome = readOutcome(cell);
+  if (!outcome) return false;
+  const { scores, ...verdict } = outcome;
+  if (scores.some(({ our, their }) => Math.max(our, their) > LIMITS.score) || log.sets.length + scores.length > LIMITS.sets) return false;
+  Object.assign(log, verdict);
+  if (asSets || scores.length > 1) log.sets.push(...scores);
+  else if (scores[0] && log.ourScore === null) Object.assign(log, { ourScore: scores[0].our, theirScore: scores[0].their, scoresInOneCell: true });
+  return true;
+}
+
+/** Puts one cell into the log, or says that it can't. */
+function take(log: Building, meaning: Meaning, header: string, cell: string): boolean {
+  if (meaning === "outcome" || meaning === "sets") return takeOutcome(log, cell, meaning === "sets");
+  if (meaning === "partner") {
+    log.partner = cell.trim().slice(0, LIMITS.name);
+    return true;
+  }
+  const isScore = typeof meaning === "string";
+  const value = (isScore ? readCount(cell) : readStat(meaning, header, cell)) ?? null;
+  if (value === null || (isScore && value > LIMITS.score)) return false;
+  if (isScore) Object.assign(log, { [meaning]: value, scoresInOneCell: false });
+  else log.stats[meaning.key] = value;
+  return true;
+}
+
+function finished({ forfeit, scoresInOneCell, ...log }: Building): ImportedLog {
+  const derived = deriveResult(log);
+  const result = log.result ?? derived;
+  // Many people write the winner's score first, so "L 5-3" was lost 3–5.
+  const reversed = scoresInOneCell && result !== derived && result !== "T";
+  return {
+    ...log,
+    ...(reversed && { ourScore: log.theirScore, theirScore: log.ourScore }),
+    result: forfeit && (result === "W" || result === "L") ? `forfeit${result}` : result,
+  };
+}
+
+/** The log in a row's cells. Blanks stay unknown, and a row with nothing else has no log. */
+export function readLog({ role, meanings }: LogPlan, cells: Readonly<Record<string, string>> = {}): LogReading {
+  const filled = Object.entries(cells).filter(([header, cell]) => meanings.has(header) && !isBlank(cell));
+  if (filled.some(([, cell]) => SAT_OUT.test(cell))) return NO_LOG;
+  const log: Building = {
+    ...{ ourScore: null, theirScore: null, result: null, decidedIn: null, partner: null },
+    ...{ roles: [role.id], stats: {}, sets: [], forfeit: false, scoresInOneCell: false },
+  };
+  const doubts: Doubt[] = [];
+  for (const [header, cell] of filled) {
+    if (!take(log, meanings.get(header) as Meaning, header, cell))
+      doubts.push({ about: "game", reason: `Couldn't read “${cell.slice(0, 40)}” under ${header}, so it stays unknown.` });
+  }
+  return { log: doubts.length < filled.length ? finished(log) : null, doubts };
+}

@@ -1,0 +1,129 @@
+import type { Team } from "@/records";
+import { parseStat, type Role, rolesOf, type Sport, type Stat } from "@/sports";
+
+import type { ProposedGame } from "../proposal";
+import { readOutcome } from "./outcome";
+
+/** The parts of a log beside its stats, each with the headers that it goes by. */
+export const LOG_PARTS = {
+  outcome: {
+    label: "Result or score",
+    headers: /^((team|game|match|final)?(result|score)s?|rslt|res|w\/?l(\/?[td])?|win\/?loss|outcome|final|decided(in)?|ot(\/?so)?)$/,
+  },
+  ourScore: { label: "Our score", headers: /^((our|my)(score|goals|runs|points)|us|ours|(goals|runs|points|score)?for|[grp]f|rs)$/ },
+  theirScore: {
+    label: "Their score",
+    headers: /^((their|opp|opponents?)(score|goals|runs|points)|them|theirs|(goals|runs|points|score)?against|[grp]a)$/,
+  },
+  sets: { label: "Set scores", headers: /^(sets|(set|game)(scores|\d))$/ },
+  partner: { label: "Partner", headers: /^((doubles)?partner|(played)?with)$/ },
+} as const;
+
+type LogPart = keyof typeof LOG_PARTS;
+export type Meaning = LogPart | Stat;
+
+export type Column = { header: string; /** Those that aren't blank. */ cells: string[] };
+
+/** Which column is which stat or result. A column that is not in `meanings` is left out. */
+export type LogPlan = { role: Role; meanings: ReadonlyMap<string, Meaning> };
+
+const COUNT = { type: "count" } as const;
+
+export const isBlank = (cell: string): boolean => parseStat(COUNT, cell) === null;
+export const readCount = (cell: string): number | null | undefined => parseStat(COUNT, cell);
+
+export function columnsOf(games: readonly ProposedGame[]): Column[] {
+  const columns = new Map<string, Column>();
+  for (const { extras = {} } of games) {
+    for (const [header, cell] of Object.entries(extras)) {
+      if (!columns.has(header)) columns.set(header, { header, cells: [] });
+      if (!isBlank(cell)) columns.get(header)?.cells.push(cell);
+    }
+  }
+  return [...columns.values()].filter(({ cells }) => cells.length > 0);
+}
+
+export function meaningsIn(sport: Sport, role: Role): Meaning[] {
+  const parts = (Object.keys(LOG_PARTS) as LogPart[]).filter(
+    (part) => (part !== "sets" || sport.setNoun !== null) && (part !== "partner" || sport.hasDoubles),
+  );
+  return [...role.main, ...role.further, ...parts];
+}
+
+export const labelOf = (meaning: Meaning): string => (typeof meaning === "string" ? LOG_PARTS[meaning] : meaning).label;
+
+const SECONDS = /(^|[^a-z])sec(ond)?s?(?![a-z])/i;
+
+/** A bare number is minutes, unless its header says seconds. */
+export function readStat(stat: Stat, header: string, cell: string): number | null | undefined {
+  const seconds = stat.type === "time" && SECONDS.test(header) ? parseStat({ type: "decimal" }, cell) : undefined;
+  return seconds ?? parseStat(stat, cell);
+}
+
+const plain = (name: string): string => name.toLowerCase().replace(/[^\p{L}\p{N}+%/]/gu, "");
+
+function isNamed(meaning: Meaning, header: string): boolean {
+  const bare = header.replace(/^my[\s_]+|\s*\(.*\)$/gi, "");
+  if (typeof meaning === "string") return LOG_PARTS[meaning].headers.test(plain(header));
+  const spellings = [header, bare, bare.replace(SECONDS, "$1minutes")].map(plain);
+  const { key, label, abbr, one, many, aliases } = meaning;
+  return [key, label, abbr, one, many, ...aliases].some((name) => spellings.includes(plain(name)));
+}
+
+/** Enough cells to tell what a column holds. */
+const SAMPLE = 200;
+
+function fits(meaning: Meaning, { header, cells }: Column): boolean {
+  const reads = (cell: string): unknown => {
+    if (typeof meaning !== "string") return readStat(meaning, header, cell);
+    if (meaning === "partner") return cell;
+    return meaning === "outcome" || meaning === "sets" ? readOutcome(cell) : readCount(cell);
+  };
+  const sample = cells.slice(0, SAMPLE);
+  return sample.filter((cell) => reads(cell) !== undefined).length > sample.length / 2;
+}
+
+/** A figure that only ever climbs, in either order of the rows, is a total so far and not one game's. */
+function isRunning({ cells }: Column): boolean {
+  const values = cells.map(Number);
+  const steps = values.slice(1).map((value, index) => Math.sign(value - (values[index] as number))).filter((step) => step !== 0);
+  return steps.length >= 5 && steps.every((step) => step === steps[0]);
+}
+
+/** A column of wins and losses is known by its cells, whatever stands above it. */
+const holdsResults = ({ cells }: Column): boolean =>
+  cells.slice(0, SAMPLE).every((cell) => readOutcome(cell)?.result) && cells.some((cell) => !/^\s*[wtd]\s*$/i.test(cell));
+
+/** A result may be spread over several columns, and so may the sets. Anything else has one. */
+const isShared = (meaning: Meaning): boolean => meaning === "outcome" || meaning === "sets";
+
+export function planFor(sport: Sport, role: Role, columns: readonly Column[]): LogPlan {
+  const meanings = new Map<string, Meaning>();
+  const free = new Set(meaningsIn(sport, role));
+  for (const column of columns) {
+    const meaning = [...free].find((one) => isNamed(one, column.header) && fits(one, column));
+    if (!meaning || isRunning(column)) continue;
+    meanings.set(column.header, meaning);
+    if (!isShared(meaning)) free.delete(meaning);
+  }
+  const results = columns.filter(holdsResults);
+  if (results[0] && !results.some(({ header }) => meanings.has(header))) meanings.set(results[0].header, "outcome");
+  return { role, meanings };
+}
+
+/** The plan that explains the most columns, in the team's own role where several do. Null when none does. */
+export function proposePlan(sport: Sport, team: Team, columns: readonly Column[]): LogPlan | null {
+  const plans = [...new Set([...rolesOf(sport, team), ...sport.roles])].map((role) => planFor(sport, role, columns));
+  const best = plans.reduce((first, plan) => (plan.meanings.size > first.meanings.size ? plan : first));
+  return best.meanings.size > 0 ? best : null;
+}
+
+/** Gives a column a meaning, which the column that had it loses, or leaves it out. */
+export function withMeaning(plan: LogPlan, header: string, meaning: Meaning | null): LogPlan {
+  const others = [...plan.meanings].filter(([name, held]) => name !== header && (held !== meaning || isShared(held)));
+  return { ...plan, meanings: new Map(meaning ? [...others, [header, meaning]] : others) };
+}
+
+/** A league's scores don't say whether the player was there. Their own stats do. */
+export const hasOwnStats = ({ meanings }: LogPlan): boolean =>
+  [...meanings.values()].some((meaning) => typeof meaning !== "string" || meaning === "partner");
