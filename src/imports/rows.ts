@@ -46,3 +46,7 @@ export type ReviewRow = AddedRow | MatchedRow | RemovedRow;
 export type Ticks = ReadonlyMap<string, boolean>;
 
 export const isTicked = (row: ReviewRow, ticks: Ticks): boolean => row.tickable && (ticks.get(row.key) ?? row.ticked);
+
+/** Where a row is listed. A missing game beyond the import's dates is folded away, unless it seems to have moved. */
+export const sectionOf = (row: ReviewRow): ReviewRow["kind"] | "beyond" =>
+  row.kind === "removed" && !row.covered && !row.move ? "beyond" : row.kind;
