@@ -59,7 +59,10 @@ async function answer({ text, file, team = null, now, zone }: Request): Promise<
       ? readFile(file, moment, team)
       : readTyped(text ?? "", moment, team));
     const said = [...proposal.questions.map((question) => question.text), ...proposal.notices];
-    return { games: asFirstImport(proposal.games, moment.now).map((game) => rowOf(game, moment)), message: said.join(" ") || null };
+    return {
+      games: asFirstImport(proposal.games, moment.now).map((game) => rowOf(game, moment)),
+      message: said.join(" ") || null,
+    };
   } catch (error) {
     if (error instanceof PlayerError) return { games: [], message: error.message };
     throw error;

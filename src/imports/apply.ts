@@ -43,11 +43,13 @@ function add(draft: Draft, team: Team, importBatchId: string, { entry, stated, s
 
 /** Takes the ticked rows of one game, and notes what the source now says about it. */
 function update(draft: Draft, rows: readonly MatchedRow[], isTaken: (row: ReviewRow) => boolean): void {
-  const { game, entry, stated, sourceSaid, doubts } = rows[0] as MatchedRow;
+  const { game, entry, stated, sourceSaid, guessed } = rows[0] as MatchedRow;
   const taken = rows.filter(isTaken).flatMap(({ fields }) => fields);
-  if (taken.length === 0 && doubts.length > 0) return;
-  // News that was left unticked is not noted, or next time it would pass for the player's own edit.
-  const declined = rows.flatMap((row) => (isTaken(row) || row.held === "byHand" ? [] : row.fields));
+  if (taken.length === 0 && entry.doubts.length > 0) return;
+  // Sure news that was left unticked is not noted, so it is offered again. A guess that was turned down is.
+  const declined = rows.flatMap((row) =>
+    isTaken(row) || guessed || row.held === "byHand" ? [] : row.fields,
+  );
   const { opponent, startAt, durationMin, venueId, cancelled } = game.imported ?? game;
   const before = { opponent, startAt, durationMin, venueId, cancelled };
   const imported = { ...before, ...sourceSaid, ...fieldsOf(before, declined) };
@@ -56,7 +58,10 @@ function update(draft: Draft, rows: readonly MatchedRow[], isTaken: (row: Review
   if (taken.length > 0) {
     const moved = { zone: entry.zone, timeKnown: true, movedFrom: game.timeKnown ? game.startAt : null };
     draft.put("game", { ...noted, ...fieldsOf(stated, taken), ...(taken.includes("startAt") && moved) });
-  } else if (noted.sourceKey !== game.sourceKey || JSON.stringify(imported) !== JSON.stringify(game.imported)) {
+  } else if (
+    noted.sourceKey !== game.sourceKey ||
+    JSON.stringify(imported) !== JSON.stringify(game.imported)
+  ) {
     draft.put("game", noted, UNTOUCHED);
   }
 }

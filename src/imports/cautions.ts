@@ -9,7 +9,12 @@ import type { ReviewRow } from "./rows";
 export type Caution = { clash: Game | null; outsideSeason: boolean };
 
 /** By the key of each row that adds or moves a game and has something to say. */
-export function cautionsOf(tables: Tables, team: Team, rows: readonly ReviewRow[], now: Instant): Map<string, Caution> {
+export function cautionsOf(
+  tables: Tables,
+  team: Team,
+  rows: readonly ReviewRow[],
+  now: Instant,
+): Map<string, Caution> {
   // The league's own games may follow each other more closely than the team's usual length.
   const listed = new Set(rows.flatMap((row) => ("fields" in row ? row.game.id : [])));
   const hasSeasons = seasonsOf(tables, team.id).length > 0;
@@ -20,8 +25,10 @@ export function cautionsOf(tables: Tables, team: Team, rows: readonly ReviewRow[
     if (day === null || startAt === null || cancelled) continue;
     const usualLength = row.kind === "added" ? team.gameLengthMin : row.game.durationMin;
     const end = endOf({ startAt, durationMin: durationMin ?? usualLength });
-    const near = time !== null && end > now ? gamesStarting(tables, startAt - LIMITS.minutes * MINUTE, end) : [];
-    const clash = near.find((game) => endOf(game) > startAt && !listed.has(game.id) && isOpen(tables, game)) ?? null;
+    const near =
+      time !== null && end > now ? gamesStarting(tables, startAt - LIMITS.minutes * MINUTE, end) : [];
+    const clash =
+      near.find((game) => endOf(game) > startAt && !listed.has(game.id) && isOpen(tables, game)) ?? null;
     const outsideSeason = hasSeasons && !seasonOn(tables, team.id, day);
     if (clash || outsideSeason) cautions.set(row.key, { clash, outsideSeason });
   }

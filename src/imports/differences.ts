@@ -17,7 +17,8 @@ export const fieldsOf = (values: Partial<Scheduled>, fields: readonly Field[]): 
 export function statedBy(entry: Entry, venueIdOf: (name: string) => string, game?: Game): Partial<Scheduled> {
   const { time, startAt, opponent, venue, durationMin, cancelled } = entry;
   const stated: Partial<Scheduled> = { cancelled };
-  if (opponent !== null && !(game && opponent !== game.opponent && isUnnamed(opponent))) stated.opponent = opponent;
+  if (opponent !== null && !(game && opponent !== game.opponent && isUnnamed(opponent)))
+    stated.opponent = opponent;
   if (startAt !== null && !(game && time === null)) stated.startAt = startAt;
   if (venue !== null) stated.venueId = venueIdOf(venue);
   if (durationMin !== null) stated.durationMin = durationMin;
@@ -25,7 +26,8 @@ export function statedBy(entry: Entry, venueIdOf: (name: string) => string, game
 }
 
 const agree = (field: Field, game: Game, other: Partial<Scheduled>): boolean =>
-  game[field] === other[field] || (field === "opponent" && nameKey(game.opponent) === nameKey(other.opponent ?? ""));
+  game[field] === other[field] ||
+  (field === "opponent" && nameKey(game.opponent) === nameKey(other.opponent ?? ""));
 
 /** All that is filled in on a game that no schedule has listed is the player's own. */
 function isSetByHand(field: Field, game: Game): boolean {
@@ -34,8 +36,13 @@ function isSetByHand(field: Field, game: Game): boolean {
 }
 
 /** The fields in which a game and its row differ: the league's news, and what the player set by hand. */
-export function differencesOf(game: Game, stated: Partial<Scheduled>, now: Instant): { news: Field[]; byHand: Field[] } {
-  const differs = (field: Field): boolean => !agree(field, game, stated) || (field === "startAt" && !game.timeKnown);
+export function differencesOf(
+  game: Game,
+  stated: Partial<Scheduled>,
+  now: Instant,
+): { news: Field[]; byHand: Field[] } {
+  const differs = (field: Field): boolean =>
+    !agree(field, game, stated) || (field === "startAt" && !game.timeKnown);
   const differing = FIELDS.filter((field) => field in stated && differs(field));
   // "Game's over" shortens a game, which is nothing to ask about on every later import.
   const isWorthAsking = (field: Field): boolean => field !== "durationMin" || now < endOf(game);

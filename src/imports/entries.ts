@@ -1,10 +1,10 @@
+import { NOON } from "@/games";
 import { groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
 import { nameKey } from "@/lib/text";
-import { type Instant, instantOf, type TimeOfDay } from "@/lib/time";
-import { LIMITS, schemas } from "@/records";
+import { type Day, type Instant, instantOf } from "@/lib/time";
 
-import { clockDoubtsIn, gapsIn, withDoubts } from "./doubts";
+import { gapsIn, vetted, withDoubts } from "./doubts";
 import type { Doubt, ProposedGame } from "./proposal";
 
 /** The fields of a row that the player changed in the review. Saving none still confirms the row. */
@@ -23,7 +23,7 @@ export type Entry = ProposedGame & {
   unedited: Entry | null;
 };
 
-export type DatedEntry = Entry & { day: string; startAt: Instant };
+export type DatedEntry = Entry & { day: Day; startAt: Instant };
 
 export const isDated = (entry: Entry): entry is DatedEntry => entry.startAt !== null;
 
@@ -37,7 +37,6 @@ function createTally(): (text: string) => number {
   };
 }
 
-const NOON: TimeOfDay = 12 * 60;
 const REPEATED: Doubt = { about: "game", reason: "This game is listed twice." };
 
 /** A game with no time starts just after the row before it, so that the day keeps the source's order. */
@@ -57,15 +56,13 @@ function setStarts(entries: Entry[]): Entry[] {
   return entries;
 }
 
-export function entriesOf(games: readonly ProposedGame[], edits: ReadonlyMap<string, Edit> = new Map()): Entry[] {
+export function entriesOf(
+  games: readonly ProposedGame[],
+  edits: ReadonlyMap<string, Edit> = new Map(),
+): Entry[] {
   const keyOfName = cached(nameKey);
-  const isLength = cached((minutes: number | null) => schemas.game.shape.durationMin.safeParse(minutes).success);
   const entryOf = (game: ProposedGame, key: string, unedited: Entry | null): Entry => ({
-    ...game,
-    opponent: game.opponent?.trim() || null,
-    venue: game.venue?.trim().slice(0, LIMITS.name) || null,
-    durationMin: isLength(game.durationMin) ? game.durationMin : null,
-    doubts: unedited ? [] : withDoubts(game.doubts, clockDoubtsIn(game)),
+    ...vetted(game),
     key,
     opponentKey: keyOfName(game.opponent ?? ""),
     startAt: null,
@@ -74,18 +71,21 @@ export function entriesOf(games: readonly ProposedGame[], edits: ReadonlyMap<str
   });
 
   const [sameText, sameSlot, sameGame] = [createTally(), createTally(), createTally()];
-  const read = setStarts(games.map((game) => entryOf(game, `${sameText(game.sourceText)} ${game.sourceText}`, null)));
+  const read = setStarts(
+    games.map((game) => entryOf(game, `${sameText(game.sourceText)} ${game.sourceText}`, null)),
+  );
   for (const entry of read) {
     const { day, time, opponentKey, sourceKey, cancelled } = entry;
     const slot = `${day} ${time} ${opponentKey}`;
     entry.repeat = sameSlot(slot);
-    if (day !== null && time !== null && !cancelled && sameGame(`${slot} ${sourceKey}`) > 0) entry.doubts.push(REPEATED);
+    if (day !== null && time !== null && !cancelled && sameGame(`${slot} ${sourceKey}`) > 0)
+      entry.doubts.push(REPEATED);
   }
   if (edits.size === 0) return read;
   return setStarts(
     read.map((entry) => {
       const edit = edits.get(entry.key);
-      return edit ? entryOf({ ...entry, ...edit }, entry.key, entry) : { ...entry };
+      return edit ? entryOf({ ...entry, ...edit, doubts: [] }, entry.key, entry) : { ...entry };
     }),
   );
 }

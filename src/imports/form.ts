@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { needingTime } from "@/games";
 import type { Day } from "@/lib/time";
 import { LIMITS, schemas } from "@/records";
 
@@ -17,9 +18,7 @@ const fields = z.object({
 
 export type RowForm = z.output<typeof fields>;
 
-/** Only a game in the past may go without a time. */
-export const rowForm = (today: Day): typeof fields =>
-  fields.refine(({ day, time }) => time !== null || day < today, { path: ["time"], error: "Choose a time" });
+export const rowForm = (today: Day): typeof fields => needingTime(fields, today);
 
 export const rowFormOf = (entry: Entry): RowForm => ({
   day: entry.day ?? "",
@@ -32,5 +31,7 @@ export const rowFormOf = (entry: Entry): RowForm => ({
 /** Only what differs from the source is kept, so that a later answer still reaches the row's other fields. */
 export function editFrom(form: RowForm, entry: Entry): Edit {
   const read = rowFormOf(entry.unedited ?? entry);
-  return Object.fromEntries(Object.entries(form).filter(([name, value]) => value !== read[name as keyof RowForm]));
+  return Object.fromEntries(
+    Object.entries(form).filter(([name, value]) => value !== read[name as keyof RowForm]),
+  );
 }

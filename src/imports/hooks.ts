@@ -14,7 +14,10 @@ export type ReviewRequest = {
 };
 
 /** A request holds a function, so it can't travel in the route's params. Each has a turn of its own. */
-export const requested = createStore<{ request: ReviewRequest | null; turn: number }>(() => ({ request: null, turn: 0 }));
+export const requested = createStore<{ request: ReviewRequest | null; turn: number }>(() => ({
+  request: null,
+  turn: 0,
+}));
 
 export function useOpenReview(): (request: ReviewRequest) => void {
   const navigation = useNavigation();

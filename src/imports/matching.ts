@@ -20,7 +20,12 @@ export type Matching = {
   follows: string[];
 };
 
-export function match(tables: Tables, teamId: string, origin: string | null, entries: readonly Entry[]): Matching {
+export function match(
+  tables: Tables,
+  teamId: string,
+  origin: string | null,
+  entries: readonly Entry[],
+): Matching {
   const dated = entries.filter(isDated);
   const days = [...new Set(dated.map(({ day }) => day))].sort();
   const [first, last] = [days[0], days.at(-1)];
@@ -29,7 +34,10 @@ export function match(tables: Tables, teamId: string, origin: string | null, ent
   const teamGames = gamesOfTeam(tables, teamId);
   const pairs = pairUp(dated, teamGames);
   const paired = new Set([...pairs.values()].map(({ game }) => game));
-  const added = dated.filter(({ key, time, opponent, cancelled }) => !pairs.has(key) && time !== null && opponent !== null && !cancelled);
+  const added = dated.filter(
+    ({ key, time, opponent, cancelled }) =>
+      !pairs.has(key) && time !== null && opponent !== null && !cancelled,
+  );
   const removable = teamGames.filter(
     (game) => game.importBatchId !== null && !game.cancelled && !paired.has(game) && !tables.log.has(game.id),
   );

@@ -27,6 +27,10 @@ export function likelyMoves(added: readonly DatedEntry[], missing: readonly Game
   const link = (entry: DatedEntry, game: Game): void => void moves.set(entry.key, game);
   const sides = { entries: inTimeOrder(added), games: missing.map(asImported) };
   const { entries, games } = joinBy(sides, ({ opponentKey }) => opponentKey, link);
-  joinBy({ entries, games: games.filter(({ opponentKey }) => isUnnamed(opponentKey)) }, ({ day }) => day, link);
+  joinBy(
+    { entries, games: games.filter(({ opponentKey }) => isUnnamed(opponentKey)) },
+    ({ day }) => day,
+    link,
+  );
   return moves;
 }

@@ -27,7 +27,8 @@ export const asImported = cachedPer((game: Game): Placed => {
   return { ...asSaved(game), day: dayAt(startAt, game.zone), startAt, opponentKey: nameKey(opponent) };
 });
 
-export const slotOf = ({ day, opponentKey }: Pick<Place, "day" | "opponentKey">): string => `${day} ${opponentKey}`;
+export const slotOf = ({ day, opponentKey }: Pick<Place, "day" | "opponentKey">): string =>
+  `${day} ${opponentKey}`;
 
 export const inTimeOrder = <Item extends Place>(items: readonly Item[]): Item[] =>
   [...items].sort((a, b) => a.startAt - b.startAt);
@@ -36,7 +37,11 @@ export type Sides = { entries: readonly DatedEntry[]; games: readonly Placed[] }
 type Join = (entry: DatedEntry, game: Game) => void;
 
 /** Joins rows and games that have the same key, one to one and in order, and returns the rest. */
-export function joinBy({ entries, games }: Sides, keyOf: (place: DatedEntry | Placed) => string | number | null, join: Join): Sides {
+export function joinBy(
+  { entries, games }: Sides,
+  keyOf: (place: DatedEntry | Placed) => string | number | null,
+  join: Join,
+): Sides {
   const waiting = groupBy([...games].reverse(), keyOf);
   waiting.delete(null);
   const joined = new Set<DatedEntry | Placed>();
@@ -51,7 +56,10 @@ export function joinBy({ entries, games }: Sides, keyOf: (place: DatedEntry | Pl
 }
 
 /** Gives each of the few the nearest of the many that keeps both in order. With as many of each, that is in turn. */
-function nearestInOrder<Few extends Place, Many extends Place>(few: readonly Few[], many: readonly Many[]): [Few, Many][] {
+function nearestInOrder<Few extends Place, Many extends Place>(
+  few: readonly Few[],
+  many: readonly Many[],
+): [Few, Many][] {
   let next = 0;
   return few.map((one, index) => {
     const distanceTo = (at: number): number => Math.abs((many[at] as Many).startAt - one.startAt);
@@ -63,7 +71,8 @@ function nearestInOrder<Few extends Place, Many extends Place>(few: readonly Few
 
 /** A start says nothing about who plays there once the game is off, or when its time is only a stand-in. */
 function liveStart(place: DatedEntry | Placed): Instant | null {
-  const isLive = "game" in place ? place.game.timeKnown && !place.game.cancelled : place.time !== null && !place.cancelled;
+  const isLive =
+    "game" in place ? place.game.timeKnown && !place.game.cancelled : place.time !== null && !place.cancelled;
   return isLive ? place.startAt : null;
 }
 
@@ -89,15 +98,20 @@ export function pairUp(entries: readonly DatedEntry[], teamGames: readonly Game[
 
   const unpaired = (): DatedEntry[] => entries.filter(({ key }) => !pairs.has(key));
   const slots = new Set(entries.map(slotOf));
-  const asListed = (game: Game): Placed => (slots.has(slotOf(asImported(game))) ? asImported(game) : asSaved(game));
+  const asListed = (game: Game): Placed =>
+    slots.has(slotOf(asImported(game))) ? asImported(game) : asSaved(game);
 
   for (const place of [asListed, asSaved]) {
-    const gamesIn = groupBy([...free].map(place).filter(({ day }) => days.has(day)), slotOf);
+    const gamesIn = groupBy(
+      [...free].map(place).filter(({ day }) => days.has(day)),
+      slotOf,
+    );
     for (const [slot, ofSlot] of groupBy(unpaired(), slotOf)) {
       const games = gamesIn.get(slot);
       if (games) joinSlot({ entries: ofSlot, games });
     }
   }
-  for (const place of [asImported, asSaved]) joinBy({ entries: unpaired(), games: [...free].map(place) }, liveStart, join);
+  for (const place of [asImported, asSaved])
+    joinBy({ entries: unpaired(), games: [...free].map(place) }, liveStart, join);
   return pairs;
 }

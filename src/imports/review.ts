@@ -35,7 +35,11 @@ const GUESSED: Doubt = {
 };
 
 /** Works out what an import would do, and saves nothing. */
-export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zone">, { teamId, proposal, edits, sameGame, logPlan }: Import): Review {
+export function reviewOf(
+  tables: Tables,
+  { now, zone }: Pick<Moment, "now" | "zone">,
+  { teamId, proposal, edits, sameGame, logPlan }: Import,
+): Review {
   const entries = entriesOf(inHomeZone(proposal.games, gamesOfTeam(tables, teamId), zone), edits);
   const { pairs, moves, missing, span, follows } = match(tables, teamId, proposal.origin, entries);
   const venueIdOf = cached((name: string) => venueIdFor(tables, name));
@@ -48,7 +52,8 @@ export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zo
 
   function logIn({ startAt, cancelled, extras }: Entry, game?: Game): LogReading {
     const played = startAt !== null && startAt < now && !cancelled;
-    const settled = game && (game.cancelled || tables.log.has(game.id) || availabilityOf(tables, game.id) === "out");
+    const settled =
+      game && (game.cancelled || tables.log.has(game.id) || availabilityOf(tables, game.id) === "out");
     return logPlan && played && !settled ? readLog(logPlan, extras) : NO_LOG;
   }
 
@@ -67,11 +72,14 @@ export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zo
     const chosen = entry.unedited !== null || move !== null;
     const { log, doubts: unread } = logIn(entry, game);
     const doubts = [...entry.doubts, ...(guessed && !chosen ? [GUESSED] : []), ...unread];
-    const row = { ...reading, game, log, doubts, move, held: null, ticked: false };
-    if (news.length + byHand.length === 0 && !log) return [{ ...row, kind: "unchanged", fields: [], tickable: false }];
+    const row = { ...reading, game, guessed, log, doubts, move, held: null, ticked: false };
+    if (news.length + byHand.length === 0 && !log)
+      return [{ ...row, kind: "unchanged", fields: [], tickable: false }];
 
     // What the player has just entered or confirmed is not something to protect them from.
-    const kept = byHand.filter((field) => stated[field] === sourceSaid[field] && !(move && field === "startAt"));
+    const kept = byHand.filter(
+      (field) => stated[field] === sourceSaid[field] && !(move && field === "startAt"),
+    );
     const offered = [...news, ...byHand.filter((field) => !kept.includes(field))];
     const change = { ...row, kind: "changed", tickable: true } as const;
     const held = tables.log.has(game.id) ? "logged" : null;
@@ -97,7 +105,9 @@ export function reviewOf(tables: Tables, { now, zone }: Pick<Moment, "now" | "zo
   const removed = missing.flatMap(({ game, covered }): RemovedRow[] => {
     const move = moveFrom.get(game.id) ?? null;
     if (move?.same) return [];
-    return [{ kind: "removed", key: game.id, game, covered, move, doubts: [], ticked: false, tickable: true }];
+    return [
+      { kind: "removed", key: game.id, game, covered, move, doubts: [], ticked: false, tickable: true },
+    ];
   });
   return { rows: [...fromSource, ...removed], span, follows };
 }

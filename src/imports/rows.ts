@@ -3,6 +3,7 @@ import type { Game } from "@/records";
 import type { Field, Scheduled } from "./differences";
 import type { Entry } from "./entries";
 import type { ImportedLog } from "./gameLogs/cells";
+import type { Pair } from "./pairing";
 import type { Doubt } from "./proposal";
 
 /** "Same game, moved?", asked on both the missing game and the new row. Null until it is answered. */
@@ -29,13 +30,13 @@ type FromSource = Shared & {
 export type AddedRow = FromSource & { kind: "added" };
 
 /** A game that both the league and the player have changed gets a row for each, so that they are ticked apart. */
-export type MatchedRow = FromSource & {
-  kind: "changed" | "unchanged";
-  game: Game;
-  fields: readonly Field[];
-  /** Why a sure change starts unticked. */
-  held: "byHand" | "logged" | null;
-};
+export type MatchedRow = FromSource &
+  Pair & {
+    kind: "changed" | "unchanged";
+    fields: readonly Field[];
+    /** Why a sure change starts unticked. */
+    held: "byHand" | "logged" | null;
+  };
 
 /** `covered` when the game is within the dates of the import, so that its absence means something. */
 export type RemovedRow = Shared & { kind: "removed"; game: Game; covered: boolean };
@@ -45,7 +46,8 @@ export type ReviewRow = AddedRow | MatchedRow | RemovedRow;
 /** The rows that the player has ticked or unticked, by key. */
 export type Ticks = ReadonlyMap<string, boolean>;
 
-export const isTicked = (row: ReviewRow, ticks: Ticks): boolean => row.tickable && (ticks.get(row.key) ?? row.ticked);
+export const isTicked = (row: ReviewRow, ticks: Ticks): boolean =>
+  row.tickable && (ticks.get(row.key) ?? row.ticked);
 
 /** Where a row is listed. A missing game beyond the import's dates is folded away, unless it seems to have moved. */
 export const sectionOf = (row: ReviewRow): ReviewRow["kind"] | "beyond" =>

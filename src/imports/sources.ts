@@ -13,9 +13,16 @@ export function listedNameOf(tables: BatchTables, teamId: string): string | null
 }
 
 /** The ids of the team's earlier imports that share a game, a calendar name or an address with a new one. */
-export function importsSharing(tables: BatchTables, teamId: string, origin: string | null, shared: readonly Game[]): string[] {
+export function importsSharing(
+  tables: BatchTables,
+  teamId: string,
+  origin: string | null,
+  shared: readonly Game[],
+): string[] {
   const byOrigin = batchesOf(tables, teamId).filter((batch) => origin !== null && batch.origin === origin);
-  return [...new Set([...byOrigin.map(({ id }) => id), ...shared.flatMap((game) => game.importBatchId ?? [])])];
+  return [
+    ...new Set([...byOrigin.map(({ id }) => id), ...shared.flatMap((game) => game.importBatchId ?? [])]),
+  ];
 }
 
 /** Those imports and every other of the same source, as when three screenshots each overlap only the next. */

@@ -10,10 +10,16 @@ import type { ProposedGame } from "./proposal";
  * Most schedules name no zone and are read in the device's, so one read again on a trip would seem to move every
  * game. When more rows agree with saved games by the clock than by the instant, they take those games' zone.
  */
-export function inHomeZone(rows: readonly ProposedGame[], teamGames: readonly Game[], deviceZone: Zone): readonly ProposedGame[] {
+export function inHomeZone(
+  rows: readonly ProposedGame[],
+  teamGames: readonly Game[],
+  deviceZone: Zone,
+): readonly ProposedGame[] {
   const elsewhere = teamGames.filter(({ zone, timeKnown }) => timeKnown && zone !== deviceZone);
   if (elsewhere.length === 0) return rows;
-  const zoneByClock = new Map(elsewhere.map((game) => [`${wallTimeOf(game).time} ${slotOf(asSaved(game))}`, game.zone]));
+  const zoneByClock = new Map(
+    elsewhere.map((game) => [`${wallTimeOf(game).time} ${slotOf(asSaved(game))}`, game.zone]),
+  );
   const starts = new Set(teamGames.map(({ startAt }) => startAt));
   let [homeZone, lead] = [deviceZone, 0];
   for (const { day, time, zone, opponent } of rows) {

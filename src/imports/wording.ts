@@ -39,7 +39,7 @@ const BLANKS: Record<Field, string> = {
 };
 
 const HINTS = {
-  byHand: "You set this yourself. Tick to take the schedule's.",
+  byHand: "You chose this yourself. Tick to take the schedule's.",
   logged: "You've logged this game. Tick to change it anyway.",
   removed: "Not in this schedule. Tick to cancel it.",
 };
@@ -55,7 +55,12 @@ const savedValues = (tables: Tables, game: Game, formats: Formats): Values => ({
 const readValues = (entry: Entry, formats: Formats): Values => ({
   cancelled: statusText(entry.cancelled),
   opponent: entry.opponent,
-  startAt: entry.time === null ? null : entry.startAt === null ? formats.time(entry.time) : formats.timeAt(entry.startAt, entry.zone),
+  startAt:
+    entry.time === null
+      ? null
+      : entry.startAt === null
+        ? formats.time(entry.time)
+        : formats.timeAt(entry.startAt, entry.zone),
   venueId: entry.venue,
   durationMin: entry.durationMin === null ? null : formatMinutes(entry.durationMin),
 });
@@ -74,28 +79,40 @@ function changesOf({ game, entry, fields }: MatchedRow, saved: Values, formats: 
 
 /** "W 5–3 · 2 G · 1 A". */
 function logText(tables: Tables, team: Team, log: ImportedLog): string {
-  const outcome = [log.result && RESULTS[log.result].letter, scoreOf(log) ?? setScores(log)].filter(Boolean).join(" ");
+  const outcome = [log.result && RESULTS[log.result].letter, setScores(log) || scoreOf(log)]
+    .filter(Boolean)
+    .join(" ");
   const figures = rolesOf(sportById(tables, team.sportId), team, log.roles)
     .flatMap(({ main }) => main)
-    .map((stat) => stat.key in log.stats && `${formatStat(stat, log.stats[stat.key] ?? null)}\u00a0${stat.abbr}`);
+    .map(
+      (stat) => stat.key in log.stats && `${formatStat(stat, log.stats[stat.key] ?? null)}\u00a0${stat.abbr}`,
+    );
   return dotted(outcome, ...figures, log.partner && `with ${log.partner}`) || "Stats";
 }
 
 export function textOf(row: ReviewRow, tables: Tables, team: Team, formats: Formats, today: Day): RowText {
-  const values = row.kind === "added" ? readValues(row.entry, formats) : savedValues(tables, row.game, formats);
-  if (row.kind === "added") values.venueId ??= venueOf(tables, { venueId: team.defaultVenueId })?.name ?? null;
+  const values =
+    row.kind === "added" ? readValues(row.entry, formats) : savedValues(tables, row.game, formats);
+  if (row.kind === "added")
+    values.venueId ??= venueOf(tables, { venueId: team.defaultVenueId })?.name ?? null;
   const fields = "fields" in row ? row.fields : [];
   const isNew = (field: Field): boolean => row.kind === "added" || fields.includes(field);
   const day = "entry" in row && isNew("startAt") ? row.entry.day : "game" in row ? dayOf(row.game) : null;
   const opponent = "entry" in row && isNew("opponent") ? row.entry.opponent : values.opponent;
   const title = opponent === null ? BLANKS.opponent : `vs ${opponent}`;
-  const staying = (["cancelled", "startAt", "venueId"] as const).map((field) => !fields.includes(field) && values[field]);
+  const staying = (["cancelled", "startAt", "venueId"] as const).map(
+    (field) => !fields.includes(field) && values[field],
+  );
   const year = day?.slice(0, 4);
   const hint = row.kind === "removed" ? row.kind : "held" in row ? row.held : null;
   return {
     day,
     title,
-    facts: dotted(year !== today.slice(0, 4) && year, day && fields.length === 0 && formats.day(day, "weekday"), ...staying),
+    facts: dotted(
+      year !== today.slice(0, 4) && year,
+      day && fields.length === 0 && formats.day(day, "weekday"),
+      ...staying,
+    ),
     changes: "fields" in row ? changesOf(row, values, formats) : [],
     log: "log" in row && row.log ? logText(tables, team, row.log) : null,
     hint: hint && HINTS[hint],

@@ -36,12 +36,20 @@ describe("doubtful rows", () => {
 
   it("include a time that the clocks skip", async () => {
     const { rows } = await owls();
-    expect(rows(["03-14 02:30 Otters"])).toMatchObject([{ ticked: false, tickable: true, doubts: [{ about: "time" }] }]);
+    expect(rows(["03-14 02:30 Otters"])).toMatchObject([
+      { ticked: false, tickable: true, doubts: [{ about: "time" }] },
+    ]);
   });
 
   it("don't include past games with no time, which keep their order within the day", async () => {
     const { apply, schedule } = await owls();
-    const day = ["2026-06-07 ? Zebras", "2026-06-07 ? Otters", "2026-06-07 ? Otters", "2026-06-07 09:00 Hawks", "2026-06-07 ? Ants"];
+    const day = [
+      "2026-06-07 ? Zebras",
+      "2026-06-07 ? Otters",
+      "2026-06-07 ? Otters",
+      "2026-06-07 09:00 Hawks",
+      "2026-06-07 ? Ants",
+    ];
     await apply(day);
     expect(schedule()).toEqual(day);
   });
@@ -51,7 +59,8 @@ describe("what a re-import leaves alone", () => {
   it("never overwrites a known value with a blank or a TBD", async () => {
     const { apply, review } = await owls();
     await apply([row(GAME, { venue: "Rink 2", durationMin: 75 })]);
-    for (const line of [GAME, "01-13 ? Otters", "01-13 21:15 ?", "01-13 21:15 TBD"]) expect(review([line])).toEqual([`[ ] unchanged ${GAME}`]);
+    for (const line of [GAME, "01-13 ? Otters", "01-13 21:15 ?", "01-13 21:15 TBD"])
+      expect(review([line])).toEqual([`[ ] unchanged ${GAME}`]);
   });
 
   it("never touches notes, availability, logs or highlights", async () => {
@@ -71,18 +80,20 @@ describe("what a re-import leaves alone", () => {
     expect(tables()).toMatchObject({ availability, log, highlight });
   });
 
-  it.each([{ startAt: at("01-13T21:30") }, { startAt: at("01-15T19:00") }, { opponent: "Sea Otters", startAt: at("01-13T20:00") }, { cancelled: true }])(
-    "starts a difference made by hand unticked: %o",
-    async (edit) => {
-      const { core, apply, rows, games, schedule } = await owls();
-      await apply([GAME]);
-      await changeGame(core, games()[0].id, edit);
-      await apply([GAME]);
-      expect(rows([GAME])).toMatchObject([{ kind: "changed", held: "byHand", ticked: false }]);
-      await apply([GAME], everything);
-      expect(schedule()).toEqual([GAME]);
-    },
-  );
+  it.each([
+    { startAt: at("01-13T21:30") },
+    { startAt: at("01-15T19:00") },
+    { opponent: "Sea Otters", startAt: at("01-13T20:00") },
+    { cancelled: true },
+  ])("starts a difference made by hand unticked: %o", async (edit) => {
+    const { core, apply, rows, games, schedule } = await owls();
+    await apply([GAME]);
+    await changeGame(core, games()[0].id, edit);
+    await apply([GAME]);
+    expect(rows([GAME])).toMatchObject([{ kind: "changed", held: "byHand", ticked: false }]);
+    await apply([GAME], everything);
+    expect(schedule()).toEqual([GAME]);
+  });
 
   it("takes the league's new time and keeps the player's own venue", async () => {
     const { core, apply, games } = await owls();
@@ -96,7 +107,9 @@ describe("what a re-import leaves alone", () => {
   it("treats an edit made in the review as the player's own next time", async () => {
     const { apply, rows, schedule } = await owls();
     const misread = ["01-18 21:15 0tters"];
-    await apply(misread, { edits: new Map([[rows(misread)[0].key, { day: "2027-01-13", opponent: "Otters" }]]) });
+    await apply(misread, {
+      edits: new Map([[rows(misread)[0].key, { day: "2027-01-13", opponent: "Otters" }]]),
+    });
     expect(rows(misread)).toMatchObject([{ held: "byHand", ticked: false }]);
     expect(schedule()).toEqual([GAME]);
   });
@@ -144,10 +157,23 @@ describe("cautions", () => {
     const other = await addGame(core, "2027-01-13T20:30", { teamId: "dinks" });
     await addGame(core, "2027-01-20T20:15", { teamId: "dinks" });
     await addGame(core, "2027-01-27T21:15", { teamId: "dinks", cancelled: true });
-    await core.records.commit((draft) => draft.put("season", { id: "s", teamId: "owls", name: "Winter", startDate: "2027-01-01", endDate: "2027-01-31" }));
+    await core.records.commit((draft) =>
+      draft.put("season", {
+        id: "s",
+        teamId: "owls",
+        name: "Winter",
+        startDate: "2027-01-01",
+        endDate: "2027-01-31",
+      }),
+    );
     const listed = rows([GAME, "01-20 21:15 Hawks", "01-27 21:15 Cats", "02-03 21:15 Bears"]);
     const cautions = cautionsOf(tables(), team, listed, clock.now());
-    expect(listed.map(({ key }) => cautions.get(key))).toEqual([{ clash: other, outsideSeason: false }, undefined, undefined, { clash: null, outsideSeason: true }]);
+    expect(listed.map(({ key }) => cautions.get(key))).toEqual([
+      { clash: other, outsideSeason: false },
+      undefined,
+      undefined,
+      { clash: null, outsideSeason: true },
+    ]);
     expect(listed.every(({ ticked }) => ticked)).toBe(true);
   });
 });

@@ -12,7 +12,9 @@ describe("matching on team, date and opponent", () => {
   it("sorts rows into added, changed, removed and unchanged", async () => {
     const { apply, review } = await owls();
     await apply(SEASON);
-    expect(review(["01-13 21:15 the OTTERS", "01-20 22:30 Hawks", "02-03 21:15 Bears", "02-10 20:00 Elks"])).toEqual([
+    expect(
+      review(["01-13 21:15 the OTTERS", "01-20 22:30 Hawks", "02-03 21:15 Bears", "02-10 20:00 Elks"]),
+    ).toEqual([
       "[ ] unchanged 01-13 21:15 Otters",
       "[x] changed 01-20 21:15 Hawks > 01-20 22:30 Hawks",
       "[ ] unchanged 02-03 21:15 Bears",
@@ -49,7 +51,9 @@ describe("matching on team, date and opponent", () => {
     const { apply, review, clock, games } = await owls();
     await apply(SEASON);
     clock.travel("America/Los_Angeles");
-    const onTrip = [...SEASON.slice(0, 3), "02-03 22:00 Bears"].map((line) => row(line, { zone: "America/Los_Angeles" }));
+    const onTrip = [...SEASON.slice(0, 3), "02-03 22:00 Bears"].map((line) =>
+      row(line, { zone: "America/Los_Angeles" }),
+    );
     expect(review(onTrip).filter((line) => !line.includes("unchanged"))).toHaveLength(1);
     await apply(onTrip);
     expect(games()[3]).toMatchObject({ startAt: at("02-03T22:00"), zone: "America/New_York" });
@@ -58,7 +62,9 @@ describe("matching on team, date and opponent", () => {
   it("sees no change in the same instant written in another zone", async () => {
     const { apply, review } = await owls();
     await apply([SEASON[0]]);
-    expect(review([row("01-14 02:15 Otters", { zone: "UTC" })])).toEqual(["[ ] unchanged 01-13 21:15 Otters"]);
+    expect(review([row("01-14 02:15 Otters", { zone: "UTC" })])).toEqual([
+      "[ ] unchanged 01-13 21:15 Otters",
+    ]);
   });
 });
 
@@ -117,7 +123,9 @@ describe("a game on another date", () => {
   it("is removed and added, linked by a question", async () => {
     const { apply, review, rows, games } = await owls();
     await apply(SEASON);
-    expect(review(MOVED)).toEqual(expect.arrayContaining(["[x] added 01-22 19:00 Hawks", "[ ] removed 01-20 21:15 Hawks"]));
+    expect(review(MOVED)).toEqual(
+      expect.arrayContaining(["[x] added 01-22 19:00 Hawks", "[ ] removed 01-20 21:15 Hawks"]),
+    );
     const linked = rows(MOVED).filter(({ move }) => move);
     expect(linked.map(({ kind, move }) => [kind, move.from.id, move.same])).toEqual([
       ["added", games()[1].id, null],
@@ -153,13 +161,17 @@ describe("a game on another date", () => {
     const { apply, rows, games } = await owls();
     await apply([row(SEASON[0], { sourceKey: "1" })]);
     expect(rows([row("02-10 21:15 Otters", { sourceKey: "1" })])[0].move.from).toBe(games()[0]);
-    expect(rows([row("2028-01-12 21:15 Otters", { sourceKey: "1" })])).toMatchObject([{ kind: "added", move: null }]);
+    expect(rows([row("2028-01-12 21:15 Otters", { sourceKey: "1" })])).toMatchObject([
+      { kind: "added", move: null },
+    ]);
   });
 
   it("isn't suggested for the return games in a screenshot of a later month", async () => {
     const { apply, rows } = await owls();
     await apply(SEASON);
-    expect(rows([SEASON[3], "02-10 21:15 Otters", "02-17 21:15 Hawks"]).filter(({ move }) => move)).toEqual([]);
+    expect(rows([SEASON[3], "02-10 21:15 Otters", "02-17 21:15 Hawks"]).filter(({ move }) => move)).toEqual(
+      [],
+    );
   });
 });
 
@@ -170,7 +182,9 @@ describe("removed games", () => {
     const cup = ["01-16 10:00 Elks", "01-23 10:00 Moose"];
     expect(review(cup)).toHaveLength(2);
     expect(review(proposalOf(cup, { origin: "Winter league" }))).toContain("[ ] removed 01-20 21:15 Hawks");
-    expect(review(proposalOf([SEASON[0], ...cup], { sourceType: "image" }))).toContain("[ ] removed 01-20 21:15 Hawks");
+    expect(review(proposalOf([SEASON[0], ...cup], { sourceType: "image" }))).toContain(
+      "[ ] removed 01-20 21:15 Hawks",
+    );
   });
 
   it("are found through imports that each overlap only the next", async () => {
@@ -183,7 +197,10 @@ describe("removed games", () => {
   it("are folded away outside the dates that the import covers", async () => {
     const { apply, review } = await owls();
     await apply(SEASON);
-    expect(review(SEASON.slice(1, 3)).slice(2)).toEqual(["[ ] beyond 01-13 21:15 Otters", "[ ] beyond 02-03 21:15 Bears"]);
+    expect(review(SEASON.slice(1, 3)).slice(2)).toEqual([
+      "[ ] beyond 01-13 21:15 Otters",
+      "[ ] beyond 02-03 21:15 Bears",
+    ]);
   });
 
   it("are never logged or hand-added ones, even once a schedule has listed them", async () => {

@@ -11,7 +11,10 @@ import { type ReviewRow, sectionOf } from "../rows";
 
 /** From "01-13 21:15 Otters", in 2027 unless a year is given. A "?" is a blank. */
 export function row(line: string, fields: Partial<ProposedGame> = {}): ProposedGame {
-  const [day, time, opponent] = /^(\S+) (\S+) (.+)$/.exec(line).slice(1).map((part) => (part === "?" ? null : part));
+  const [day, time, opponent] = /^(\S+) (\S+) (.+)$/
+    .exec(line)
+    .slice(1)
+    .map((part) => (part === "?" ? null : part));
   return {
     day: day?.padStart(10, "2027-") ?? null,
     time: time && fromIsoTime(time),
@@ -44,7 +47,10 @@ export function lineOf(game: Game) {
 
 /** "[x] changed 01-13 21:15 Otters > 01-13 22:30 Otters". */
 export function describeRow(one: ReviewRow) {
-  const sides = ["game" in one && lineOf(one.game), (one.kind === "added" || one.kind === "changed") && one.entry.sourceText];
+  const sides = [
+    "game" in one && lineOf(one.game),
+    (one.kind === "added" || one.kind === "changed") && one.entry.sourceText,
+  ];
   return `[${one.ticked ? "x" : " "}] ${sectionOf(one)} ${sides.filter(Boolean).join(" > ")}`;
 }
 
@@ -62,12 +68,14 @@ export async function owls(team: Partial<RecordInput<"team">> = {}, options?: De
     proposal: Array.isArray(source) ? proposalOf(source) : source,
     ...choices,
   });
-  const rows = (source: Source, choices: Choices = {}) => reviewOf(tables(), momentOf(clock), subject(source, choices)).rows;
+  const rows = (source: Source, choices: Choices = {}) =>
+    reviewOf(tables(), momentOf(clock), subject(source, choices)).rows;
   const games = () => gamesOfTeam(tables(), "owls");
   return {
     ...{ core, tables, clock, device, rows, games, team: saved },
     review: (source: Source, choices?: Choices) => rows(source, choices).map(describeRow),
-    apply: (source: Source, { choose = (one) => one.ticked, ...choices }: Choices = {}) => applyImport(core, subject(source, choices), choose),
+    apply: (source: Source, { choose = (one) => one.ticked, ...choices }: Choices = {}) =>
+      applyImport(core, subject(source, choices), choose),
     schedule: () => games().map(lineOf),
   };
 }
@@ -75,6 +83,8 @@ export async function owls(team: Partial<RecordInput<"team">> = {}, options?: De
 type Device = Awaited<ReturnType<typeof owls>>;
 
 export async function exchange(...devices: Device[]) {
-  const all = await Promise.all(devices.map(async ({ core: { records } }) => records.versions(await records.unsynced())));
+  const all = await Promise.all(
+    devices.map(async ({ core: { records } }) => records.versions(await records.unsynced())),
+  );
   for (const { core } of devices) await core.records.merge(all.flat(), true);
 }

@@ -4,13 +4,31 @@ import { Button, ChoiceRows, Row, Rows, Section, Segmented, Sheet } from "@/comp
 import { dotted } from "@/lib/text";
 import type { Sport } from "@/sports";
 
-import { type Column, labelOf, type LogPlan, type Meaning, meaningsIn, planFor, withMeaning } from "../gameLogs/columns";
+import {
+  type Column,
+  labelOf,
+  type LogPlan,
+  type Meaning,
+  meaningsIn,
+  planFor,
+  withMeaning,
+} from "../gameLogs/columns";
 
-type Props = { sport: Sport; columns: readonly Column[]; plan: LogPlan; onPlan: (plan: LogPlan) => void; onClose: () => void };
+type Props = {
+  sport: Sport;
+  columns: readonly Column[];
+  plan: LogPlan;
+  onPlan: (plan: LogPlan) => void;
+  onClose: () => void;
+};
 
 const LEFT_OUT = "leftOut";
 
-const samplesOf = ({ cells }: Column): string => cells.slice(0, 3).map((cell) => cell.slice(0, 20)).join(", ") + (cells.length > 3 ? "…" : "");
+const samplesOf = ({ cells }: Column): string =>
+  cells
+    .slice(0, 3)
+    .map((cell) => cell.slice(0, 20))
+    .join(", ") + (cells.length > 3 ? "…" : "");
 
 /** Lets the player say which column is which stat. */
 export function ColumnsSheet({ sport, columns, plan, onPlan, onClose }: Props): ReactElement {
@@ -56,10 +74,17 @@ export function ColumnsSheet({ sport, columns, plan, onPlan, onClose }: Props): 
       {section("Used", true)}
       {section("Left out", false)}
       {chosen && (
-        <Sheet title={`What is “${chosen.header}”?`} message={samplesOf(chosen)} onClose={() => setChosen(null)}>
+        <Sheet
+          title={`What is “${chosen.header}”?`}
+          message={samplesOf(chosen)}
+          onClose={() => setChosen(null)}
+        >
           <ChoiceRows<Meaning | typeof LEFT_OUT>
             label={chosen.header}
-            choices={[{ value: LEFT_OUT, label: "Leave it out" }, ...meaningsIn(sport, plan.role).map((value) => ({ value, label: labelOf(value) }))]}
+            choices={[
+              { value: LEFT_OUT, label: "Leave it out" },
+              ...meaningsIn(sport, plan.role).map((value) => ({ value, label: labelOf(value) })),
+            ]}
             value={plan.meanings.get(chosen.header) ?? LEFT_OUT}
             onChange={(meaning) => {
               setChosen(null);

@@ -30,7 +30,13 @@ function Totals({ totals, note }: { totals: readonly Total[]; note: string }): R
       </Text>
       <View className="flex-row flex-wrap gap-y-3">
         {totals.map(({ label, value, recorded }) => (
-          <View key={label} accessible role="group" aria-label={`${label}: ${value}`} className="min-w-[33.3%] pr-2">
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${value}`}
+            className="min-w-[33.3%] pr-2"
+          >
             <Text variant="heading">{value}</Text>
             <Text variant="caption">{label}</Text>
             {recorded ? <Text variant="caption">{recorded} recorded</Text> : null}
@@ -53,14 +59,37 @@ export function LogOfferCard({ columns, plan, taken, team, ticked, onPlan, onTak
   return (
     <>
       <Rows>
-        <SwitchRow icon="stats-chart" title="Log the past games" detail="With the results and stats listed here" value={taken} onChange={onTake} />
+        <SwitchRow
+          icon="stats-chart"
+          title="Log the past games"
+          detail="With the results and stats listed here"
+          value={taken}
+          onChange={onTake}
+        />
         {taken && (
-          <Row icon="grid-outline" title="Columns" detail={dotted(`${plan.meanings.size} used`, leftOut > 0 && `${leftOut} left out`)} onPress={() => setChoosing(true)} />
+          <Row
+            icon="grid-outline"
+            title="Columns"
+            detail={dotted(`${plan.meanings.size} used`, leftOut > 0 && `${leftOut} left out`)}
+            onPress={() => setChoosing(true)}
+          />
         )}
-        {totals.length > 0 && <Totals totals={showingAll ? totals : totals.slice(0, FIRST_TOTALS)} note={note} />}
-        {totals.length > FIRST_TOTALS && <FoldRow label="All totals" open={showingAll} onChange={setShowingAll} />}
+        {totals.length > 0 && (
+          <Totals totals={showingAll ? totals : totals.slice(0, FIRST_TOTALS)} note={note} />
+        )}
+        {totals.length > FIRST_TOTALS && (
+          <FoldRow label="All totals" open={showingAll} onChange={setShowingAll} />
+        )}
       </Rows>
-      {choosing && <ColumnsSheet sport={sport} columns={columns} plan={plan} onPlan={onPlan} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <ColumnsSheet
+          sport={sport}
+          columns={columns}
+          plan={plan}
+          onPlan={onPlan}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }

@@ -13,7 +13,13 @@ const ANSWERS = [
   { value: false, label: "No" },
 ];
 
-export function MoveQuestion({ move, onAnswer }: { move: Move; onAnswer: ReviewActions["answerMove"] }): ReactElement {
+export function MoveQuestion({
+  move,
+  onAnswer,
+}: {
+  move: Move;
+  onAnswer: ReviewActions["answerMove"];
+}): ReactElement {
   const formats = useFormats();
   const [from, to] = [dayOf(move.from), move.to.day].map((day) => day && formats.day(day, "short"));
   return (
@@ -26,7 +32,13 @@ export function MoveQuestion({ move, onAnswer }: { move: Move; onAnswer: ReviewA
           {from === to ? from : `${from} to ${to}`}. Yes keeps its notes and calendar event.
         </Text>
       </View>
-      <Segmented label="Same game, moved?" choices={ANSWERS} value={move.same} onChange={(same) => onAnswer(move, same)} className="min-w-28" />
+      <Segmented
+        label="Same game, moved?"
+        choices={ANSWERS}
+        value={move.same}
+        onChange={(same) => onAnswer(move, same)}
+        className="min-w-28"
+      />
     </View>
   );
 }

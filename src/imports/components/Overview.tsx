@@ -24,7 +24,12 @@ export function Overview({ rows, notices, children }: Props): ReactElement {
   return (
     <View className="gap-3">
       {counts.length === 1 && counted.has("unchanged") ? (
-        <Notice tint="win" icon="checkmark-circle" title="You're up to date" message="Every game here is already on your schedule." />
+        <Notice
+          tint="win"
+          icon="checkmark-circle"
+          title="You're up to date"
+          message="Every game here is already on your schedule."
+        />
       ) : (
         counts.length > 0 && (
           <View className="flex-row flex-wrap gap-2">

@@ -11,16 +11,44 @@ import type { Answered, ReviewActions } from "./useReview";
 const FEW = 12;
 const MOST_SHOWN = 60;
 
-function OpenQuestion({ question, onAnswer }: { question: Question; onAnswer: ReviewActions["answer"] }): ReactElement {
+function OpenQuestion({
+  question,
+  onAnswer,
+}: {
+  question: Question;
+  onAnswer: ReviewActions["answer"];
+}): ReactElement {
   const [search, setSearch] = useState("");
   const fitting = question.answers.filter(({ label }) => nameKey(label).includes(nameKey(search)));
-  const unseen = fitting.length > MOST_SHOWN ? `Showing ${MOST_SHOWN} of ${fitting.length}. Search for the rest.` : undefined;
+  const unseen =
+    fitting.length > MOST_SHOWN
+      ? `Showing ${MOST_SHOWN} of ${fitting.length}. Search for the rest.`
+      : undefined;
   return (
-    <Notice icon="help-circle" title={question.text} message={fitting.length === 0 ? "Nothing here matches that." : unseen}>
-      {question.answers.length > FEW && <TextBox label="Search" placeholder="Search" autoCorrect={false} value={search} onChange={setSearch} />}
+    <Notice
+      icon="help-circle"
+      title={question.text}
+      message={fitting.length === 0 ? "Nothing here matches that." : unseen}
+    >
+      {question.answers.length > FEW && (
+        <TextBox
+          label="Search"
+          placeholder="Search"
+          autoCorrect={false}
+          value={search}
+          onChange={setSearch}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2">
         {fitting.slice(0, MOST_SHOWN).map(({ value, label }) => (
-          <Button key={value} small variant="secondary" label={label} onPress={() => onAnswer(question, value)} className="min-w-[40%] max-w-full grow" />
+          <Button
+            key={value}
+            small
+            variant="secondary"
+            label={label}
+            onPress={() => onAnswer(question, value)}
+            className="min-w-[40%] max-w-full grow"
+          />
         ))}
       </View>
     </Notice>

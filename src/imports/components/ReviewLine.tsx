@@ -56,7 +56,12 @@ export function ReviewLine({ row, tables, team, caution, ticked, actions, onEdit
   const flagged = entry !== null && row.doubts.length > 0;
   const confidence = entry && (flagged ? "Low" : "High");
   const face = <RowFace {...text} confidence={confidence} />;
-  const spoken = [text.facts, ...text.changes.map(({ before, after }) => `${before} becomes ${after}`), text.log, text.hint];
+  const spoken = [
+    text.facts,
+    ...text.changes.map(({ before, after }) => `${before} becomes ${after}`),
+    text.log,
+    text.hint,
+  ];
 
   return (
     <View role="group" aria-label={text.name} className={flagged ? "bg-gold-tint" : "bg-card"}>
@@ -73,7 +78,11 @@ export function ReviewLine({ row, tables, team, caution, ticked, actions, onEdit
           />
         )}
         {entry ? (
-          <Touchable label={[`Edit ${text.title}`, ...spoken, `${confidence} confidence`].filter(Boolean).join(", ")} onPress={() => onEdit(entry)} className="flex-1">
+          <Touchable
+            label={[`Edit ${text.title}`, ...spoken, `${confidence} confidence`].filter(Boolean).join(", ")}
+            onPress={() => onEdit(entry)}
+            className="flex-1"
+          >
             {face}
           </Touchable>
         ) : (
@@ -82,8 +91,17 @@ export function ReviewLine({ row, tables, team, caution, ticked, actions, onEdit
       </View>
       {(flagged || caution || row.move) && (
         <View className={clsx("gap-2 px-4 pb-3", !row.move && "-mt-1")}>
-          {flagged && <Doubts doubts={row.doubts} sourceText={entry.sourceText} name={text.name} onFix={() => onEdit(entry)} />}
-          {caution?.clash && <Remark icon="warning-outline" tone="gold" text={clashText(tables, caution.clash, formats)} />}
+          {flagged && (
+            <Doubts
+              doubts={row.doubts}
+              sourceText={entry.sourceText}
+              name={text.name}
+              onFix={() => onEdit(entry)}
+            />
+          )}
+          {caution?.clash && (
+            <Remark icon="warning-outline" tone="gold" text={clashText(tables, caution.clash, formats)} />
+          )}
           {caution?.outsideSeason && <Remark icon="calendar-outline" text="Outside the season's dates" />}
           {row.move && <MoveQuestion move={row.move} onAnswer={actions.answerMove} />}
         </View>

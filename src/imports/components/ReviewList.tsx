@@ -52,19 +52,28 @@ export function ReviewList({ tables, team, review, ticks, actions, onEdit, aside
     return { key, items: items.length === 0 ? [] : [fold, ...(opened[key] ? items : [])] };
   }
 
-  const dates = span && [...new Set([span.first, span.last])].map((day) => formats.day(day, "short")).join(" to ");
+  const dates =
+    span && [...new Set([span.first, span.last])].map((day) => formats.day(day, "short")).join(" to ");
   const groups = [
     listed("added"),
     listed("changed"),
     listed("removed"),
-    folded("beyond", "Outside these dates", `This covers ${dates}, which may be only part of the season. Your other games stay unless you tick them.`),
+    folded(
+      "beyond",
+      "Outside these dates",
+      `This covers ${dates}, which may be only part of the season. Your other games stay unless you tick them.`,
+    ),
     folded("unchanged", "Unchanged"),
   ];
 
   const renderRow = (item: ReviewRow | Fold): ReactElement =>
     item.kind === "fold" ? (
       <View>
-        <FoldRow label={item.label} open={opened[item.key]} onChange={(open) => setOpened({ ...opened, [item.key]: open })} />
+        <FoldRow
+          label={item.label}
+          open={opened[item.key]}
+          onChange={(open) => setOpened({ ...opened, [item.key]: open })}
+        />
         {item.explanation ? (
           <Text variant="detail" className="-mt-1.5 px-4 pb-3.5">
             {item.explanation}
@@ -72,7 +81,15 @@ export function ReviewList({ tables, team, review, ticks, actions, onEdit, aside
         ) : null}
       </View>
     ) : (
-      <ReviewLine row={item} tables={tables} team={team} caution={cautions.get(item.key)} ticked={isTicked(item, ticks)} actions={actions} onEdit={onEdit} />
+      <ReviewLine
+        row={item}
+        tables={tables}
+        team={team}
+        caution={cautions.get(item.key)}
+        ticked={isTicked(item, ticks)}
+        actions={actions}
+        onEdit={onEdit}
+      />
     );
 
   return (

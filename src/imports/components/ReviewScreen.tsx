@@ -2,7 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 
-import { attempt, Button, DetailPage, EmptyState, GonePage, showToast, useLeaveGuard, useSystem } from "@/components/ui";
+import {
+  attempt,
+  Button,
+  DetailPage,
+  EmptyState,
+  GonePage,
+  showToast,
+  useLeaveGuard,
+  useSystem,
+} from "@/components/ui";
 import { dotted, plural } from "@/lib/text";
 import type { Tables, Team } from "@/records";
 import { useCore, useTables } from "@/records/hooks";
@@ -54,7 +63,15 @@ function OpenReview({ request, team }: { request: ReviewRequest; team: Team }): 
   const aside = (
     <Overview rows={rows} notices={subject.proposal.notices}>
       <Questions open={subject.proposal.questions} answered={answered} onAnswer={actions.answer} />
-      {logOffer && <LogOfferCard {...logOffer} team={team} ticked={ticked} onPlan={actions.planLogs} onTake={actions.takeLogs} />}
+      {logOffer && (
+        <LogOfferCard
+          {...logOffer}
+          team={team}
+          ticked={ticked}
+          onPlan={actions.planLogs}
+          onTake={actions.takeLogs}
+        />
+      )}
     </Overview>
   );
   const idleLabel = isFirstImport ? "Tick the games to add" : "Done";
@@ -68,9 +85,29 @@ function OpenReview({ request, team }: { request: ReviewRequest; team: Team }): 
   );
 
   return (
-    <DetailPage title={isFirstImport ? "Review games" : "Review changes"} subtitle={dotted(request.title, team.name)} scroll={false} footer={footer}>
-      <ReviewList tables={tables} team={team} review={review} ticks={ticks} actions={actions} onEdit={setEditing} aside={aside} />
-      {editing && <RowEditor entry={editing} team={team} onSave={(edit) => actions.edit(editing.key, edit)} onClose={() => setEditing(null)} />}
+    <DetailPage
+      title={isFirstImport ? "Review games" : "Review changes"}
+      subtitle={dotted(request.title, team.name)}
+      scroll={false}
+      footer={footer}
+    >
+      <ReviewList
+        tables={tables}
+        team={team}
+        review={review}
+        ticks={ticks}
+        actions={actions}
+        onEdit={setEditing}
+        aside={aside}
+      />
+      {editing && (
+        <RowEditor
+          entry={editing}
+          team={team}
+          onSave={(edit) => actions.edit(editing.key, edit)}
+          onClose={() => setEditing(null)}
+        />
+      )}
       {guard}
     </DetailPage>
   );
@@ -80,10 +117,15 @@ export function ReviewScreen(): ReactElement {
   const { request, turn } = useStore(requested);
   const team = useTables().team.get(request?.teamId ?? "");
   const goHome = useGoHome();
-  if (request) return team ? <OpenReview key={turn} request={request} team={team} /> : <GonePage what="team" />;
+  if (request)
+    return team ? <OpenReview key={turn} request={request} team={team} /> : <GonePage what="team" />;
   return (
     <DetailPage title="Review games">
-      <EmptyState icon="document-text-outline" title="Nothing to review" message="A review isn't kept when Laceup closes. Type or import the schedule again from Home.">
+      <EmptyState
+        icon="document-text-outline"
+        title="Nothing to review"
+        message="A review isn't kept when Laceup closes. Type or import the schedule again from Home."
+      >
         <Button label="Go to Home" onPress={goHome} />
       </EmptyState>
     </DetailPage>

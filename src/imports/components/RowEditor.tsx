@@ -3,7 +3,16 @@ import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { View } from "react-native";
 
-import { Bound, CountField, DayField, FieldPair, FormSheet, Text, TextField, TimeField } from "@/components/ui";
+import {
+  Bound,
+  CountField,
+  DayField,
+  FieldPair,
+  FormSheet,
+  Text,
+  TextField,
+  TimeField,
+} from "@/components/ui";
 import { knownOpponents } from "@/games";
 import { useToday } from "@/lib/hooks";
 import type { Team } from "@/records";
@@ -18,7 +27,10 @@ type Props = { entry: Entry; team: Team; onSave: (edit: Edit) => void; onClose: 
 export function RowEditor({ entry, team, onSave, onClose }: Props): ReactElement {
   const tables = useTables();
   const today = useToday();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(rowForm(today)), defaultValues: rowFormOf(entry) });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(rowForm(today)),
+    defaultValues: rowFormOf(entry),
+  });
   const { isDirty } = useFormState({ control });
   const usualVenue = venueOf(tables, { venueId: team.defaultVenueId })?.name;
   const venues = venuesByName(tables).map(({ name }) => name);
@@ -29,7 +41,13 @@ export function RowEditor({ entry, team, onSave, onClose }: Props): ReactElement
   });
 
   return (
-    <FormSheet title="Edit this game" unsaved={isDirty} saveLabel="Confirm game" onSave={save} onClose={onClose}>
+    <FormSheet
+      title="Edit this game"
+      unsaved={isDirty}
+      saveLabel="Confirm game"
+      onSave={save}
+      onClose={onClose}
+    >
       {entry.sourceText ? (
         <View className="gap-1 rounded-control border border-line bg-well px-4 py-3">
           <Text variant="label">Read from</Text>
@@ -48,11 +66,25 @@ export function RowEditor({ entry, team, onSave, onClose }: Props): ReactElement
       </FieldPair>
       <Bound control={control} name="opponent">
         {(field) => (
-          <TextField {...field} label="Opponent" placeholder="A team, or TBD" autoCapitalize="words" suggestions={knownOpponents(tables, team.sportId)} />
+          <TextField
+            {...field}
+            label="Opponent"
+            placeholder="A team, or TBD"
+            autoCapitalize="words"
+            suggestions={knownOpponents(tables, team.sportId)}
+          />
         )}
       </Bound>
       <Bound control={control} name="venue">
-        {(field) => <TextField {...field} label="Venue" placeholder={usualVenue ?? "No venue"} autoCapitalize="words" suggestions={venues} />}
+        {(field) => (
+          <TextField
+            {...field}
+            label="Venue"
+            placeholder={usualVenue ?? "No venue"}
+            autoCapitalize="words"
+            suggestions={venues}
+          />
+        )}
       </Bound>
       <Bound control={control} name="durationMin">
         {(field) => <CountField {...field} label="Length in minutes" placeholder={`${team.gameLengthMin}`} />}

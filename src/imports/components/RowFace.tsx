@@ -19,7 +19,13 @@ export function RowFace({ day, title, facts, changes, log, hint, confidence }: P
           <Text variant="strong" numberOfLines={2} className="shrink">
             {title}
           </Text>
-          {confidence && <Pill label={confidence} tint={confidence === "Low" ? "gold" : "win"} outlined={confidence === "Low"} />}
+          {confidence && (
+            <Pill
+              label={confidence}
+              tint={confidence === "Low" ? "gold" : "win"}
+              outlined={confidence === "Low"}
+            />
+          )}
         </View>
         {changes.map(({ before, after }, index) => (
           <View key={index} className="flex-row flex-wrap items-center gap-x-1.5">
@@ -38,7 +44,11 @@ export function RowFace({ day, title, facts, changes, log, hint, confidence }: P
             {log}
           </Text>
         ) : null}
-        {hint ? <Text variant="caption" className="pt-0.5">{hint}</Text> : null}
+        {hint ? (
+          <Text variant="caption" className="pt-0.5">
+            {hint}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

@@ -36,7 +36,10 @@ type ReviewState = {
 /** Everything that the player settles in a review. A tick alone neither reads nor matches the source again. */
 export function useReview(tables: Tables, team: Team, read: ReviewRequest["read"]): ReviewState {
   const [moment] = useState(useMoment());
-  const [{ proposal, answered }, setReading] = useState(() => ({ proposal: read({}), answered: [] as Answered[] }));
+  const [{ proposal, answered }, setReading] = useState(() => ({
+    proposal: read({}),
+    answered: [] as Answered[],
+  }));
   const [edits, setEdits] = useState<ReadonlyMap<string, Edit>>(new Map());
   const [sameGame, setSameGame] = useState<ReadonlyMap<string, boolean>>(new Map());
   const [ticks, setTicks] = useState<Ticks>(new Map());
@@ -49,10 +52,12 @@ export function useReview(tables: Tables, team: Team, read: ReviewRequest["read"
   const subject = { teamId: team.id, proposal, edits, sameGame, logPlan: logOffer?.taken ? plan : null };
   const review = reviewOf(tables, moment, subject);
 
-  const resetTick = (key: string): void => setTicks((before) => new Map([...before].filter(([other]) => other !== key)));
+  const resetTick = (key: string): void =>
+    setTicks((before) => new Map([...before].filter(([other]) => other !== key)));
 
   const actions: ReviewActions = {
-    tick: (rows, ticked) => setTicks((before) => new Map([...before, ...rows.map(({ key }) => [key, ticked] as const)])),
+    tick: (rows, ticked) =>
+      setTicks((before) => new Map([...before, ...rows.map(({ key }) => [key, ticked] as const)])),
     edit(key, edit) {
       setEdits((before) => new Map(before).set(key, edit));
       resetTick(key);

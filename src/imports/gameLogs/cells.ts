@@ -20,10 +20,15 @@ function takeOutcome(log: Building, cell: string, asSets: boolean): boolean {
   const outcome = readOutcome(cell);
   if (!outcome) return false;
   const { scores, ...verdict } = outcome;
-  if (scores.some(({ our, their }) => Math.max(our, their) > LIMITS.score) || log.sets.length + scores.length > LIMITS.sets) return false;
+  if (
+    scores.some(({ our, their }) => Math.max(our, their) > LIMITS.score) ||
+    log.sets.length + scores.length > LIMITS.sets
+  )
+    return false;
   Object.assign(log, verdict);
   if (asSets || scores.length > 1) log.sets.push(...scores);
-  else if (scores[0] && log.ourScore === null) Object.assign(log, { ourScore: scores[0].our, theirScore: scores[0].their, scoresInOneCell: true });
+  else if (scores[0] && log.ourScore === null)
+    Object.assign(log, { ourScore: scores[0].our, theirScore: scores[0].their, scoresInOneCell: true });
   return true;
 }
 
@@ -55,7 +60,10 @@ function finished({ forfeit, scoresInOneCell, ...log }: Building): ImportedLog {
 }
 
 /** The log in a row's cells. Blanks stay unknown, and a row with nothing else has no log. */
-export function readLog({ role, meanings }: LogPlan, cells: Readonly<Record<string, string>> = {}): LogReading {
+export function readLog(
+  { role, meanings }: LogPlan,
+  cells: Readonly<Record<string, string>> = {},
+): LogReading {
   const filled = Object.entries(cells).filter(([header, cell]) => meanings.has(header) && !isBlank(cell));
   if (filled.some(([, cell]) => SAT_OUT.test(cell))) return NO_LOG;
   const log: Building = {
@@ -65,7 +73,10 @@ export function readLog({ role, meanings }: LogPlan, cells: Readonly<Record<stri
   const doubts: Doubt[] = [];
   for (const [header, cell] of filled) {
     if (!take(log, meanings.get(header) as Meaning, header, cell))
-      doubts.push({ about: "game", reason: `Couldn't read “${cell.slice(0, 40)}” under ${header}, so it stays unknown.` });
+      doubts.push({
+        about: "game",
+        reason: `Couldn't read “${cell.slice(0, 40)}” under ${header}, so it stays unknown.`,
+      });
   }
   return { log: doubts.length < filled.length ? finished(log) : null, doubts };
 }

@@ -8,12 +8,17 @@ import { readOutcome } from "./outcome";
 export const LOG_PARTS = {
   outcome: {
     label: "Result or score",
-    headers: /^((team|game|match|final)?(result|score)s?|rslt|res|w\/?l(\/?[td])?|win\/?loss|outcome|final|decided(in)?|ot(\/?so)?)$/,
+    headers:
+      /^((team|game|match|final)?(result|score)s?|rslt|res|w\/?l(\/?[td])?|win\/?loss|outcome|final|decided(in)?|ot(\/?so)?)$/,
   },
-  ourScore: { label: "Our score", headers: /^((our|my)(score|goals|runs|points)|us|ours|(goals|runs|points|score)?for|[grp]f|rs)$/ },
+  ourScore: {
+    label: "Our score",
+    headers: /^((our|my)(score|goals|runs|points)|us|ours|(goals|runs|points|score)?for|[grp]f|rs)$/,
+  },
   theirScore: {
     label: "Their score",
-    headers: /^((their|opp|opponents?)(score|goals|runs|points)|them|theirs|(goals|runs|points|score)?against|[grp]a)$/,
+    headers:
+      /^((their|opp|opponents?)(score|goals|runs|points)|them|theirs|(goals|runs|points|score)?against|[grp]a)$/,
   },
   sets: { label: "Set scores", headers: /^(sets|(set|game)(scores|\d))$/ },
   partner: { label: "Partner", headers: /^((doubles)?partner|(played)?with)$/ },
@@ -50,13 +55,15 @@ export function meaningsIn(sport: Sport, role: Role): Meaning[] {
   return [...role.main, ...role.further, ...parts];
 }
 
-export const labelOf = (meaning: Meaning): string => (typeof meaning === "string" ? LOG_PARTS[meaning] : meaning).label;
+export const labelOf = (meaning: Meaning): string =>
+  (typeof meaning === "string" ? LOG_PARTS[meaning] : meaning).label;
 
 const SECONDS = /(^|[^a-z])sec(ond)?s?(?![a-z])/i;
 
 /** A bare number is minutes, unless its header says seconds. */
 export function readStat(stat: Stat, header: string, cell: string): number | null | undefined {
-  const seconds = stat.type === "time" && SECONDS.test(header) ? parseStat({ type: "decimal" }, cell) : undefined;
+  const seconds =
+    stat.type === "time" && SECONDS.test(header) ? parseStat({ type: "decimal" }, cell) : undefined;
   return seconds ?? parseStat(stat, cell);
 }
 
@@ -86,13 +93,17 @@ function fits(meaning: Meaning, { header, cells }: Column): boolean {
 /** A figure that only ever climbs, in either order of the rows, is a total so far and not one game's. */
 function isRunning({ cells }: Column): boolean {
   const values = cells.map(Number);
-  const steps = values.slice(1).map((value, index) => Math.sign(value - (values[index] as number))).filter((step) => step !== 0);
+  const steps = values
+    .slice(1)
+    .map((value, index) => Math.sign(value - (values[index] as number)))
+    .filter((step) => step !== 0);
   return steps.length >= 5 && steps.every((step) => step === steps[0]);
 }
 
 /** A column of wins and losses is known by its cells, whatever stands above it. */
 const holdsResults = ({ cells }: Column): boolean =>
-  cells.slice(0, SAMPLE).every((cell) => readOutcome(cell)?.result) && cells.some((cell) => !/^\s*[wtd]\s*$/i.test(cell));
+  cells.slice(0, SAMPLE).every((cell) => readOutcome(cell)?.result) &&
+  cells.some((cell) => !/^\s*[wtd]\s*$/i.test(cell));
 
 /** A result may be spread over several columns, and so may the sets. Anything else has one. */
 const isShared = (meaning: Meaning): boolean => meaning === "outcome" || meaning === "sets";
@@ -107,20 +118,25 @@ export function planFor(sport: Sport, role: Role, columns: readonly Column[]): L
     if (!isShared(meaning)) free.delete(meaning);
   }
   const results = columns.filter(holdsResults);
-  if (results[0] && !results.some(({ header }) => meanings.has(header))) meanings.set(results[0].header, "outcome");
+  if (results[0] && !results.some(({ header }) => meanings.has(header)))
+    meanings.set(results[0].header, "outcome");
   return { role, meanings };
 }
 
 /** The plan that explains the most columns, in the team's own role where several do. Null when none does. */
 export function proposePlan(sport: Sport, team: Team, columns: readonly Column[]): LogPlan | null {
-  const plans = [...new Set([...rolesOf(sport, team), ...sport.roles])].map((role) => planFor(sport, role, columns));
+  const plans = [...new Set([...rolesOf(sport, team), ...sport.roles])].map((role) =>
+    planFor(sport, role, columns),
+  );
   const best = plans.reduce((first, plan) => (plan.meanings.size > first.meanings.size ? plan : first));
   return best.meanings.size > 0 ? best : null;
 }
 
 /** Gives a column a meaning, which the column that had it loses, or leaves it out. */
 export function withMeaning(plan: LogPlan, header: string, meaning: Meaning | null): LogPlan {
-  const others = [...plan.meanings].filter(([name, held]) => name !== header && (held !== meaning || isShared(held)));
+  const others = [...plan.meanings].filter(
+    ([name, held]) => name !== header && (held !== meaning || isShared(held)),
+  );
   return { ...plan, meanings: new Map(meaning ? [...others, [header, meaning]] : others) };
 }
 

@@ -1,7 +1,10 @@
 import type { GameLog } from "@/records";
 
 export type ScorePair = GameLog["sets"][number];
-export type Outcome = Partial<Pick<GameLog, "result" | "decidedIn">> & { scores: ScorePair[]; forfeit?: boolean };
+export type Outcome = Partial<Pick<GameLog, "result" | "decidedIn">> & {
+  scores: ScorePair[];
+  forfeit?: boolean;
+};
 
 const WORDS: [RegExp, Omit<Outcome, "scores">][] = [
   [/^(w|win|won)$/, { result: "W" }],
@@ -23,7 +26,10 @@ const LONGEST = 100;
 /** Reads "W", "L 1-3 (OT)", "Won by forfeit" or "11-7, 8-11". Undefined when the text says anything else. */
 export function readOutcome(text: string): Outcome | undefined {
   if (text.length > LONGEST) return undefined;
-  const scores = [...text.matchAll(SCORE)].map(([, our, their]) => ({ our: Number(our), their: Number(their) }));
+  const scores = [...text.matchAll(SCORE)].map(([, our, their]) => ({
+    our: Number(our),
+    their: Number(their),
+  }));
   const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
   const outcome: Outcome = { scores };
   for (const word of words) {
