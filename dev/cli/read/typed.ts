@@ -1,7 +1,6 @@
 import type { Proposal } from "@/imports";
-import { PlayerError } from "@/lib/errors";
 import type { Moment } from "@/lib/time";
+import { NOTHING_KNOWN, proposeSchedule } from "@/patterns";
 
-export function readTyped(_text: string, _moment: Moment, _teamName: string | null): Proposal {
-  throw new PlayerError("Couldn't read this schedule");
-}
+export const readTyped = (text: string, moment: Moment, team: string | null): Proposal =>
+  proposeSchedule(text, moment, { ...NOTHING_KNOWN, team });

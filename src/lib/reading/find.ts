@@ -2,7 +2,7 @@ import { readDate, readDayOfMonth, type StatedDate } from "./dates";
 import { ALL_LANGUAGES, type CalendarNames } from "./names";
 import { digitsAt } from "./numbers";
 import { readTime, readTimeRange, type StatedTime, type TimeRange } from "./times";
-import { gluedAt, type Read, type Span, textAt, type Token, tokenize, type Tokens, wordSet } from "./tokens";
+import { gluedAt, type Read, type Span, spanOf, textAt, tokenize, type Tokens, wordSet } from "./tokens";
 
 export type FoundDate = Span & { kind: "date"; date: StatedDate; until: StatedDate | null };
 export type FoundTime = Span &
@@ -14,11 +14,6 @@ export type FoundTime = Span &
 export type Found = FoundDate | FoundTime;
 
 const RANGE_WORDS = wordSet("- to through thru until au al bis");
-
-const spanOf = (tokens: Tokens, at: number, next: number): Span => ({
-  start: (tokens[at] as Token).start,
-  end: (tokens[next - 1] as Token).end,
-});
 
 function readDateRange(tokens: Tokens, at: number, names: CalendarNames): Read<FoundDate> | null {
   const first = readDate(tokens, at, names);

@@ -74,5 +74,10 @@ export const textAt = (tokens: Tokens, at: number): string =>
 /** A token's text if it touches the token before it, or else "". */
 export const gluedAt = (tokens: Tokens, at: number): string => (tokens[at]?.glued ? textAt(tokens, at) : "");
 
+export const spanOf = (tokens: Tokens, at: number, next: number): Span => ({
+  start: (tokens[at] as Token).start,
+  end: (tokens[next - 1] as Token).end,
+});
+
 /** The words of a space-separated list. */
 export const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));

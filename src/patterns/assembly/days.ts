@@ -1,0 +1,68 @@
+import { capitalize } from "@/lib/text";
+import { type Day, weekdayOf } from "@/lib/time";
+
+import { correcting } from "../corrections";
+import { allOf, firstOf } from "../grammar/phrases";
+import type { Part, Recurrence } from "../pattern";
+import { weekdayName, wordsForRecurrence } from "../words";
+import { periodNearNow } from "./dates";
+import { type Desk, soleOf, typedAt } from "./desk";
+
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+export function recurrenceOf(desk: Desk, part: Part): Recurrence {
+  const phrase = soleOf(desk, part.phrases, "weekdays");
+  const cadence = soleOf(desk, part.phrases, "cadence");
+  const { weekdays = [], nths = [] } = phrase ?? {};
+  const recurrence = { weekdays, nths, every: Math.max(phrase?.every ?? 1, cadence?.every ?? 1) };
+  const ask = (text: string, choices: Partial<Recurrence>[]): void => {
+    const answers = choices.map((choice) => {
+      const chosen = { ...recurrence, ...choice };
+      return { label: capitalize(wordsForRecurrence(chosen)), edits: correcting([part], "weekdays", chosen) };
+    });
+    desk.queries.push({
+      text,
+      about: "date",
+      answers: phrase ? answers : [],
+      picker: { topic: "weekdays", part },
+    });
+  };
+
+  const isMonthly = firstOf(part.phrases, "monthly") !== undefined;
+  const [nth = 0] = nths;
+  if (isMonthly && nths.length === 0) {
+    ask(
+      "Which week of the month?",
+      [1, 2, 3, -1].map((place) => ({ nths: [place] })),
+    );
+  } else if (phrase?.maybeEveryNth && !isMonthly && (nth > 1 || phrase.every === null)) {
+    ask(`How often is “${typedAt(desk, phrase)}”?`, nth > 1 ? [{ nths: [], every: nth }, {}] : [{}]);
+  } else if (cadence && weekdays.length === 2 && /^bi/i.test(typedAt(desk, cadence))) {
+    ask(`How often is “${typedAt(desk, cadence)}”?`, [{ every: 1 }, {}]);
+  }
+  return recurrence;
+}
+
+export const datesOf = (desk: Desk, part: Part, weekdays: readonly number[]): Day[] =>
+  allOf(part.phrases, "dates").length === 0
+    ? []
+    : (soleOf(desk, part.phrases, "dates")?.whens ?? []).flatMap(
+        (when) => periodNearNow(desk, when, weekdays)?.from ?? [],
+      );
+
+export function askForWeekday(desk: Desk, part: Part, start: Day | null): void {
+  const answers = (start ? [weekdayOf(start)] : MONDAY_FIRST).map((weekday) => ({
+    label: start ? `${weekdayName(weekday)}s` : weekdayName(weekday).slice(0, 3),
+    edits: correcting([part], "weekdays", {
+      weekdays: [weekday],
+      every: firstOf(part.phrases, "cadence")?.every ?? 1,
+      nths: [],
+    }),
+  }));
+  desk.queries.push({
+    text: "Which day do you play?",
+    about: "date",
+    answers,
+    picker: { topic: "weekdays", part },
+  });
+}

@@ -1,0 +1,145 @@
+import { readNumber, textAt, type Token, wordSet } from "@/lib/reading";
+import { offsetAt, partsOf } from "@/lib/time";
+
+import { afterKnownName } from "./nameEnd";
+import { readOpponents } from "./names";
+import { firstOf, kindBefore, type Scan } from "./phrases";
+import { saying, says } from "./sayings";
+import { readTiming } from "./timing";
+import { ALARMING, GLUE, MODIFIERS, NEGATIONS, PASTIMES } from "./vocabulary";
+
+const PLEASANTRY = saying(
+  "good morning|afternoon|evening|night",
+  "happy monday|tuesday|wednesday|thursday|friday|saturday|sunday|holidays",
+  "happy? new year",
+  "dont forget|miss",
+  "do not forget",
+  "dont be late",
+  "cant|cannot wait",
+  "this|last year|season",
+  "same time|place|day|night",
+  "rain or shine",
+  "as usual|always",
+  "first of all",
+  "if|when you cant|cannot|can",
+  "no breaks|byes|exceptions|excuses",
+  "face|facing|square|squaring off",
+);
+
+/** These bring a time, day or place of their own, which is not the game's. */
+const ERRAND = saying(
+  "arrive|arrival|warmup|warmups|doors|carpool|beers|beer|drinks|pizza|wings|pay|payment|fee|fees|dues|due|rsvp|register|registration|reply|confirm|by",
+  "be|get there|dressed|ready",
+  "show|warm|sign|turn -? up|ups",
+  "check -? in",
+  "meet at|up",
+  "let me|us know",
+  "see you|ya|u",
+  "text|call|email|venmo me",
+);
+const OTHER_EVENT = saying(
+  "practice|practices|training|scrimmage|tryouts|meeting|party|banquet|playoffs|playoff|finals",
+);
+
+const ZONES = new Map(
+  Object.entries({
+    "America/New_York": "et est edt eastern",
+    "America/Chicago": "ct cst cdt central",
+    "America/Denver": "mt mst mdt mountain",
+    "America/Los_Angeles": "pt pst pdt pacific",
+    "Europe/London": "gmt bst",
+    "Europe/Paris": "cet cest",
+    "Australia/Sydney": "aest aedt",
+  }).flatMap(([zone, words]) => words.split(" ").map((word) => [word, zone] as const)),
+);
+
+const SEASONS = new Map(Object.entries({ winter: 0, spring: 1, summer: 2, fall: 3, autumn: 3 }));
+const SOUTHERN = /^Australia|Auckland|Johannesburg|Argentina|Sao_Paulo|Santiago/;
+const CLAUSE_ENDS = wordSet(", . ; ! ? ( ) and but then game games");
+const ERRAND_KINDS = wordSet("times dates weekdays dayPart length");
+const LONGEST_ASIDE = 24;
+
+/** The end of a clause that says nothing about the games, or `from` if it does say something. */
+function afterClause(scan: Scan, from: number, at: number): number {
+  const { tokens } = scan;
+  while (at < tokens.length && !CLAUSE_ENDS.has(textAt(tokens, at)) && textAt(tokens, at) !== "\n") {
+    const { value, next = at + 1 } = readTiming(scan, at) ?? {};
+    const repeats = value?.kind === "weekdays" && value.every !== null && !says(OTHER_EVENT, tokens, from);
+    const isAboutGames = value
+      ? repeats || !ERRAND_KINDS.has(value.kind)
+      : ALARMING.has(textAt(tokens, at)) || readOpponents(scan, at);
+    if (isAboutGames || at > from + LONGEST_ASIDE) return from;
+    at = next;
+  }
+  return at;
+}
+
+/** Passes over what only looks like part of a schedule: "good morning", "be there by 8:45", "$20", the team's name. */
+export function afterAside(scan: Scan, at: number): number {
+  const { tokens, known, moment } = scan;
+  const word = textAt(tokens, at);
+  if (/^[$£€]$/.test(word) && tokens[at + 1]?.kind === "digits") return at + 2;
+  const zone = ZONES.get(word);
+  if (
+    zone &&
+    kindBefore(scan, at) === "times" &&
+    offsetAt(moment.now, zone) === offsetAt(moment.now, moment.zone)
+  )
+    return at + 1;
+  const afterErrand = ERRAND(tokens, at);
+  if (afterErrand > at) return afterClause(scan, at, afterErrand);
+  return Math.max(PLEASANTRY(tokens, at), known.team ? afterKnownName(scan, at, [known.team]) : at);
+}
+
+/** Passes over "practice Tuesdays at 6", which is then asked about as a whole. */
+export const afterOtherEvent = (scan: Scan, at: number): number =>
+  says(OTHER_EVENT, scan.tokens, at) ? afterClause(scan, at, at + 1) : at;
+
+/** "In the spring" puts off the start, unless it is spring or a date is given. "Spring league" is only a name. */
+function isOtherSeason({ tokens, today, moment, phrases }: Scan, at: number): boolean {
+  const season = SEASONS.get(textAt(tokens, at));
+  if (season === undefined || PASTIMES.has(textAt(tokens, at + 1)) || tokens[at + 1]?.kind === "digits")
+    return false;
+  const current = (Math.floor(partsOf(today).month / 3) + (SOUTHERN.test(moment.zone) ? 2 : 0)) % 4;
+  return (
+    (season !== current || textAt(tokens, at - 1) === "next") &&
+    !firstOf(phrases, "start") &&
+    !firstOf(phrases, "dates")
+  );
+}
+
+/** Tokens that no reader took, between two phrases or pauses. */
+export type Leftover = { at: number; next: number; followsPhrase: boolean; leadsToPhrase: boolean };
+
+export function couldMatter(scan: Scan, { at, next, followsPhrase, leadsToPhrase }: Leftover): boolean {
+  const { tokens } = scan;
+  const telling: number[] = [];
+  for (let index = at; index < next; index++) if (!GLUE.has(textAt(tokens, index))) telling.push(index);
+  return telling.some((index, place) => {
+    const { text } = tokens[index] as Token;
+    const isLast = place === telling.length - 1;
+    const isBeside = (followsPhrase && place === 0) || (leadsToPhrase && isLast);
+    if (ALARMING.has(text) || isOtherSeason(scan, index)) return true;
+    if (NEGATIONS.has(text))
+      return (
+        followsPhrase ||
+        leadsToPhrase ||
+        /^(games?|play|playing|sure|the|on|in|during|when|if|confirmed)$/.test(textAt(tokens, index + 1))
+      );
+    if (
+      /^(first|last|final|second)$/.test(text) &&
+      /^(games?|one|two|match|night)$/.test(textAt(tokens, index + 1))
+    )
+      return true;
+    if (/^(starts?|starting|begins?|beginning|ends|ending)$/.test(text) && !isLast) return true;
+    if (MODIFIERS.has(text)) return isBeside || telling.length === 1;
+    if (
+      !readNumber(tokens, index) ||
+      /^(div|division|tier|level|u|season|session|group|over|#)$/.test(textAt(tokens, index - 1))
+    )
+      return false;
+    return text === scan.today.slice(0, 4)
+      ? false
+      : isBeside || isLast || tokens[index + 1]?.kind !== "word" || Boolean(tokens[index + 1]?.glued);
+  });
+}

@@ -1,0 +1,193 @@
+import { gluedAt, type Read, readTime, spanOf, textAt, type Token, wordSet } from "@/lib/reading";
+import { LIMITS } from "@/records";
+
+import { firstOf, type Meaning, type Name, type Scan } from "./phrases";
+import { saying, says } from "./sayings";
+import { DAY_PARTS } from "./times";
+import { readTiming } from "./timing";
+import { ALARMING, NAME_ENDINGS, PLACES, REMARKS, STREETS } from "./vocabulary";
+
+const QUOTES = wordSet('" “ ” „ « »');
+const INNER_MARKS = wordSet("& + # = $ * _ '");
+const ABBREVIATIONS = wordSet("st mt dr mr mrs ms ft jr sr no co bros");
+const JOINERS = wordSet("and of the for on in n a to with de del la le du von van");
+const PREPOSITIONS = wordSet("at @ on in for from to every each until through starting except this next x");
+/** These end a name even with a capital. */
+const BOUNDARY = saying(
+  "at|@|vs|v|versus|against|or|then|except|excluding|until|unless|starting|maybe|i|im|ive",
+);
+const MOST_TOKENS = 24;
+
+export function isCapital({ source, tokens }: Scan, at: number): boolean {
+  const letter = tokens[at]?.kind === "word" ? source.charAt(tokens[at].start) : "";
+  return letter !== letter.toLowerCase() && /[a-z]/.test(source);
+}
+
+export const isRemark = (word: string): boolean => REMARKS.has(word) || ALARMING.has(word);
+
+/** The token after the longest of these names that the text has here. */
+export function afterKnownName({ source, tokens }: Scan, at: number, names: readonly string[]): number {
+  const start = tokens[at]?.start ?? source.length;
+  let longest = at;
+  for (const name of names) {
+    if (source.slice(start, start + name.length).toLowerCase() !== name.toLowerCase()) continue;
+    let next = at;
+    while ((tokens[next]?.end ?? Infinity) <= start + name.length) next++;
+    if (tokens[next - 1]?.end === start + name.length) longest = Math.max(longest, next);
+  }
+  return longest;
+}
+
+const isNameWord = (scan: Scan, at: number, needsCapital: boolean): boolean =>
+  scan.tokens[at]?.kind === "word" &&
+  (isCapital(scan, at) || (!needsCapital && !isRemark(textAt(scan.tokens, at)))) &&
+  !says(BOUNDARY, scan.tokens, at) &&
+  !readTiming(scan, at);
+
+/** Where a name goes on after words that read as a day, time or count: Sunday Funday, Area 51, Taco Tuesday. */
+function afterLookalike(scan: Scan, { value, next }: Read<Meaning>, at: number, isFirst: boolean): number {
+  const { tokens, phrases } = scan;
+  if (tokens[at]?.kind === "digits") {
+    const isOwnNumber =
+      value.kind === "times"
+        ? readTime(tokens, at)?.next === at + 1 && !tokens[at + 1]?.glued && textAt(tokens, at + 1) === "-"
+        : value.kind === "count" && next === at + 1 && value.unit === "days";
+    if (isOwnNumber) return at + 1;
+  }
+  const hasCapital = isCapital(scan, at);
+  if (PREPOSITIONS.has(textAt(tokens, at)) && !(isFirst && hasCapital)) return at;
+  const after = DAY_PARTS.has(textAt(tokens, next)) ? next + 1 : next;
+  const isDay = value.kind === "weekdays";
+  const isRepeat = Boolean(firstOf(phrases, value.kind) ?? (isDay && firstOf(phrases, "dates")));
+  if (isFirst) return isRepeat || value.kind === "length" || isNameWord(scan, after, hasCapital) ? after : at;
+  if (value.kind === "dayPart") return hasCapital ? next : at;
+  if (isRepeat && hasCapital && isNameWord(scan, after, true) && !PLACES.has(textAt(tokens, after)))
+    return after;
+  if (next !== at + 1 || !(isDay || value.kind === "times")) return at;
+  const following = readTiming(scan, textAt(tokens, after) === "," ? after + 1 : after)?.value.kind;
+  const startsPattern =
+    following === (isDay ? "times" : "weekdays") ||
+    (says(BOUNDARY, tokens, after) && !/^(at|@|until|starting)$/.test(textAt(tokens, after)));
+  return following === value.kind || (isRepeat && !startsPattern) ? after : at;
+}
+
+/** Whether a mark is inside a name, as in St. Mary's, Puck & Run, AC/DC and Ice-Cats. */
+function holdsTogether(scan: Scan, at: number, splitsAtSlash: boolean): boolean {
+  const { tokens } = scan;
+  const { text, glued } = tokens[at] as Token;
+  if (INNER_MARKS.has(text)) return true;
+  const before = textAt(tokens, at - 1);
+  if (
+    text === "." &&
+    glued &&
+    (ABBREVIATIONS.has(before) || (before.length === 1 && textAt(tokens, at - 2) === "."))
+  )
+    return true;
+  const isTight = glued && gluedAt(tokens, at + 1) !== "" && tokens[at + 1]?.kind !== "mark";
+  return isTight && /^[-.(!/]$/.test(text) && !(text === "/" && splitsAtSlash) && !readTiming(scan, at + 1);
+}
+
+/** Whether a word in lower case carries on the name before it, ends it, or might do either. */
+function fitOf(scan: Scan, first: number, end: number, at: number): "yes" | "no" | "maybe" {
+  const { tokens } = scan;
+  const [word, last] = [textAt(tokens, at), textAt(tokens, end - 1)];
+  const hasCapitals = isCapital(scan, first);
+  const looksWhole =
+    (last.length > 3 && /[^s]s$/.test(last)) ||
+    tokens[end - 1]?.kind === "digits" ||
+    PLACES.has(last) ||
+    /^tb[dac]$/.test(last);
+  const isLastWord =
+    tokens[at + 1]?.kind !== "word" || says(BOUNDARY, tokens, at + 1) || readTiming(scan, at + 1) !== null;
+  if (isRemark(word)) {
+    const mayBeInName = !hasCapitals && !looksWhole && at === end && !ALARMING.has(word);
+    return mayBeInName ? "maybe" : "no";
+  }
+  if (at > end && tokens[end]?.kind === "word") {
+    if (/^(and|of|n|the|de)$/.test(textAt(tokens, end)) && isLastWord) return "yes";
+    return hasCapitals ? "no" : "maybe";
+  }
+  if (NAME_ENDINGS.has(word) || PLACES.has(word) || STREETS.has(word)) return "yes";
+  if (looksWhole) return hasCapitals && !isLastWord ? "no" : "maybe";
+  return (hasCapitals ? word.endsWith("s") : at - first < 3) ? "yes" : "maybe";
+}
+
+function readQuoted({ source, tokens }: Scan, at: number): Read<Name> | null {
+  for (let close = at + 2; close < tokens.length && textAt(tokens, close) !== "\n"; close++) {
+    const { start, end } = spanOf(tokens, at, close + 1);
+    if (end - start > LIMITS.name + 2) break;
+    if (QUOTES.has(textAt(tokens, close))) {
+      return {
+        value: { text: source.slice(start + 1, end - 1).trim(), surely: null, start, end },
+        next: close + 1,
+      };
+    }
+  }
+  return null;
+}
+
+/** The name of a team or a place, as it was typed. In a list, "and" and a slash end it. */
+export function readName(
+  scan: Scan,
+  from: number,
+  known: readonly string[],
+  isInList: boolean = false,
+): Read<Name> | null {
+  const { source, tokens } = scan;
+  if (QUOTES.has(textAt(tokens, from))) return readQuoted(scan, from);
+  const hasThe = textAt(tokens, from) === "the";
+  const first = hasThe && source[tokens[from]?.start ?? 0] === "t" ? from + 1 : from;
+  const firstWord = hasThe ? from + 1 : from;
+  let end = afterKnownName(scan, first, known);
+  let surely: number | null = null;
+
+  for (let at = Math.max(end, firstWord); at < tokens.length && at < first + MOST_TOKENS;) {
+    const token = tokens[at] as Token;
+    const isFirst = at === firstWord;
+    if (token.kind === "mark") {
+      const closes =
+        token.glued &&
+        (token.text === "'" ||
+          (token.text === ")" && tokens.slice(first, at).some(({ text }) => text === "(")));
+      if (closes) end = ++at;
+      else if (holdsTogether(scan, at, isInList) && !(isInList && token.text === "&")) at++;
+      else break;
+      continue;
+    }
+    if (token.glued && !isFirst) {
+      end = ++at;
+      continue;
+    }
+    const timing = readTiming(scan, at);
+    if (timing) {
+      const after = at > Math.max(end, firstWord) ? at : afterLookalike(scan, timing, at, isFirst);
+      if (after === at) break;
+      end = at = after;
+      continue;
+    }
+    if (says(BOUNDARY, tokens, at) && !(isFirst && isCapital(scan, at) && isCapital(scan, at + 1))) break;
+    if (isInList && token.text === "and") break;
+    const isPlain = token.kind === "word" && !isFirst && !isCapital(scan, at);
+    if (isPlain && JOINERS.has(token.text) && !(token.text === "a" && PLACES.has(textAt(tokens, at - 1)))) {
+      at++;
+      continue;
+    }
+    const joiner = at > end && !isFirst && tokens[end]?.kind === "word" ? textAt(tokens, end) : "";
+    if (joiner && (token.kind === "digits" || ALARMING.has(token.text))) break;
+    if (/^(on|in)$/.test(joiner) && [0, 1, 2].some((ahead) => PLACES.has(textAt(tokens, at + ahead)))) break;
+    const fit = isPlain
+      ? fitOf(scan, first, end, at)
+      : joiner === "in" || (joiner === "with" && !token.text.endsWith("s"))
+        ? "maybe"
+        : "yes";
+    if (fit === "no") break;
+    if (fit === "maybe") surely ??= tokens[end - 1]?.end ?? null;
+    end = ++at;
+  }
+  if (end <= firstWord) return null;
+  const span = spanOf(tokens, first, end);
+  const text = source.slice(span.start, span.end).replace(/\s+/g, " ");
+  return text.length > LIMITS.name
+    ? null
+    : { value: { text, surely, start: span.start, end: span.end }, next: end };
+}

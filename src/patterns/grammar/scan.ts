@@ -1,0 +1,85 @@
+import { type Span, spanOf, textAt, type Token, tokenize } from "@/lib/reading";
+import type { Day, Moment } from "@/lib/time";
+
+import { afterAside, afterOtherEvent, couldMatter, type Leftover } from "./chatter";
+import { readOpponents, readVenue } from "./names";
+import type { Gap, Known, Phrase, Scan } from "./phrases";
+import { readTiming } from "./timing";
+import { GLUE } from "./vocabulary";
+
+export type Scanned = {
+  phrases: Phrase[];
+  /** Words that were not understood and could change the schedule. */
+  unread: Span[];
+  chatter: Span[];
+};
+
+const FULL_STOP = 3;
+const PAUSES = new Map(
+  [", - / | ( ) [ ] : • ·", "and & + plus also then", ". ! ? ;", "\n"].flatMap((marks, index) =>
+    marks.split(" ").map((mark) => [mark, index + 1] as const),
+  ),
+);
+
+const noGap = (): Gap => ({ pause: 0, word: null, hasChatter: false });
+
+/** Finds the phrases of a text, and sorts the words between them into chatter and those to ask about. */
+export function scanText(source: string, moment: Moment, today: Day, known: Known): Scanned {
+  const tokens = tokenize(source);
+  const scan: Scan = { source, tokens, moment, today, known, phrases: [], settled: -1, gap: noGap() };
+  const leftovers: Leftover[] = [];
+  const [unread, chatter]: [Span[], Span[]] = [[], []];
+  let sentence = 0;
+
+  for (let at = 0, next; at < tokens.length; at = next) {
+    const token = tokens[at] as Token;
+    const open = leftovers.at(-1)?.next === at ? leftovers.at(-1) : undefined;
+    // The tail of U12 or 25:00 starts nothing.
+    const isTail =
+      open && token.glued && token.kind !== "mark" && (tokens[at - 1]?.kind !== "mark" || open.at < at - 1);
+    if (!isTail && (next = afterAside(scan, at)) > at) continue;
+    if ((next = afterOtherEvent(scan, at)) > at) {
+      unread.push(spanOf(tokens, at, next));
+      continue;
+    }
+
+    const read = isTail ? null : (readTiming(scan, at) ?? readOpponents(scan, at) ?? readVenue(scan, at));
+    if (read) {
+      if (open) open.leadsToPhrase = true;
+      const isChoice = open?.at === at - 1 && open.followsPhrase && /^(or|to)$/.test(textAt(tokens, open.at));
+      if (isChoice && scan.phrases.at(-1)?.kind === read.value.kind) {
+        scan.gap.word = "or";
+        leftovers.pop();
+      }
+      if (scan.gap.pause >= FULL_STOP) sentence++;
+      const { start, end } = spanOf(tokens, at, read.next);
+      scan.phrases.push(Object.assign({ start, end, gap: scan.gap, sentence }, read.value));
+      scan.gap = noGap();
+      next = scan.settled = read.next;
+      continue;
+    }
+
+    next = at + 1;
+    if (token.text === "then" || token.text === "or") scan.gap.word = token.text;
+    const isInNumber =
+      open &&
+      token.glued &&
+      tokens[at - 1]?.kind === "digits" &&
+      tokens[next]?.glued &&
+      tokens[next]?.kind === "digits";
+    const pause = isInNumber ? undefined : PAUSES.get(token.text);
+    if (pause) {
+      scan.gap.pause = Math.max(scan.gap.pause, pause);
+      if (pause === FULL_STOP) scan.gap.word = null;
+      continue;
+    }
+    scan.gap.hasChatter ||= token.kind !== "mark" && !GLUE.has(token.text);
+    if (open) open.next = next;
+    else leftovers.push({ at, next, followsPhrase: scan.settled === at, leadsToPhrase: false });
+  }
+
+  for (const leftover of leftovers) {
+    (couldMatter(scan, leftover) ? unread : chatter).push(spanOf(tokens, leftover.at, leftover.next));
+  }
+  return { phrases: scan.phrases, unread, chatter };
+}

@@ -1,0 +1,102 @@
+import {
+  ENGLISH,
+  gluedAt,
+  misspeltWeekday,
+  type Read,
+  readOrdinal,
+  textAt,
+  type Tokens,
+} from "@/lib/reading";
+
+import type { Reader } from "./phrases";
+import { AND, LIST_LINK, RANGE_LINK, saying, says } from "./sayings";
+
+export const LAST = -1;
+
+const WORKING_DAYS = [1, 2, 3, 4, 5];
+const GROUPS = new Map([
+  ["weekdays", WORKING_DAYS],
+  ["daily", [...WORKING_DAYS, 6, 0]],
+  ["mwf", [1, 3, 5]],
+  ["mw", [1, 3]],
+  ["tth", [2, 4]],
+  ["tuth", [2, 4]],
+]);
+const SHORT_PLURALS = new Map(Object.entries({ suns: 0, mons: 1, fris: 5, sats: 6 }));
+/** These are weekdays only beside a slash, as in M/W. */
+const INITIALS = new Map(Object.entries({ su: 0, m: 1, t: 2, tu: 2, w: 3, th: 4, f: 5, sa: 6 }));
+
+const LEAD = saying("on? every|each single?", "on the|a?", "the", "day|days :", "all");
+const EVERY_OTHER = saying("on? every|each other|alternate", "on? alternate|alternating|alt");
+const OF_THE_MONTH = saying("of|in the|each|every? month", "each|every|a|per month", "monthly");
+const REPEATED_LEAD = saying("on");
+
+export function readWeekday(tokens: Tokens, at: number): Read<number> | null {
+  const word = textAt(tokens, at);
+  const value =
+    ENGLISH.weekdays.get(word) ??
+    (word.length > 4
+      ? misspeltWeekday(word)
+      : word.length > 2
+        ? SHORT_PLURALS.get(word)
+        : (gluedAt(tokens, at + 1) === "/" && INITIALS.has(gluedAt(tokens, at + 2))) ||
+            gluedAt(tokens, at - 1) === "/"
+          ? INITIALS.get(word)
+          : null);
+  if (value === null || value === undefined) return null;
+  return { value, next: word.length < 6 && gluedAt(tokens, at + 1) === "." ? at + 2 : at + 1 };
+}
+
+export const isPluralDay = (word: string): boolean => word.length > 5 && word.endsWith("s");
+
+/** Tue/Thu, Mondays and Wednesdays, Mon-Fri, MWF. */
+function readList(tokens: Tokens, at: number): Read<number[]> | null {
+  const group = GROUPS.get(textAt(tokens, at));
+  if (group) return { value: group, next: at + 1 };
+  const first = readWeekday(tokens, at);
+  if (!first) return null;
+  const weekdays = [first.value];
+  for (let last = first; ;) {
+    const afterRange = RANGE_LINK(tokens, last.next);
+    const itemAt = afterRange > last.next ? afterRange : REPEATED_LEAD(tokens, LIST_LINK(tokens, last.next));
+    const item = readWeekday(tokens, itemAt);
+    // "Taco Tuesday, Mondays" is no list.
+    const isAlike = isPluralDay(textAt(tokens, at)) === isPluralDay(textAt(tokens, itemAt));
+    if (!item || !(isAlike || says(AND, tokens, last.next) || textAt(tokens, last.next) === "/")) {
+      return { value: [...new Set(weekdays)], next: last.next };
+    }
+    if (afterRange > last.next)
+      for (let day = last.value; day !== item.value; day = (day + 1) % 7) weekdays.push(day);
+    weekdays.push(item.value);
+    last = item;
+  }
+}
+
+/** First, 3rd, last: a weekday's place in its month. */
+export function readNth(tokens: Tokens, at: number): Read<number> | null {
+  const read = textAt(tokens, at) === "last" ? { value: LAST, next: at + 1 } : readOrdinal(tokens, at);
+  return read && read.value !== 0 && read.value <= 5 ? read : null;
+}
+
+/** Wednesdays, every other Tuesday, the first and third Monday of the month. */
+export const readWeekdays: Reader = ({ tokens }, at) => {
+  const afterOther = EVERY_OTHER(tokens, at);
+  let listAt = afterOther > at ? afterOther : LEAD(tokens, at);
+  const saysEvery = listAt > at && /^(every|each|single)$/.test(textAt(tokens, listAt - 1));
+  const nths: number[] = [];
+  for (
+    let nth = readNth(tokens, listAt);
+    nth && nths.length < 5;
+    nth = readNth(tokens, LIST_LINK(tokens, listAt))
+  ) {
+    nths.push(nth.value);
+    listAt = nth.next;
+  }
+  const list = readList(tokens, listAt);
+  if (!list) return null;
+  const next = nths.length > 0 ? OF_THE_MONTH(tokens, list.next) : list.next;
+  const repeats = saysEvery || isPluralDay(textAt(tokens, listAt));
+  const every = afterOther > at ? 2 : repeats ? 1 : null;
+  const maybeEveryNth = nths.length === 1 && next === list.next;
+  return { value: { kind: "weekdays", weekdays: list.value, every, nths, maybeEveryNth }, next };
+};

@@ -1,0 +1,2 @@
+export { NOTHING_KNOWN } from "./grammar/phrases";
+export { proposeSchedule } from "./proposal";

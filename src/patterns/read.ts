@@ -1,0 +1,126 @@
+import { compareText } from "@/lib/lists";
+import { type DateOrder, dateOrderOf } from "@/lib/reading";
+import {
+  type Day,
+  formatsFor,
+  type Moment,
+  nextWeekday,
+  plusDays,
+  type WallTime,
+  wallTimeAt,
+} from "@/lib/time";
+
+import { checkGames } from "./assembly/checks";
+import { askAboutUnread, type Desk, type Query } from "./assembly/desk";
+import { partsByPattern } from "./assembly/parts";
+import { patternOf } from "./assembly/pattern";
+import { queryForAllHalves } from "./assembly/times";
+import { expand, type Expansion, type TypedGame } from "./expand";
+import { type Known, NOTHING_KNOWN, type Phrase, type When } from "./grammar/phrases";
+import { scanText } from "./grammar/scan";
+import { MOST_WEEKS, type Pattern } from "./pattern";
+
+const MOST_CHARACTERS = 5000;
+const MOST_GAMES = 1000;
+export const UNREADABLE = "Couldn't read this schedule";
+
+export type Reading = {
+  source: string;
+  /** Why nothing was read. */
+  refusal: string | null;
+  patterns: Pattern[];
+  /** In order of their start. */
+  games: TypedGame[];
+  skipped: Day[];
+  queries: Query[];
+  notices: string[];
+};
+
+const refusing = (source: string, refusal: string): Reading => ({
+  source,
+  refusal,
+  patterns: [],
+  games: [],
+  skipped: [],
+  queries: [],
+  notices: [],
+});
+
+const isAboutGames = (phrase: Phrase): boolean =>
+  phrase.kind === "opponents"
+    ? !phrase.hinted
+    : ["weekdays", "dates", "times", "count", "start"].includes(phrase.kind);
+
+function whensIn(phrase: Phrase): (When | null)[] {
+  if (phrase.kind === "dates") return phrase.whens;
+  if (phrase.kind === "skip") return phrase.ranges.flat();
+  return phrase.kind === "start" ? [phrase.when, phrase.until] : phrase.kind === "end" ? [phrase.when] : [];
+}
+
+/** A 13/1 anywhere shows how the whole text writes its dates. */
+function shownOrder(phrases: readonly Phrase[]): DateOrder | null {
+  for (const phrase of phrases) {
+    for (const when of whensIn(phrase))
+      if (when?.stated.order && when.stated.order !== "either") return when.stated.order;
+  }
+  return null;
+}
+
+/** Where "then" takes over: in the same rhythm if the days are the same, or else the week after. */
+function handover({ pattern, games, skipped, from }: Expansion, next: Pattern): WallTime {
+  const last = [games.at(-1)?.day, skipped.at(-1)]
+    .filter((day) => day !== undefined)
+    .sort()
+    .at(-1);
+  if (!last) return from;
+  const rhythmOf = ({ slots }: Pattern): string => slots.map(({ weekdays }) => weekdays).join();
+  const [limit] = pattern.limits;
+  const every = Math.min(pattern.slots[0]?.every ?? 1, next.slots[0]?.every ?? 1);
+  const day = plusDays(last, 7 * every - 6);
+  if (limit?.unit === "until") return { day: every > 1 ? day : plusDays(limit.day, 1), time: -1 };
+  return { day: !limit || rhythmOf(pattern) === rhythmOf(next) ? day : nextWeekday(day, 1), time: -1 };
+}
+
+/** Each is asked once. Where slots share one, the last slot's answer is put where it serves them all. */
+const distinct = (queries: Query[]): Query[] =>
+  queries.length < 2
+    ? queries
+    : [...queryForAllHalves(queries), ...new Map(queries.map((query) => [query.text, query])).values()];
+
+/** Reads a schedule that was typed or dictated. It never throws. */
+export function readSchedule(source: string, moment: Moment, known: Known = NOTHING_KNOWN): Reading {
+  if (source.length > MOST_CHARACTERS)
+    return refusing(source, "That's more than the 5,000 characters that can be read at once.");
+  const now = wallTimeAt(moment.now, moment.zone);
+  const { phrases, unread, chatter } = scanText(source, moment, now.day, known);
+  if (!phrases.some(isAboutGames)) return refusing(source, UNREADABLE);
+
+  const order = shownOrder(phrases) ?? dateOrderOf(moment.locale);
+  const desk: Desk = { source, now, order, formats: formatsFor(moment), known, chatter, queries: [] };
+  for (const span of unread) askAboutUnread(desk, span);
+
+  const expansions: Expansion[] = [];
+  const reading: Reading = { ...refusing(source, ""), refusal: null };
+  let lastAllowed: Day | undefined;
+  for (const parts of partsByPattern(phrases)) {
+    const before = parts[0]?.follows ? expansions.at(-1) : undefined;
+    const pattern = patternOf(desk, parts, before?.games.at(-1)?.day ?? now.day);
+    const expansion = expand(pattern, before ? handover(before, pattern) : now);
+    // Patterns joined by "then" are one run, and share its 52 weeks.
+    lastAllowed = before?.games[0] && (lastAllowed ?? plusDays(before.games[0].day, MOST_WEEKS * 7 - 1));
+    const kept = expansion.games.filter(({ day }) => !lastAllowed || day <= lastAllowed);
+    if (expansion.isCapped || kept.length < expansion.games.length) {
+      reading.notices = [`A schedule can run for ${MOST_WEEKS} weeks at most, so this one stops there.`];
+    }
+    expansions.push(expansion);
+    reading.patterns.push(pattern);
+    if (reading.games.length + kept.length + expansion.skipped.length > MOST_GAMES)
+      return refusing(source, "That's more than the 1,000 games that can be added at once.");
+    reading.games.push(...kept);
+    reading.skipped.push(...expansion.skipped);
+  }
+  reading.games.sort((a, b) => compareText(a.day, b.day) || (a.time ?? 0) - (b.time ?? 0));
+  checkGames(desk, expansions, reading.games);
+  reading.queries = distinct(desk.queries);
+  return reading;
+}
