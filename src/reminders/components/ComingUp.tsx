@@ -23,6 +23,7 @@ function PlannedRow({ planned: { kind, game, fireAt, title } }: { planned: Plann
       {...(kind === "nudge" ? LOOKS.nudge : LOOKS.reminder)}
       title={fireTimeText(fireAt, moment, formats)}
       detail={kind === "nudge" ? title : `${title}${onDay} at ${formats.timeAt(game.startAt, game.zone)}`}
+      trailing={null}
       onPress={() => navigation.navigate("Game", { gameId: game.id })}
     />
   );

@@ -1,0 +1,4 @@
+import { simulateFromCommandLine } from "../runner";
+import { reminderYear } from "./year";
+
+void simulateFromCommandLine(reminderYear);
