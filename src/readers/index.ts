@@ -1,5 +1,4 @@
 import type { Proposal } from "@/imports";
-import { PlayerError } from "@/lib/errors";
 
 import type { OpenedSource, OpenOptions, ReadingContext, SourceInput } from "./source";
 
@@ -7,10 +6,11 @@ export type { Cell, Grid } from "./grid";
 export { LIMITS } from "./limits";
 export type { OpenedSource, Progress, ReadingContext, Scanner, SourceInput, Watch } from "./source";
 
-export async function openSource(_input: SourceInput, _options: OpenOptions): Promise<OpenedSource> {
-  throw new PlayerError("Laceup can't open this kind of file.");
+/** Reads a source, or rejects with a `PlayerError` that names the cause. The readers load on first use. */
+export async function openSource(input: SourceInput, options: OpenOptions): Promise<OpenedSource> {
+  const { open } = await import("./open");
+  return open(input, options);
 }
 
-export function propose({ sourceType, origin }: OpenedSource, { listedAs }: ReadingContext): Proposal {
-  return { sourceType, origin, listedAs, games: [], questions: [], notices: [] };
-}
+/** The player's games in an opened source. It is pure, and quick enough to run again after each answer. */
+export const propose = (source: OpenedSource, context: ReadingContext): Proposal => source.propose(context);

@@ -24,8 +24,11 @@ export type SourceInput =
 
 export type OpenOptions = Watch & { scanner: Scanner | null };
 
-/** A source whose container has been read. Only `propose` looks inside it. */
-export type OpenedSource = Pick<Proposal, "sourceType" | "origin"> & { name: string };
+/** A source whose games have been found, for every team in it. */
+export type OpenedSource = Pick<Proposal, "sourceType" | "origin"> & {
+  name: string;
+  propose: (context: ReadingContext) => Proposal;
+};
 
 export type ReadingContext = {
   teamName: string;

@@ -1,0 +1,110 @@
+/** The words that schedules share, in any league. */
+
+const anyOf = (words: string): string =>
+  `(?:${words
+    .trim()
+    .split(/\s*,\s+/)
+    .join("|")})`;
+const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`, "i");
+const matcher = (pattern: RegExp) => (text: string) => pattern.test(text);
+
+/** Lower case without accents, and with anything but letters and digits as single spaces. */
+export const plain = (text: string): string =>
+  /^[ -~]*$/.test(text)
+    ? text
+        .toLowerCase()
+        .replace(/['`]/g, "")
+        .replace(/[^a-z\d]+/g, " ")
+        .trim()
+    : text
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/[\p{M}'‘’ʼ`]/gu, "")
+        .replace(/[^\p{L}\p{N}]+/gu, " ")
+        .trim();
+
+export const VERSUS = anyOf(String.raw`vs\.?, v\.?, v/s, versus, contre, gegen, contra, against`);
+export const isConnector = matcher(whole(`-? ?(?:${VERSUS}|@|at) ?-?`));
+
+const PLACE =
+  anyOf(`fields?, rinks?, arenas?, aréna, courts?, diamonds?, parks?, parc, gym, gymnasium, gymnase, pitch,
+  stadium, stade, stadion, cent(?:er|re), complex, [a-z]*plex, [a-z]*dome, turf, grass, grounds?, sheet, pad, school,
+  oval, pool, lanes?, hall, [a-z]*halle, [a-z]*platz, terrain, cancha, campo, pavilion, fieldhouse, sportsfields?,
+  ballpark, playground, coliseum, forum, gardens, fld, crt, ct`);
+const PLACE_NUMBER = String.raw`(?: ?#? ?\d{1,2}[a-z]?| [a-z]| north| south| east| west)`;
+
+/** "Field 3", "Rink B". */
+export const NUMBERED_PLACE = new RegExp(
+  String.raw`\b(?:field|rink|court|diamond|pitch|gym|sheet|pad|lanes?|terrain|cancha|platz|fld|crt)${PLACE_NUMBER}$`,
+  "i",
+);
+/** A word for a place ends its name, which tells "Memorial Rink" from "Rink Rats". */
+export const looksLikePlace = matcher(
+  new RegExp(
+    String.raw`\b${PLACE}${PLACE_NUMBER}?(?:$| ?[(,]| [-–—] )|^(?:aréna|arena|parc|stade|estadio|gymnase|centre) `,
+    "i",
+  ),
+);
+
+const STAGE =
+  anyOf(`games?, gm, match, matchday, week, wk, round, rd, day, fixture, session, semaine, spieltag, jornada,
+  regular, season, pre-?season, league, play-?offs?, semi-?finals?, semis?, quarter-?finals?, quarter, finals?,
+  championship, consolation, exhibition, friendly, scrimmage, double-?header, dh, make-?up, next, upcoming`);
+const SPORT =
+  anyOf(`(?:ice |ball |field )?hockey, soccer, football, futsal, softball, baseball, basketball, volleyball,
+  kickball, dodgeball, lacrosse, ultimate, pickleball, tennis, rugby, cricket, netball, curling`);
+const GROUP = anyOf(`div(?:ision)?\\.?, pool, group, tier, flight, conference, league, level, bracket`);
+const FURNITURE =
+  anyOf(`home, away, visitors?, guest, neutral, [han], yes, no, true, false, n/a, ft, f/(?:ot|so), ot, so,
+  played, completed?, scheduled, confirmed, full time, (?:start |game )?(?:date|time), when, kick-?off, opponent,
+  results?, scores?, (?:view |game |match )?(?:details?|info|preview|recap|report|summary|sheet|cent(?:er|re)), box ?score,
+  (?:view )?map, (?:get )?directions, tickets, watch, rsvp, going, not going, maybe, more, view, edit, share, stats,
+  schedule, standings, roster, add to calendar, today, tomorrow, tonight, \\d+ (?:inn?(?:ing)?s?|ings|mins?|minutes)`);
+
+/** Says something about a game, or is part of the page, and names no one: "Week 3", "Home", "Box score". */
+export const isLabel = matcher(
+  whole(
+    String.raw`(?:(?:${STAGE}|${SPORT}|${FURNITURE}|\d(?:st|nd|rd|th))(?: ?#? ?\d{1,4}(?: of \d+)?)?(?:[ :/-]{1,3}|$)){1,4}(?:\(.*\))?|(?:[\w'’+/-]+ ){0,3}${GROUP}(?: \w{1,3})?|[ecmp][sd]?t`,
+  ),
+);
+export const namesAGame = matcher(/\b(?:game|match|play-?offs?|(?:semi|quarter)?-?finals?|championship)\b/i);
+
+const EVENT =
+  anyOf(`practices?, training, try-?outs?, meeting, party, banquet, clinic, work-?out, pictures?, photos?,
+  fundraiser, registration, deadline, bbq, dinner, holiday, birthday, weekend, break, entra[iî]nement, pratique`);
+/** "Team practice", but not "Party Animals". */
+export const isOtherEvent = matcher(
+  new RegExp(
+    String.raw`\b${EVENT}(?: (?:day|night|session|only|due|#?\d+))?(?:$| ?[-–—:(@,!]| at | with )`,
+    "i",
+  ),
+);
+export const isBye = matcher(
+  /^\W*(?:bye|off|idle|spielfrei|congé)(?: week)?\s*(?:$|[-–:(*)])|\bbye(?: week)?\W*$|\bno (?:games?|match(?:es)?|play)\b/i,
+);
+
+export const isUndecided = matcher(
+  whole(String.raw`t\.?b\.?[dac]\.?|to be (?:determined|announced|confirmed|decided)|\?+`),
+);
+/** A place in a bracket rather than a team. */
+export const isPlaceholder = (text: string): boolean =>
+  isUndecided(text) ||
+  /^(?:(?:winner|loser)(?: of\b| game\b| gm\b| semi|.*\d|$)|(?:#?\d+(?:st|nd|rd|th)?|highest|lowest) (?:seed|place)\b|seed #?\d|\d+(?:st|nd|rd|th)$)/i.test(
+    text,
+  );
+
+export const CANCELLED = anyOf(`cancell?ed, rained out, rain-? ?out, annulée?, abgesagt, cancelado`);
+export const POSTPONED = anyOf(
+  `postponed, ppd, suspended, to be rescheduled, rescheduled, reportée?, verlegt, aplazado`,
+);
+
+/** The words before a date or time that is not when a game starts. */
+export const leadsToAnotherMoment = matcher(
+  /\b(?:updated?|printed|generated|revised|published|posted|created|modified|as of|deadline|due|was|originally|(?:moved|rescheduled|postponed|changed|make-?up)(?: from| to| of| for| until)|arriv(?:e|al)(?: time)?|warm-?ups?|check-?in|meet|doors|ends?)(?: on| at| by)?[\s:@(-]*$/i,
+);
+export const isSmallPrint = matcher(
+  /©|\(c\)|\b(?:copyright|since|est|established|founded|updated|printed|revised|champions)\b/i,
+);
+export const isTotal = matcher(
+  /^(?:(?:\d{4}|season|career|grand|sub) ?)?(?:totals?|averages?|avg|career|sum)\b:?$/i,
+);

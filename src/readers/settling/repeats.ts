@@ -1,0 +1,104 @@
+import { distance } from "fastest-levenshtein";
+
+import type { ProposedGame } from "@/imports";
+import { groupBy } from "@/lib/lists";
+import { cached } from "@/lib/memo";
+
+import { teamKey } from "./names";
+
+export type Placed = { game: ProposedGame; sheet: number };
+
+const flawsOf = ({ game }: Placed): number =>
+  2 * game.doubts.length +
+  [game.day, game.day, game.time, game.opponent, game.venue].filter((part) => part === null).length;
+
+function readAlike(a: string, b: string): boolean {
+  const [first, second] = [teamKey(a), teamKey(b)];
+  return (
+    first.startsWith(second) ||
+    second.startsWith(first) ||
+    distance(first, second) <= Math.max(first.length, second.length) / 4
+  );
+}
+
+/** Nothing that both state differs, and they share enough to be one game seen in two pictures. */
+function isSameSight({ game: a }: Placed, { game: b }: Placed): boolean {
+  const sure = <Value>(game: ProposedGame, about: string, value: Value): Value | null =>
+    game.doubts.some((doubt) => doubt.about === about && /read|one above/.test(doubt.reason)) ? null : value;
+  const [x, y] = [a, b].map(
+    (game) =>
+      [
+        sure(game, "date", game.day),
+        sure(game, "time", game.time),
+        sure(game, "opponent", game.opponent),
+      ] as const,
+  );
+  const agreements = [0, 1, 2].flatMap((part) => {
+    const [first = null, second = null] = [x?.[part], y?.[part]];
+    if (first === null || second === null) return [];
+    return [part === 2 ? readAlike(String(first), String(second)) : first === second];
+  });
+  return agreements.every(Boolean) && agreements.length >= (x?.[2] && y?.[2] ? 1 : 2);
+}
+
+/** A game that two pictures both show is kept once, from the clearer. One cut by an edge gives way to a whole one. */
+function withoutOverlaps(games: Placed[]): Placed[] {
+  const sheets = [...groupBy(games, ({ sheet }) => sheet).values()];
+  const atEdge = new Set(
+    sheets.flatMap((sheet) => [
+      sheet[0],
+      sheet.at(-1),
+      ...sheet.slice(
+        0,
+        Math.max(
+          0,
+          sheet.findIndex(({ game }) => game.day),
+        ),
+      ),
+    ]),
+  );
+  const byDay = groupBy(games, ({ game }) => game.day);
+  const dropped = new Set<Placed>();
+  for (const one of [...games].reverse().sort((a, b) => flawsOf(b) - flawsOf(a))) {
+    const others = atEdge.has(one) ? games : one.game.day ? (byDay.get(one.game.day) ?? []) : [];
+    if (
+      others.some(
+        (other) =>
+          other.sheet !== one.sheet && !dropped.has(other) && other.game.day && isSameSight(one, other),
+      )
+    )
+      dropped.add(one);
+  }
+  return games.filter((one) => !dropped.has(one));
+}
+
+/** Keeps each game once, and flags different games that start at the same moment. */
+export function withoutRepeats(placed: Placed[], fromPictures: boolean): ProposedGame[] {
+  const games = fromPictures ? withoutOverlaps(placed) : placed;
+  const keyOf = cached(teamKey);
+  const timed = games.filter(({ game }) => game.day !== null && game.time !== null);
+  const dropped = new Set<Placed>();
+  for (const together of groupBy(
+    timed,
+    ({ game }) => `${game.day} ${game.time} ${game.cancelled}`,
+  ).values()) {
+    if (together.length === 1) continue;
+    // Two rows of one table that differ in some other cell, such as the score, are a doubleheader.
+    const kept = [...groupBy(together, ({ game }) => keyOf(game.opponent ?? "")).values()].flatMap(
+      (copies) => {
+        const [best, ...others] = copies.sort((a, b) => flawsOf(a) - flawsOf(b)) as [Placed, ...Placed[]];
+        const isCopy = ({ game, sheet }: Placed): boolean =>
+          sheet !== best.sheet ||
+          !game.extras ||
+          !best.game.extras ||
+          game.sourceText === best.game.sourceText;
+        for (const copy of others.filter(isCopy)) dropped.add(copy);
+        return copies.filter((copy) => !dropped.has(copy));
+      },
+    );
+    if (kept.length > 1)
+      for (const { game } of kept)
+        game.doubts.push({ about: "time", reason: "Another of these games starts at the same time." });
+  }
+  return games.filter((one) => !dropped.has(one)).map(({ game }) => game);
+}

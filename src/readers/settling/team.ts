@@ -1,0 +1,200 @@
+import { distance } from "fastest-levenshtein";
+
+import type { Doubt, Question } from "@/imports";
+import { compareText } from "@/lib/lists";
+import { cached } from "@/lib/memo";
+
+import { isPlaceholder, plain } from "../cells/words";
+import { countOf } from "../counting";
+import type { Entry } from "../entry";
+import type { ReadingContext } from "../source";
+import { teamKey } from "./names";
+
+const MOST_ANSWERS = 300;
+
+type Team = { name: string; key: string; games: Entry[] };
+
+/** The teams of a source, and its games that name only an opponent. */
+export type League = { teams: Team[]; pairs: Entry[]; singles: Entry[] };
+
+/** One of the player's games. `us` is the index of their side, if it is named. */
+export type OwnGame = {
+  entry: Entry;
+  us: number | null;
+  opponent: string | null;
+  venue: string | null;
+  doubts: Doubt[];
+};
+
+export type Choice = { games: OwnGame[]; listedAs: string | null; questions: Question[]; notices: string[] };
+
+export function leagueOf(entries: Entry[]): League {
+  const games = entries.filter(({ kind }) => kind === "game");
+  const pairs = games.filter(({ sides }) => sides.length === 2);
+  const teams = new Map<string, Team>();
+  const teamNamed = cached((name: string): Team | null => {
+    if (!name || isPlaceholder(name)) return null;
+    const key = teamKey(name);
+    if (!teams.has(key)) teams.set(key, { name, key, games: [] });
+    return teams.get(key) ?? null;
+  });
+  for (const entry of pairs) for (const side of new Set(entry.sides.map(teamNamed))) side?.games.push(entry);
+  return { teams: [...teams.values()], pairs, singles: games.filter(({ sides }) => sides.length < 2) };
+}
+
+/** Without a shirt colour or a club's letters. */
+const looseKey = (name: string): string =>
+  teamKey(name.replace(/ ?\([^)]*\)$|\b(?:a?[fhsb]\.?c|club|team)\b\.?/gi, ""));
+
+const holdsWords = (name: string, words: string): boolean =>
+  plain(words) !== "" && ` ${plain(name)} `.includes(` ${plain(words)} `);
+
+/** A slip of the keyboard or of the picture reader, rather than a sister team's other number or letter. */
+function isMisspelling(name: string, of: string): boolean {
+  const marksOf = (text: string): string =>
+    plain(text)
+      .split(" ")
+      .filter((word) => /^(?:.|[a-z]?\d+[a-z]?|[ivx]+)$/.test(word))
+      .join();
+  const [a, b] = [teamKey(name), teamKey(of)];
+  const slips = b.length < 4 ? 0 : b.length < 9 ? 1 : 2;
+  return Math.abs(a.length - b.length) <= slips && distance(a, b) <= slips && marksOf(name) === marksOf(of);
+}
+
+const only = <Item>(items: Item[]): Item | undefined => (items.length === 1 ? items[0] : undefined);
+
+function findTeam(
+  { teams, pairs }: League,
+  { teamName, listedAs, answers }: ReadingContext,
+): { team?: Team; isGuess?: boolean } {
+  const names = [answers.team, listedAs, teamName].filter((name): name is string => Boolean(name));
+  for (const key of names.map(teamKey)) {
+    const team = teams.find((one) => one.key === key);
+    if (team) return { team };
+  }
+  const keys = names.map(looseKey);
+  const alike = only(teams.filter(({ name }) => keys.includes(looseKey(name))));
+  if (alike) return { team: alike };
+  const everPresent = only(teams.filter(({ games }) => games.length >= Math.max(2, 0.85 * pairs.length)));
+  return { team: everPresent, isGuess: true };
+}
+
+/** Other spellings of the team: a slip, a stray score, a division run into its name. They are rare, and never play it. */
+function aliasesOf(team: Team, { teams }: League): Team[] {
+  const own = new Set(team.games);
+  return teams.filter(
+    (other) =>
+      other !== team &&
+      other.games.length <= Math.max(1, team.games.length / 3) &&
+      !other.games.some((game) => own.has(game)) &&
+      (isMisspelling(other.name, team.name) ||
+        holdsWords(other.name, team.name) ||
+        holdsWords(team.name, other.name)),
+  );
+}
+
+function gamesOf(team: Team, doubts: Doubt[]): OwnGame[] {
+  const keyOf = cached(teamKey);
+  return team.games.map((entry) => {
+    const us = entry.sides.findIndex((side) => keyOf(side) === team.key);
+    const opponent = entry.sides[1 - us] ?? "";
+    return {
+      entry,
+      us,
+      opponent: keyOf(opponent) === team.key ? null : opponent || null,
+      venue: entry.venue,
+      doubts,
+    };
+  });
+}
+
+function teamQuestion({ teams }: League, teamName: string): Question {
+  const isLikely = ({ name }: Team): boolean =>
+    holdsWords(name, teamName) || holdsWords(teamName, name) || isMisspelling(name, teamName);
+  const sorted = [...teams].sort((a, b) => compareText(a.key, b.key));
+  const names = new Set([...sorted.filter(isLikely), ...sorted].map(({ name }) => name));
+  return {
+    id: "team",
+    text: "Which team is yours?",
+    answers: [...names].slice(0, MOST_ANSWERS).map((name) => ({ value: name, label: name })),
+  };
+}
+
+/** Rows with two names, where no name turns up on both sides, hold an opponent and a venue. */
+function chooseUnsorted({ pairs }: League, { answers }: ReadingContext): Choice {
+  const side = answers.opponents === "1" ? 1 : 0;
+  const doubts: Doubt[] = answers.opponents
+    ? []
+    : [{ about: "opponent", reason: "The opponent and the venue may be the other way round." }];
+  const sample = pairs.find(({ sides }) => sides.every(Boolean))?.sides ?? [];
+  const choices = [
+    ...sample.map((label, index) => ({ value: String(index), label })),
+    { value: "both", label: "Both are teams" },
+  ];
+  return {
+    games: pairs.map((entry) => ({
+      entry,
+      us: null,
+      opponent: entry.sides[side] || null,
+      venue: entry.venue ?? (entry.sides[1 - side] || null),
+      doubts,
+    })),
+    listedAs: null,
+    questions: answers.opponents
+      ? []
+      : [{ id: "opponents", text: "Which of these is an opponent?", answers: choices }],
+    notices: [],
+  };
+}
+
+/** Picks the player's games out of a source, or asks which team is theirs. */
+export function chooseGames(league: League, context: ReadingContext): Choice {
+  const { pairs, singles, teams } = league;
+  const { team, isGuess } = findTeam(league, context);
+  const ownKeys = [team?.key, teamKey(context.teamName)];
+  const alone = singles.map((entry): OwnGame => {
+    const [name = ""] = entry.sides;
+    return {
+      entry,
+      us: null,
+      opponent: name && !ownKeys.includes(teamKey(name)) ? name : null,
+      venue: entry.venue,
+      doubts: [],
+    };
+  });
+  const isUnsorted =
+    countOf(pairs, ({ basis }) => basis === "unsorted") > (pairs.length + singles.length) / 2;
+  if (isGuess && isUnsorted && context.answers.opponents !== "both") return chooseUnsorted(league, context);
+
+  if (!team) {
+    const mustAsk = teams.length > 0 && pairs.length > singles.length;
+    return {
+      games: mustAsk ? [] : alone,
+      listedAs: null,
+      questions: mustAsk ? [teamQuestion(league, context.teamName)] : [],
+      notices: [],
+    };
+  }
+  const misspelt = aliasesOf(team, league).flatMap((alias) =>
+    gamesOf(alias, [
+      { about: "game", reason: `This game is listed for “${alias.name}”, which may not be your team.` },
+    ]),
+  );
+  const own = [...gamesOf(team, []), ...misspelt];
+  const holdsOthers = own.length < 0.85 * pairs.length;
+  const stray: Doubt = { about: "game", reason: "Your team isn't named in this row." };
+  const isStray = ({ entry }: OwnGame): boolean => !entry.fromCalendar && singles.length < pairs.length;
+  const others =
+    holdsOthers && singles.length < pairs.length
+      ? alone.filter(({ entry, opponent }) => entry.sides.length > 0 && opponent === null)
+      : alone;
+  return {
+    games: [
+      ...own,
+      ...others.map((game) => (game.opponent && isStray(game) ? { ...game, doubts: [stray] } : game)),
+    ],
+    listedAs: team.name,
+    questions: [],
+    notices: isGuess ? [`This is the schedule of “${team.name}”.`] : [],
+  };
+}
