@@ -1,11 +1,17 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
 
 import { HighlightsScreen } from "@/highlights/components";
+import { LogGameScreen } from "@/logs/components";
+import { CustomSportsScreen } from "@/sports/components";
+
+import { type GameRouteProps, WithGame } from "./WithGame";
+
+function LogGameRoute({ route }: GameRouteProps): ReactElement {
+  return <WithGame gameId={route.params.gameId} screen={LogGameScreen} />;
+}
 
 export const logRoutes = {
+  LogGame: { screen: LogGameRoute, linking: "games/:gameId/log" },
   Highlights: { screen: HighlightsScreen, linking: "highlights" },
-  LogGame: {
-    screen: (_props: StaticScreenProps<{ gameId: string }>): null => null,
-    linking: "games/:gameId/log",
-  },
+  CustomSports: { screen: CustomSportsScreen, linking: "custom-sports" },
 };

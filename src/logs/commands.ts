@@ -1,6 +1,7 @@
+import { type HighlightEntry, putHighlights } from "@/highlights";
 import { PlayerError } from "@/lib/errors";
 import type { Instant } from "@/lib/time";
-import type { Draft, GameLog, RecordInput } from "@/records";
+import type { Committed, Core, Draft, GameLog, RecordInput } from "@/records";
 import { rolesOf, sportById } from "@/sports";
 
 import { deriveResult } from "./result";
@@ -29,3 +30,19 @@ export function putLog(draft: Draft, input: LogInput, at?: Instant): GameLog {
     at,
   );
 }
+
+export const saveLog = (
+  { records }: Core,
+  input: LogInput,
+  highlights: readonly HighlightEntry[],
+): Promise<Committed> =>
+  records.commit((draft) => {
+    putLog(draft, input);
+    putHighlights(draft, input.id, highlights);
+    // A cancelled game counts for nothing, and this one was played after all.
+    draft.patch("game", input.id, { cancelled: false });
+  });
+
+/** The game's highlights stay. */
+export const deleteLog = ({ records }: Core, gameId: string): Promise<Committed> =>
+  records.commit((draft) => draft.remove("log", gameId));

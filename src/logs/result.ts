@@ -14,3 +14,6 @@ export function deriveResult(
   const { won, lost } = setsWonAndLost(sets);
   return sets.length > 0 ? compare(won, lost) : null;
 }
+
+export const isForfeit = (result: GameLog["result"]): boolean =>
+  result === "forfeitW" || result === "forfeitL";

@@ -1,5 +1,17 @@
+import { capitalize } from "@/lib/text";
 import type { GameLog, Team } from "@/records";
-import { formatStat, playedOf, type Role, rolesOf, type Sport, type Stat, statValue } from "@/sports";
+import {
+  formatRate,
+  formatStat,
+  type Played,
+  playedOf,
+  rateOver,
+  type Role,
+  rolesOf,
+  type Sport,
+  type Stat,
+  statValue,
+} from "@/sports";
 
 export type StatFigure = { stat: Stat; value: number; text: string };
 
@@ -18,3 +30,15 @@ export function statLines(sport: Sport, team: Team, log: GameLog): { role: Role;
 /** "11–7, 8–11, 11–9". */
 export const setScores = ({ sets }: Pick<GameLog, "sets">): string =>
   sets.map(({ our, their }) => `${our}–${their}`).join(", ");
+
+/** "Hat trick", "Shutout". */
+export const featsOf = (role: Role, played: Played): string[] =>
+  role.derived.filter((stat) => stat.feat && statValue(stat, played)).map(({ one }) => capitalize(one));
+
+/** The shares that follow from one game's own stats, leaving aside its result and sets: "SV% .933". */
+export const gameRates = (role: Role, played: Played): string[] =>
+  role.rates.flatMap((rate) => {
+    const { value } = rateOver(rate, [{ ...played, log: { ...played.log, result: null, sets: [] } }]);
+    const isShare = rate.display === "average" || rate.display === "percent";
+    return isShare && value !== null ? `${rate.abbr} ${formatRate(rate, value)}` : [];
+  });

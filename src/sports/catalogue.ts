@@ -13,9 +13,13 @@ const UNKNOWN = customSport({
   statDefs: [],
 });
 
-export const allSports = derived(["sport"], ({ sport }): readonly Sport[] => [
+export const customSports = derived(["sport"], ({ sport }): readonly Sport[] =>
+  [...sport.values()].map(customSport).sort((a, b) => a.name.localeCompare(b.name)),
+);
+
+export const allSports = derived(["sport"], (tables): readonly Sport[] => [
   ...BUILT_IN_SPORTS,
-  ...[...sport.values()].map(customSport).sort((a, b) => a.name.localeCompare(b.name)),
+  ...customSports(tables),
 ]);
 
 /** Never missing, since a team can sync before its custom sport does. */

@@ -24,7 +24,7 @@ function customStat({ key, label, type, higherIsBetter, aggregate }: CustomSport
   };
 }
 
-const MAIN_STATS = 5;
+export const MAIN_STATS = 5;
 
 /** A sport that the player defined, in the shape of a built-in one. */
 export const customSport = cachedPer(({ id, name, isSetBased, hasDoubles, statDefs }: CustomSport): Sport => {

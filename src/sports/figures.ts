@@ -2,13 +2,16 @@ import type { Team } from "@/records";
 
 import type { Fraction, Played, Rate, Sport, Stat } from "./types";
 
+export const regulationOf = (sport: Sport, team: Pick<Team, "regulation">): number | null =>
+  team.regulation ?? sport.regulation?.length ?? null;
+
 export const playedOf = (
   sport: Sport,
   team: Pick<Team, "regulation" | "untrackedStats">,
   log: Played["log"],
 ): Played => ({
   log,
-  regulation: team.regulation ?? sport.regulation?.length ?? null,
+  regulation: regulationOf(sport, team),
   untracked: team.untrackedStats,
 });
 

@@ -28,6 +28,7 @@ export function formatTotal({ type, signed }: Kind, value: number | null): strin
 /** One game's value, which `parseStat` reads back. */
 export function formatStat(stat: Kind, value: number | null): string {
   if (stat.type === "bool" && value !== null) return value ? "Yes" : "No";
+  if (stat.type === "decimal" && value !== null) return String(Number(value.toFixed(6)));
   return formatTotal(stat, value);
 }
 

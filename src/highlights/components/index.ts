@@ -1,2 +1,4 @@
+export { GameHighlights } from "./GameHighlights";
+export { HighlightField } from "./HighlightField";
 export { HighlightGrid } from "./HighlightGrid";
 export { HighlightsScreen } from "./HighlightsScreen";

@@ -1,3 +1,2 @@
-import type { Game } from "@/records";
-
-export const GameLogSections = (_props: { game: Game }): null => null;
+export { GameLogSections } from "./GameLogSections";
+export { LogGameScreen } from "./LogGameScreen";

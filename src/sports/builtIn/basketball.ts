@@ -58,9 +58,11 @@ export const basketball = sport({
       ],
       derived: [
         stat("doubleDoubles", "double-double", "DD", "dd2, double double, double doubles", {
+          feat: true,
           derive: doubleFigures(2),
         }),
         stat("tripleDoubles", "triple-double", "TD", "td3, triple double, triple doubles", {
+          feat: true,
           derive: doubleFigures(3),
         }),
       ],

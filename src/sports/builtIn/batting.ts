@@ -24,7 +24,10 @@ const errors = stat("errors", "error", "E", "err, fielding errors", LOWER);
 const totalBases = stat("totalBases", "total base", "TB", "bases", {
   derive: sum(hits, doubles, [2, triples], [3, homeRuns]),
 });
-const multiHitGames = stat("multiHitGames", "multi-hit game", "MHG", "", { derive: reaches(hits, 2) });
+const multiHitGames = stat("multiHitGames", "multi-hit game", "MHG", "", {
+  feat: true,
+  derive: reaches(hits, 2),
+});
 
 const ON_BASE = [hits, walks, hitByPitch];
 const CHANCES = [atBats, walks, hitByPitch, sacrificeFlies];

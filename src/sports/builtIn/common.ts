@@ -7,6 +7,7 @@ export const assists = stat("assists", "assist", "A", "ast, asst, apples, helper
 export const shots = stat("shots", "shot", "S", "sh, sog, shots taken, shots on goal, shots on net");
 export const points = stat("points", "point", "P", "pts, g+a", { derive: sum(goals, assists) });
 export const hatTricks = stat("hatTricks", "hat trick", "HT", "hatty, hatties, hattrick, hattricks", {
+  feat: true,
   derive: reaches(goals, 3),
 });
 export const turnovers = stat("turnovers", "turnover", "TO", "tov, turns, giveaways", LOWER);

@@ -45,9 +45,11 @@ const keptThemOut: Reading = (played) => {
 };
 
 export const shutouts = stat("shutouts", "shutout", "SO", "clean sheet, clean sheets, shut out, goose eggs", {
+  feat: true,
   derive: keptThemOut,
 });
 export const cleanSheets = stat("shutouts", "clean sheet", "CS", "shutout, shutouts", {
+  feat: true,
   derive: keptThemOut,
 });
 

@@ -50,7 +50,7 @@ const TENNIS = {
     ...TENNIS_SETS.derived,
     gamesWon,
     gamesLost,
-    stat("bagels", "6–0 set", "6–0", "bagel, bagels", { derive: whitewashes(6) }),
+    stat("bagels", "6–0 set", "6–0", "bagel, bagels", { feat: true, derive: whitewashes(6) }),
   ],
   rates: [
     matchWinPct,
@@ -93,6 +93,7 @@ const PICKLEBALL = {
   derived: [
     ...PICKLEBALL_GAMES.derived,
     stat("pickles", "11–0 game", "11–0", "pickle, pickles, bagel, bagels, shutouts", {
+      feat: true,
       derive: whitewashes(11),
     }),
   ],

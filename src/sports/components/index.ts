@@ -1,4 +1,5 @@
+export { CustomSportsRow } from "./CustomSportsRow";
+export { CustomSportsScreen } from "./CustomSportsScreen";
 export { SportField } from "./SportField";
 export { SportIcon } from "./SportIcon";
-export const CustomSportsRow = (): null => null;
 export { TrackedStatsField } from "./TrackedStatsField";
