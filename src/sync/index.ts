@@ -1,10 +1,3 @@
-import type { Reconciler } from "@/lib/tasks";
-import type { Core } from "@/records";
-
-export type SyncServices = object;
-export type Sync = Reconciler;
-
-export const createSync = (_core: Core, _services: SyncServices): Sync => ({
-  watch: () => () => undefined,
-  reconcile: async () => undefined,
-});
+export { readKey, type SyncKey } from "./keys";
+export type { Cipher, Keychain, SyncServices } from "./services";
+export { createSync, type Sync } from "./sync";

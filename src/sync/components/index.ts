@@ -1,1 +1,3 @@
-export const SyncRow = (): null => null;
+export { JoinScreen } from "./JoinScreen";
+export { SyncRow } from "./SyncRow";
+export { SyncScreen } from "./SyncScreen";
