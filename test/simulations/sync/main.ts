@@ -1,0 +1,4 @@
+import { simulateFromCommandLine } from "../runner";
+import { syncSimulation } from "./simulation";
+
+void simulateFromCommandLine(syncSimulation);
