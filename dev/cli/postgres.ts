@@ -19,10 +19,9 @@ export async function runSql<Row extends object>(url: string, sql: string): Prom
 
 /** `DATABASE_URL`, or else the first of the usual ways into a local PostgreSQL that works. */
 export async function findPostgres(): Promise<string> {
-  const { DATABASE_URL, PGHOST, PGUSER } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
-  for (const host of PGHOST ? [PGHOST] : ["/var/run/postgresql", "127.0.0.1"]) {
-    for (const user of PGUSER ? [PGUSER] : [userInfo().username, "postgres"]) {
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+  for (const host of process.env.PGHOST ? [process.env.PGHOST] : ["/var/run/postgresql", "127.0.0.1"]) {
+    for (const user of process.env.PGUSER ? [process.env.PGUSER] : [userInfo().username, "postgres"]) {
       const url = `postgres://${encodeURIComponent(user)}@${encodeURIComponent(host)}/postgres`;
       if (await runSql(url, "SELECT 1").catch(() => null)) return url;
     }

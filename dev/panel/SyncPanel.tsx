@@ -71,7 +71,8 @@ export function SyncPanel({ runtime }: PanelProps): ReactElement {
       )}
       <Section label="iCloud Keychain">
         <Text variant="detail">
-          Devices that take the test key sync with each other, as an iPhone and an iPad on one iCloud account do.
+          Devices that take the test key sync with each other, as an iPhone and an iPad on one iCloud account
+          do.
         </Text>
         <Button small variant="secondary" label="Take the test key" onPress={takeTestKey} />
       </Section>

@@ -45,7 +45,11 @@ describe.each(Object.entries(SERVERS))("%s", (_name, start) => {
     ];
     expect((await client.push(...records)).status).toBe(200);
     const page = await client.pull();
-    expect(page).toEqual({ records: expect.arrayContaining(records), until: expect.any(String), more: false });
+    expect(page).toEqual({
+      records: expect.arrayContaining(records),
+      until: expect.any(String),
+      more: false,
+    });
     expect(page.records).toHaveLength(records.length);
     expect(new Date(page.until).toISOString()).toBe(page.until);
   });
@@ -124,17 +128,21 @@ describe.each(Object.entries(SERVERS))("%s", (_name, start) => {
     expect(Buffer.from((await client.getMedia("photo")).data).toString()).toBe("mine");
   });
 
-  test.each([null, "Bearer", "Bearer short", `Bearer ${"a".repeat(44)}`, `Bearer ${"+".repeat(43)}`, `Basic ${"a".repeat(43)}`])(
-    "answers 401 on every route to the header %j",
-    async (Authorization) => {
-      const routes = ["POST /sync/push", "GET /sync/pull", "DELETE /sync", "POST /sync/resume"];
-      for (const route of [...routes, "PUT /media/a", "GET /media/a", "DELETE /media/a"]) {
-        const [method, url] = route.split(" ");
-        const response = await client.http.request({ method, url, headers: { Authorization } });
-        expect(refusal(response)).toEqual([401, "unauthorized"]);
-      }
-    },
-  );
+  test.each([
+    null,
+    "Bearer",
+    "Bearer short",
+    `Bearer ${"a".repeat(44)}`,
+    `Bearer ${"+".repeat(43)}`,
+    `Basic ${"a".repeat(43)}`,
+  ])("answers 401 on every route to the header %j", async (Authorization) => {
+    const routes = ["POST /sync/push", "GET /sync/pull", "DELETE /sync", "POST /sync/resume"];
+    for (const route of [...routes, "PUT /media/a", "GET /media/a", "DELETE /media/a"]) {
+      const [method, url] = route.split(" ");
+      const response = await client.http.request({ method, url, headers: { Authorization } });
+      expect(refusal(response)).toEqual([401, "unauthorized"]);
+    }
+  });
 
   test.each([
     ["id", ""],
@@ -159,11 +167,23 @@ describe.each(Object.entries(SERVERS))("%s", (_name, start) => {
     const send = (url, method, type, data) =>
       client.http.request({ url, method, data, headers: { "Content-Type": type }, transformRequest: [] });
     for (const body of ['{"records": [', "", "null", "[]", '{"records": {}}', '{"records": [null]}']) {
-      expect(refusal(await send("/sync/push", "POST", "application/json", body))).toEqual([400, "bad_request"]);
+      expect(refusal(await send("/sync/push", "POST", "application/json", body))).toEqual([
+        400,
+        "bad_request",
+      ]);
     }
     expect(refusal(await send("/sync/push", "POST", "text/plain", "{}"))).toEqual([415, "unsupported_type"]);
-    expect(refusal(await send("/media/a", "PUT", "application/json", "{}"))).toEqual([415, "unsupported_type"]);
-    for (const url of ["/sync/pull?since=soon", "/sync/pull?seen=12", "/media/%00", "/media/%E9", `/media/${"a".repeat(300)}`]) {
+    expect(refusal(await send("/media/a", "PUT", "application/json", "{}"))).toEqual([
+      415,
+      "unsupported_type",
+    ]);
+    for (const url of [
+      "/sync/pull?since=soon",
+      "/sync/pull?seen=12",
+      "/media/%00",
+      "/media/%E9",
+      `/media/${"a".repeat(300)}`,
+    ]) {
       expect(refusal(await client.http.get(url))).toEqual([400, "bad_request"]);
     }
     expect(refusal(await client.http.get("/sync/nothing"))).toEqual([404, "not_found"]);

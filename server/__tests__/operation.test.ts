@@ -1,7 +1,15 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { openPool } from "../database";
-import { at, createDatabase, manyRecords, plainClient, runServer, type TestDatabase, wireRecord } from "./support";
+import {
+  at,
+  createDatabase,
+  manyRecords,
+  plainClient,
+  runServer,
+  type TestDatabase,
+  wireRecord,
+} from "./support";
 
 let database: TestDatabase;
 const running = [];
@@ -19,7 +27,8 @@ afterAll(() => database?.drop());
 const idsOf = (records) => records.map(({ id }) => id).sort();
 
 async function untilWaitingOnLocks(count: number) {
-  const waiting = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+  const waiting =
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
   while ((await database.sql(waiting)).length < count) await sleep(10);
 }
 
@@ -51,7 +60,7 @@ test("copies that start together share one database, and a pull skips nothing th
   void Promise.all(writers).finally(() => (pushing = false));
 
   const pulled = [];
-  for (let since, last = false; !last; ) {
+  for (let since, last = false; !last;) {
     last = !pushing;
     const { records, until } = await reader.pullAll(since);
     pulled.push(...records);
@@ -128,7 +137,8 @@ test("limits the rate of each key, and of each address", async () => {
   const { url } = await start({ REQUESTS_A_MINUTE_PER_KEY: "2", REQUESTS_A_MINUTE_PER_ADDRESS: "4" });
   const [first, second] = [plainClient(at(url)), plainClient(at(url))];
   const responses = [];
-  for (const client of [first, first, first, second, second]) responses.push(await client.http.get("/sync/pull"));
+  for (const client of [first, first, first, second, second])
+    responses.push(await client.http.get("/sync/pull"));
   expect(responses.map(({ status }) => status)).toEqual([200, 200, 429, 200, 429]);
   expect(responses[2].data).toEqual({ error: "rate_limited", message: expect.stringContaining("At most 2") });
   expect(Number(responses[2].headers["retry-after"])).toBeGreaterThan(0);
@@ -136,5 +146,7 @@ test("limits the rate of each key, and of each address", async () => {
 });
 
 test("says which setting is missing or wrong", async () => {
-  await expect(start({ DATABASE_URL: "", PORT: "eighty" })).rejects.toThrow(/Exit code 1.*DATABASE_URL.*PORT/s);
+  await expect(start({ DATABASE_URL: "", PORT: "eighty" })).rejects.toThrow(
+    /Exit code 1.*DATABASE_URL.*PORT/s,
+  );
 });

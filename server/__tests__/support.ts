@@ -21,12 +21,20 @@ export async function createDatabase() {
     async setReachable(reachable: boolean) {
       await runSql(postgres, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${reachable}`);
       if (reachable) return;
-      await runSql(postgres, `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}'`);
+      await runSql(
+        postgres,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}'`,
+      );
     },
     /** Every value in every table as text, with base64 also decoded. */
     async dump() {
-      const tables = await runSql<{ tablename: string }>(url, "SELECT * FROM pg_tables WHERE schemaname = 'public'");
-      const rows = await Promise.all(tables.map(({ tablename }) => runSql(url, `SELECT * FROM ${tablename}`)));
+      const tables = await runSql<{ tablename: string }>(
+        url,
+        "SELECT * FROM pg_tables WHERE schemaname = 'public'",
+      );
+      const rows = await Promise.all(
+        tables.map(({ tablename }) => runSql(url, `SELECT * FROM ${tablename}`)),
+      );
       return rows
         .flat()
         .flatMap((row) => Object.values(row))

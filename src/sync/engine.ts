@@ -2,8 +2,8 @@ import type { Core } from "@/records";
 
 import { isContentRefused, refusalOf, type SyncApi } from "./api";
 import type { CloudCopy } from "./copy";
-import { shareKey } from "./linkedKeys";
 import type { KeyRing, SyncKey } from "./keys";
+import { shareKey } from "./linkedKeys";
 import type { PhotoSync } from "./photos";
 import { createProgress, NO_PROGRESS, type Progress } from "./progress";
 import { pullAll } from "./pull";
@@ -31,7 +31,16 @@ export type Engine = {
   erase: () => Promise<void>;
 };
 
-export function createEngine({ core, api, cipher, ring, progress, queue, photos, announceMoves }: Parts): Engine {
+export function createEngine({
+  core,
+  api,
+  cipher,
+  ring,
+  progress,
+  queue,
+  photos,
+  announceMoves,
+}: Parts): Engine {
   const copyOf = async (key: SyncKey, itsProgress: Progress): Promise<CloudCopy> => ({
     core,
     api,
@@ -78,7 +87,8 @@ export function createEngine({ core, api, cipher, ring, progress, queue, photos,
 
     const copy = await copyOf(key, progress);
     await pull(copy);
-    for (const loser of losers) if (!progress.getState().merged.includes(loser.name)) await absorb(loser, copy);
+    for (const loser of losers)
+      if (!progress.getState().merged.includes(loser.name)) await absorb(loser, copy);
     if ((await ring.keys()).length > keys.length) return level(shouldYield);
 
     await queue.repair();

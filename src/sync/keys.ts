@@ -60,7 +60,13 @@ export function createKeyRing({ keychain, cipher }: SyncServices, clock: Clock):
 
   async function make(): Promise<SyncKey> {
     const bytes = await cipher.randomBytes(SECRET_END);
-    bytes.set(fromHex(Math.max(0, clock.now()).toString(16).padStart(2 * TIME_BYTES, "0")));
+    bytes.set(
+      fromHex(
+        Math.max(0, clock.now())
+          .toString(16)
+          .padStart(2 * TIME_BYTES, "0"),
+      ),
+    );
     const key = readKey(toBech32m(PREFIX, bytes, CODE_LENGTH)) as SyncKey;
     await keychain.save(key.name, key.code);
     return key;

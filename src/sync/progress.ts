@@ -47,7 +47,8 @@ export function createProgress(storage?: KeyValueStorage): Progress {
   const store = createStore(() => NO_PROGRESS);
   return {
     ...store,
-    load: async () => store.setState(parseStored(schema, (await storage?.getItem(STORAGE_KEY)) ?? null) ?? {}),
+    load: async () =>
+      store.setState(parseStored(schema, (await storage?.getItem(STORAGE_KEY)) ?? null) ?? {}),
     async save(changes) {
       await storage?.setItem(STORAGE_KEY, JSON.stringify({ ...store.getState(), ...changes }));
       store.setState(changes);

@@ -1,7 +1,7 @@
 import { type Game, keyOf, supersedes, type Version } from "@/records";
 
 import { callerOf, type CloudCopy } from "./copy";
-import { takeKey, isLinkedKey } from "./linkedKeys";
+import { isLinkedKey, takeKey } from "./linkedKeys";
 import { rankOf } from "./sealing";
 import type { Page, WireRecord } from "./wire";
 
@@ -19,7 +19,9 @@ async function overruleTies(copy: CloudCopy, rejected: Arrival[]): Promise<void>
   const ours = new Map(stored.map((version) => [keyOf(version), version]));
   const winners = rejected.flatMap(({ version, rank }) => {
     const our = ours.get(keyOf(version));
-    return our?.updatedAt === version.updatedAt && supersedes(our, version) ? copy.sealer.seal(our, rank + 1) : [];
+    return our?.updatedAt === version.updatedAt && supersedes(our, version)
+      ? copy.sealer.seal(our, rank + 1)
+      : [];
   });
   if (winners.length === 0) return;
   const { until } = await copy.api.push(callerOf(copy), await Promise.all(winners));
@@ -52,7 +54,10 @@ async function takeIn(copy: CloudCopy, sealed: WireRecord[], movedGameIds: Set<s
   if (invalid.length > 0 && !skipped) await progress.save({ skipped: { since } });
   if (applied.length === arrivals.length) return;
   const settled = new Set([...applied, ...invalid].map(keyOf));
-  await overruleTies(copy, arrivals.filter(({ version }) => !settled.has(keyOf(version))));
+  await overruleTies(
+    copy,
+    arrivals.filter(({ version }) => !settled.has(keyOf(version))),
+  );
 }
 
 /** Merges all that the server has received since the last pull, and adds the games that moved to `movedGameIds`. */

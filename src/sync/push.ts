@@ -18,7 +18,10 @@ async function send(copy: CloudCopy, queue: Queue, parcels: Parcel[]): Promise<v
     try {
       const receipt = await copy.api.push(callerOf(copy), records);
       // The version that won a tie may have been pulled long ago. Pulling it again settles which one stays.
-      await copy.progress.save({ ...progressAfter(copy, receipt), ...(receipt.lostTies > 0 && { since: null }) });
+      await copy.progress.save({
+        ...progressAfter(copy, receipt),
+        ...(receipt.lostTies > 0 && { since: null }),
+      });
       return await queue.markSent(parcels.map(({ version }) => version));
     } catch (error) {
       if (!isContentRefused(error) || refusalOf(error) === "storage_full") throw error;

@@ -30,8 +30,11 @@ const bindingOf = ({ id, type, updatedAt, data }: WireRecord): string =>
 
 export async function createSealer(cipher: Cipher, secret: string): Promise<Sealer> {
   // A hash that leaves the device is cut to half its length or less, so it can't be extended without the secret.
-  const keyedHash = async (purpose: "key" | "id" | "media" | "nonce", text: string, length: number): Promise<Bytes> =>
-    (await cipher.sha256(utf8(`${secret}:${purpose}:${text}`))).slice(0, length);
+  const keyedHash = async (
+    purpose: "key" | "id" | "media" | "nonce",
+    text: string,
+    length: number,
+  ): Promise<Bytes> => (await cipher.sha256(utf8(`${secret}:${purpose}:${text}`))).slice(0, length);
 
   const aes = await cipher.aes(await keyedHash("key", "", KEY_BYTES));
 

@@ -19,5 +19,6 @@ export async function mirrorTiming({ records, settings }: Core): Promise<void> {
   const { data } = timing.safeParse(stored?.data);
   if (!stored || !data) return;
   const same = data.reminderLeadMin === reminderLeadMin && data.logNudgeMin === logNudgeMin;
-  if (!same || stored.updatedAt > updatedAt) await settings.change({ ...data, timingUpdatedAt: stored.updatedAt });
+  if (!same || stored.updatedAt > updatedAt)
+    await settings.change({ ...data, timingUpdatedAt: stored.updatedAt });
 }

@@ -47,7 +47,10 @@ export function whenSynced(syncedAt: Instant, moment: Moment): string {
   return `${named === formats.day(day) ? named : named.toLowerCase()} at ${formats.time(time)}`;
 }
 
-export function summaryOf({ mode, syncing, failure, pending, syncedAt }: SyncStatus, moment: Moment): SyncSummary {
+export function summaryOf(
+  { mode, syncing, failure, pending, syncedAt }: SyncStatus,
+  moment: Moment,
+): SyncSummary {
   if (mode !== "on") return { state: "off", ...OFF[mode] };
   if (pending > 0 || failure) {
     const changes = plural(pending, "change");

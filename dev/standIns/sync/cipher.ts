@@ -10,7 +10,11 @@ export const webCipher: Cipher = {
     const key = await crypto.subtle.importKey("raw", bytes, name, false, ["encrypt", "decrypt"]);
     return {
       async seal(plain, iv, additionalData) {
-        const encrypted = await crypto.subtle.encrypt({ name, iv, additionalData }, key, plain as BufferSource);
+        const encrypted = await crypto.subtle.encrypt(
+          { name, iv, additionalData },
+          key,
+          plain as BufferSource,
+        );
         const sealed = new Uint8Array(NONCE_BYTES + encrypted.byteLength);
         sealed.set(iv);
         sealed.set(new Uint8Array(encrypted), NONCE_BYTES);

@@ -94,7 +94,8 @@ export function createStandInServer(quota: number = 100 * MIB): StandInServer {
     if (request.method === "PUT") {
       const bytes = await bodyOf(request, "application/octet-stream", WIRE_LIMITS.mediaBytes);
       const next = new Map(copy.media).set(id, bytes);
-      if (sum([...next.values()].map(({ byteLength }) => byteLength)) > quota) throw new Refusal("storage_full");
+      if (sum([...next.values()].map(({ byteLength }) => byteLength)) > quota)
+        throw new Refusal("storage_full");
       copy.media = next;
       return Response.json(receive(copy, true));
     }
@@ -109,7 +110,11 @@ export function createStandInServer(quota: number = 100 * MIB): StandInServer {
     if (call === "GET /health") return Response.json({ status: "ok" });
 
     const key = readDeviceKey(request.headers.get("authorization"));
-    const copy: Copy | "erased" = server.copies.get(key) ?? { records: new Map(), media: new Map(), receipts: [] };
+    const copy: Copy | "erased" = server.copies.get(key) ?? {
+      records: new Map(),
+      media: new Map(),
+      receipts: [],
+    };
     if (call === "DELETE /sync" || call === "POST /sync/resume") {
       if (call === "DELETE /sync") server.copies.set(key, "erased");
       else if (copy === "erased") server.copies.delete(key);

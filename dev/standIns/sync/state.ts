@@ -10,7 +10,12 @@ type SyncState = Trouble & {
   keychain: Record<string, string>;
 };
 
-export const syncState = persisted<SyncState>("sync", { server: null, keychain: {}, delayMs: 0, refusal: null });
+export const syncState = persisted<SyncState>("sync", {
+  server: null,
+  keychain: {},
+  delayMs: 0,
+  refusal: null,
+});
 
 export const DEV_SERVER = (__DEV__ && process.env.EXPO_PUBLIC_SYNC_URL) || NO_SERVER;
 

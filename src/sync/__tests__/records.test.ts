@@ -12,7 +12,10 @@ import { addPhoto, editGame, linkedPair, syncEach } from "./support";
 /** Another client with the same key, which can push what this version of the app never would. */
 async function otherClient({ network, phone }) {
   const key = readKey(await phone.sync.linkCode());
-  return { ...plainClient(network.address, key.token), ...(await createSealer(phone.device.cipher, key.secret)) };
+  return {
+    ...plainClient(network.address, key.token),
+    ...(await createSealer(phone.device.cipher, key.secret)),
+  };
 }
 
 test("edits and deletions reach the other device", async () => {
@@ -74,10 +77,20 @@ describe("equal stamps", () => {
 test("the reminder lead and nudge delay sync, and the device's own settings don't", async () => {
   const { phone, tablet } = await linkedPair();
   const before = tablet.core.settings.store.getState();
-  await phone.core.settings.change({ reminderLeadMin: 45, logNudgeMin: 5, appearance: "dark", calendarId: "7" });
+  await phone.core.settings.change({
+    reminderLeadMin: 45,
+    logNudgeMin: 5,
+    appearance: "dark",
+    calendarId: "7",
+  });
   await syncEach(phone, tablet);
   const { timingUpdatedAt } = phone.core.settings.store.getState();
-  expect(tablet.core.settings.store.getState()).toEqual({ ...before, reminderLeadMin: 45, logNudgeMin: 5, timingUpdatedAt });
+  expect(tablet.core.settings.store.getState()).toEqual({
+    ...before,
+    reminderLeadMin: 45,
+    logNudgeMin: 5,
+    timingUpdatedAt,
+  });
 });
 
 test("tells once of a game that arrives moved, and not of other edits or of its own", async () => {
@@ -120,7 +133,8 @@ test("a push whose reply was lost changes nothing when it is sent again", async 
   const { network, phone, game } = pair;
   const client = await otherClient(pair);
   await editGame(phone, game.id, { notes: "Once" });
-  network.intercept = (request) => request.method === "POST" && network.server.answer(request).then(noConnection);
+  network.intercept = (request) =>
+    request.method === "POST" && network.server.answer(request).then(noConnection);
   await syncEach(phone);
   expect(phone.status().pending).toBe(1);
   const stored = await client.pull();
@@ -147,7 +161,11 @@ test("records that are garbled, restamped or relabelled on the server are passed
   const client = await otherClient(pair);
   const deletion = await client.seal({ type: "team", id: "owls", updatedAt: 5, data: null });
   const other = await client.seal({ type: "venue", id: "owls", updatedAt: 2e12, data: null });
-  await client.push(wireRecord("junk"), { ...deletion, updatedAt: "2040-01-01T00:00:00.000Z" }, { ...other, type: "team" });
+  await client.push(
+    wireRecord("junk"),
+    { ...deletion, updatedAt: "2040-01-01T00:00:00.000Z" },
+    { ...other, type: "team" },
+  );
   await editGame(phone, game.id, { notes: "Gets through" });
   await syncEach(phone, tablet);
   expect(tablet.tables().team.has("owls")).toBe(true);
@@ -160,7 +178,12 @@ describe("a record from a newer Laceup", () => {
     const { network, phone, game } = pair;
     const client = await otherClient(pair);
     const carpool = { type: "carpool", id: "a/b", updatedAt: 7, data: { seats: [1, { driver: "Sam" }] } };
-    const richer = { type: "game", id: game.id, updatedAt: game.updatedAt + 1, data: { ...game, referee: "Pat" } };
+    const richer = {
+      type: "game",
+      id: game.id,
+      updatedAt: game.updatedAt + 1,
+      data: { ...game, referee: "Pat" },
+    };
     await client.push(await client.seal(carpool), await client.seal(richer));
     await syncEach(phone);
     await editGame(phone, game.id, { notes: "Edited on the old version" });
@@ -179,7 +202,8 @@ describe("a record from a newer Laceup", () => {
     const pair = await linkedPair();
     const { phone, game } = pair;
     const client = await otherClient(pair);
-    const answer = (value, updatedAt) => client.seal({ type: "availability", id: game.id, updatedAt, data: { value } });
+    const answer = (value, updatedAt) =>
+      client.seal({ type: "availability", id: game.id, updatedAt, data: { value } });
     await client.push(await answer("maybe", 5));
     await syncEach(phone, phone);
     expect(phone.status()).toMatchObject({ needsUpdate: true, failure: null });

@@ -43,23 +43,26 @@ test("an app that is left open hears of the other device's changes", async () =>
   expect(phone.tables()).toEqual(tablet.tables());
 });
 
-test.each(["unavailable", "unauthorized"])("while the server is %s, changes wait and retries back off", async (refusal) => {
-  const { network, phone, game } = await watchingPair();
-  const times = [];
-  network.intercept = () => !times.push(Date.now());
-  network.server.trouble.refusal = refusal;
-  await editGame(phone, game.id, { notes: "Waiting" });
-  await pass(1_111_000);
-  const gaps = times.slice(1).map((time, index) => (time - times[index]) / 1000);
-  expect(gaps).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
-  expect([brief(phone), phone.status().failure]).toEqual(["Sync pending · 1 change", "server"]);
+test.each(["unavailable", "unauthorized"])(
+  "while the server is %s, changes wait and retries back off",
+  async (refusal) => {
+    const { network, phone, game } = await watchingPair();
+    const times = [];
+    network.intercept = () => !times.push(Date.now());
+    network.server.trouble.refusal = refusal;
+    await editGame(phone, game.id, { notes: "Waiting" });
+    await pass(1_111_000);
+    const gaps = times.slice(1).map((time, index) => (time - times[index]) / 1000);
+    expect(gaps).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+    expect([brief(phone), phone.status().failure]).toEqual(["Sync pending · 1 change", "server"]);
 
-  network.server.trouble.refusal = null;
-  await pass(300_000);
-  expect(brief(phone)).toBe("Synced just now");
-  phone.device.clock.set("2027-01-09T08:00");
-  expect(brief(phone)).toBe("Synced yesterday at 10:00 am");
-});
+    network.server.trouble.refusal = null;
+    await pass(300_000);
+    expect(brief(phone)).toBe("Synced just now");
+    phone.device.clock.set("2027-01-09T08:00");
+    expect(brief(phone)).toBe("Synced yesterday at 10:00 am");
+  },
+);
 
 test("a call is given up after 15 seconds", async () => {
   const { network, phone } = await watchingPair();
@@ -86,7 +89,8 @@ test("a connection that returns is used at once", async () => {
 
 test("a Wi-Fi sign-in page is not taken for the server's acknowledgement", async () => {
   const { network, phone, game } = await linkedPair();
-  network.intercept = async ({ method }) => (method === "POST" ? new Response("<h1>Sign in</h1>") : undefined);
+  network.intercept = async ({ method }) =>
+    method === "POST" ? new Response("<h1>Sign in</h1>") : undefined;
   await editGame(phone, game.id, { notes: "At the rink" });
   await syncEach(phone);
   expect(phone.status()).toMatchObject({ pending: 1, failure: "unreachable" });
@@ -119,5 +123,9 @@ test("a build with no server says so, and makes no key", async () => {
   app.sync.watch();
   await addTeam(app.core);
   await syncEach(app);
-  expect([brief(app), app.device.secrets.size, jest.getTimerCount()]).toEqual(["No sync server in this build", 0, 0]);
+  expect([brief(app), app.device.secrets.size, jest.getTimerCount()]).toEqual([
+    "No sync server in this build",
+    0,
+    0,
+  ]);
 });

@@ -10,7 +10,10 @@ export function EraseRow(): ReactElement {
 
   async function erase(): Promise<void> {
     setStep("erasing");
-    await attempt(sync.eraseCloudCopy(), "Couldn't erase the cloud copy. Check your connection and try again.");
+    await attempt(
+      sync.eraseCloudCopy(),
+      "Couldn't erase the cloud copy. Check your connection and try again.",
+    );
     setStep(null);
   }
 

@@ -88,7 +88,11 @@ export function JoinScreen({ code }: { code: string }): ReactElement {
           <Section label="What is shared">
             <Rows>
               <Row icon="arrow-up-outline" title="From this device" detail={whatIsHere(tables)} />
-              <Row icon="arrow-down-outline" title="From the other" detail="All its teams, games, logs and photos" />
+              <Row
+                icon="arrow-down-outline"
+                title="From the other"
+                detail="All its teams, games, logs and photos"
+              />
             </Rows>
           </Section>
         }

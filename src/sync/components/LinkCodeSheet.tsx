@@ -24,7 +24,11 @@ export function LinkCodeSheet({ code, onClose }: Props): ReactElement {
       message="Scan this with your other device's camera, or paste the code there under Sync › Enter a code."
       onClose={onClose}
       footer={
-        <Button icon={copied ? "checkmark" : "copy-outline"} label={copied ? "Copied" : "Copy code"} onPress={copy} />
+        <Button
+          icon={copied ? "checkmark" : "copy-outline"}
+          label={copied ? "Copied" : "Copy code"}
+          onPress={copy}
+        />
       }
     >
       <View

@@ -29,7 +29,9 @@ function DevicesSection({ isOn }: { isOn: boolean }): ReactElement {
             icon="qr-code-outline"
             title="Link a device"
             detail="Show a code to scan or paste"
-            onPress={() => attempt(sync.linkCode().then(setCode), "Couldn't read this device's key. Please try again.")}
+            onPress={() =>
+              attempt(sync.linkCode().then(setCode), "Couldn't read this device's key. Please try again.")
+            }
           />
         )}
         <Row

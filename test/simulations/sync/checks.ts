@@ -12,7 +12,9 @@ export async function* faultsOf(devices: Device[], history: Map<string, Edit[]>)
   const contents = await Promise.all(
     devices.map(async ({ database, app }) => [
       app.core.settings.store.getState(),
-      await app.core.records.versions(await database.getAllAsync("SELECT type, id FROM records ORDER BY 1, 2", [])),
+      await app.core.records.versions(
+        await database.getAllAsync("SELECT type, id FROM records ORDER BY 1, 2", []),
+      ),
     ]),
   );
   for (const [index, { app, photoStore }] of devices.entries()) {

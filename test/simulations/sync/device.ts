@@ -12,6 +12,7 @@ const SKEWS = [0, 0, 1, -5 * MINUTE, 5 * MINUTE, -2 * DAY, 400 * DAY];
 export async function createDevice(network: Network, random: Random) {
   const hardware = await testDevice();
   const { database, storage, photoStore, clock } = hardware;
+  await database.execAsync("PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE");
   const state = { offline: false };
   const services = fakeSyncServices(network.addressFor(() => state.offline));
   const randomBytes = async (length: number) => Uint8Array.from({ length }, () => random.int(0, 255));
