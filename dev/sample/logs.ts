@@ -1,4 +1,5 @@
 import { endOf } from "@/games";
+import { DAY } from "@/lib/time";
 import { type LogInput, putLog } from "@/logs";
 import type { Draft, Game, GameLog } from "@/records";
 import { setsWonAndLost } from "@/sports";
@@ -93,6 +94,9 @@ const ROLES: Record<string, { play: (random: Random) => Played; moments: string[
     moments: [
       "Broke my stick on a slap shot and finished the shift with Dana's",
       "Only eight skaters and we never stopped moving",
+      "Blocked one with my ankle at the buzzer",
+      "First night in the new jerseys",
+      "The toe drag worked for once",
       "Killed off a full two minutes of five on three",
       "Rang one off both posts. Still hearing it",
     ],
@@ -102,6 +106,8 @@ const ROLES: Record<string, { play: (random: Random) => Played; moments: string[
     moments: [
       "Glove save on a breakaway in the last minute",
       "First game in the new pads",
+      "Lost my stick and stopped the rebound anyway",
+      "Took one off the mask and kept it out",
       "Stacked the pads and it worked",
     ],
   },
@@ -110,12 +116,24 @@ const ROLES: Record<string, { play: (random: Random) => Played; moments: string[
     moments: [
       "Diving catch in left to end the fifth",
       "Turned our first double play of the year",
+      "Threw a runner out at home from the fence",
+      "A dog ran off with the ball in the third",
+      "Rain delay, spent in the dugout with a bag of seeds",
+      "The kids came to watch",
       "Sunset, then tacos with the whole team",
     ],
   },
   doubles: {
     play: doubles,
-    moments: ["Around the post, at last", "A rally of forty dinks", "The third-shot drop finally showed up"],
+    moments: [
+      "Around the post, at last",
+      "A rally of forty dinks",
+      "Wind so strong that a lob came back to us",
+      "New paddle, same backhand",
+      "Played the last points under the lights",
+      "Chased down a net cord that had no business coming back",
+      "The third-shot drop finally showed up",
+    ],
   },
 };
 
@@ -127,7 +145,7 @@ export function putSampleLog(draft: Draft, game: Game, team: SampleTeam, random:
   const loggedAt = endOf(game);
   putLog(draft, { ...played, stats: random.chance(0.95) ? stats : {}, id: game.id, loggedAt });
   if (random.chance(0.1)) {
-    const text = random.pick(role.moments);
+    const text = role.moments[Math.floor(game.startAt / (7 * DAY)) % role.moments.length];
     draft.put("highlight", { id: `${game.id}-moment`, gameId: game.id, text, createdAt: loggedAt });
   }
 }

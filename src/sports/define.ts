@@ -56,6 +56,23 @@ export function sum(...parts: (Source | [weight: number, source: Source])[]): Re
   };
 }
 
+/** Makes a stat the total of others, as points are of goals and assists. */
+export function totalOf(
+  ...parts: (Stat | [weight: number, stat: Stat])[]
+): Pick<Stat, "derive" | "knownPart"> {
+  const terms = parts.map((part) => ({
+    key: (Array.isArray(part) ? part[1] : part).key,
+    reading: sum(part),
+  }));
+  return {
+    derive: sum(...parts),
+    knownPart: (played) =>
+      terms.some(({ key }) => typeof played.log.stats[key] === "number")
+        ? terms.reduce((total, { reading }) => total + (reading(played) ?? 0), 0)
+        : null,
+  };
+}
+
 /** 1 for a game with at least this much of a stat, and 0 for one with less. */
 export const reaches =
   (source: Stat, least: number): Reading =>

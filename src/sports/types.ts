@@ -32,6 +32,8 @@ export type Stat = Named & {
   aggregate: "sum" | "avg" | "max";
   /** Works it out from the rest of the log, when it was not entered. */
   derive?: Reading;
+  /** For a total with a blank part: what the entered parts come to. Null when none was entered. */
+  knownPart?: Reading;
   /** A derived figure that marks a game out, such as a hat trick. */
   feat?: boolean;
   /** May be below zero. */

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -11,7 +12,9 @@ type Props = { figures: readonly StatFigure[]; feats: readonly string[]; rates: 
 export function StatLine({ figures, feats, rates }: Props): ReactElement {
   return (
     <Rows>
-      <View className="flex-row flex-wrap justify-center gap-y-3 px-2 py-3.5">
+      <View
+        className={clsx("flex-row flex-wrap gap-y-3 px-2 py-3.5", figures.length < 6 && "justify-center")}
+      >
         {figures.map(({ stat, text }) => (
           <View
             key={stat.key}

@@ -1,5 +1,5 @@
 import { atMost, OUR_SCORE } from "../checks";
-import { LOWER, OPTIONAL, over, rate, reaches, role, stat, sum, WORKLOAD } from "../define";
+import { LOWER, OPTIONAL, over, rate, reaches, role, stat, sum, totalOf, WORKLOAD } from "../define";
 import type { Stat } from "../types";
 
 const atBats = stat("atBats", "at-bat", "AB", "abs, at bat, at bats", WORKLOAD);
@@ -21,9 +21,13 @@ const sacrificeFlies = stat(
   OPTIONAL,
 );
 const errors = stat("errors", "error", "E", "err, fielding errors", LOWER);
-const totalBases = stat("totalBases", "total base", "TB", "bases", {
-  derive: sum(hits, doubles, [2, triples], [3, homeRuns]),
-});
+const totalBases = stat(
+  "totalBases",
+  "total base",
+  "TB",
+  "bases",
+  totalOf(hits, doubles, [2, triples], [3, homeRuns]),
+);
 const multiHitGames = stat("multiHitGames", "multi-hit game", "MHG", "", {
   feat: true,
   derive: reaches(hits, 2),

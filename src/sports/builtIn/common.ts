@@ -1,11 +1,11 @@
 import type { GameResult } from "@/records";
 
-import { LOWER, over, rate, reaches, stat, sum, WORKLOAD } from "../define";
+import { LOWER, over, rate, reaches, stat, totalOf, WORKLOAD } from "../define";
 
 export const goals = stat("goals", "goal", "G", "gls, goals scored, ginos, tallies");
 export const assists = stat("assists", "assist", "A", "ast, asst, apples, helpers");
 export const shots = stat("shots", "shot", "S", "sh, sog, shots taken, shots on goal, shots on net");
-export const points = stat("points", "point", "P", "pts, g+a", { derive: sum(goals, assists) });
+export const points = stat("points", "point", "P", "pts, g+a", totalOf(goals, assists));
 export const hatTricks = stat("hatTricks", "hat trick", "HT", "hatty, hatties, hattrick, hattricks", {
   feat: true,
   derive: reaches(goals, 3),

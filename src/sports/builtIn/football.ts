@@ -1,5 +1,5 @@
 import { atMost, OUR_SCORE } from "../checks";
-import { LOWER, OPTIONAL, over, rate, role, sport, stat, sum, WORKLOAD } from "../define";
+import { LOWER, OPTIONAL, over, rate, role, sport, stat, totalOf, WORKLOAD } from "../define";
 import type { Stat } from "../types";
 
 const YARDS = { signed: true };
@@ -71,9 +71,13 @@ const WORTH: [number, Stat][] = [
 ];
 
 const pointsFrom = (key: string, noun: string, ...scores: Stat[]): Stat =>
-  stat(key, noun, "PTS", "points, points scored", {
-    derive: sum(...WORTH.filter(([, score]) => scores.includes(score))),
-  });
+  stat(
+    key,
+    noun,
+    "PTS",
+    "points, points scored",
+    totalOf(...WORTH.filter(([, score]) => scores.includes(score))),
+  );
 
 const pointsFit = atMost(WORTH, OUR_SCORE);
 const completionPct = rate(

@@ -1,5 +1,5 @@
 import { atMost, OUR_SCORE } from "../checks";
-import { LOWER, OPTIONAL, rate, role, sport, stat, sum, WORKLOAD } from "../define";
+import { LOWER, OPTIONAL, rate, role, sport, stat, sum, totalOf, WORKLOAD } from "../define";
 import type { Role, Stat } from "../types";
 import { assists, redCards, yellowCards } from "./common";
 
@@ -25,7 +25,7 @@ const WORTH: [number, Stat][] = [
   [3, penaltyGoals],
   [3, dropGoals],
 ];
-const points = stat("points", "point", "PTS", "points scored", { derive: sum(...WORTH) });
+const points = stat("points", "point", "PTS", "points scored", totalOf(...WORTH));
 
 const RATES = [
   rate("tacklePct", "Tackle %", "TKL%", "tackle percentage, tackle success", {

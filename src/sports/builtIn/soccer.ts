@@ -1,5 +1,5 @@
 import { atMost, OUR_SCORE } from "../checks";
-import { LOWER, over, perGame, rate, role, sport, stat, sum, WORKLOAD } from "../define";
+import { LOWER, over, perGame, rate, role, sport, stat, totalOf, WORKLOAD } from "../define";
 import type { Check, Role } from "../types";
 import { assists, goals, hatTricks, minutes, redCards, shots as anyShots, yellowCards } from "./common";
 import { cleanSheets, goalkeeper, goalsAgainst, minutesInGoal, saves } from "./goalkeeping";
@@ -13,7 +13,7 @@ const onTarget = stat(
 );
 const contributions = stat("points", "goal contribution", "G+A", "points, pts, goal involvements", {
   label: "Goals + assists",
-  derive: sum(goals, assists),
+  ...totalOf(goals, assists),
 });
 
 const outfield = ({ main, further }: Pick<Role, "main" | "further">, checks: Check[]): Role =>

@@ -1,5 +1,5 @@
 import { atMost, type Ceiling, OUR_SCORE } from "../checks";
-import { LOWER, perGame, role, sport, stat, sum, WORKLOAD } from "../define";
+import { LOWER, perGame, role, sport, stat, sum, totalOf, WORKLOAD } from "../define";
 import type { Role } from "../types";
 import { assists, goals, turnovers } from "./common";
 
@@ -10,7 +10,7 @@ const callahans = stat("callahans", "Callahan", "CAL");
 const pointsPlayed = stat("pointsPlayed", "point played/points played", "PP", "", WORKLOAD);
 const scores = stat("points", "score", "G+A", "points, pts", {
   label: "Goals + assists",
-  derive: sum(goals, assists),
+  ...totalOf(goals, assists),
 });
 const plusMinus = stat("plusMinus", "plus-minus/plus-minus", "+/-", "plus minus, plus/minus", {
   signed: true,

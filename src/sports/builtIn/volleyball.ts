@@ -1,5 +1,5 @@
 import { atMost } from "../checks";
-import { LOWER, OPTIONAL, rate, role, sport, stat, sum, WORKLOAD } from "../define";
+import { LOWER, OPTIONAL, rate, role, sport, stat, sum, totalOf, WORKLOAD } from "../define";
 import { fromSets, setFigures, usualSets, wonByTwo } from "../sets";
 import type { Rate, Role, Stat } from "../types";
 
@@ -22,7 +22,7 @@ const serveErrors = stat("serveErrors", "serve error", "SE", "service errors, mi
 const receptionErrors = stat("receptionErrors", "reception error", "RE", "shanks", LOWER);
 const points = stat("points", "point", "PTS", "", {
   type: "decimal",
-  derive: sum(kills, aces, blocks, [0.5, sharedBlocks]),
+  ...totalOf(kills, aces, blocks, [0.5, sharedBlocks]),
 });
 
 const ENTERED = [
