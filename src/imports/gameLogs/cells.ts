@@ -51,10 +51,12 @@ function finished({ forfeit, scoresInOneCell, ...log }: Building): ImportedLog {
   const derived = deriveResult(log);
   const result = log.result ?? derived;
   // Many people write the winner's score first, so "L 5-3" was lost 3–5.
-  const reversed = scoresInOneCell && result !== derived && result !== "T";
+  const reversed = result !== derived && result !== "T" && derived !== "T";
   return {
     ...log,
-    ...(reversed && { ourScore: log.theirScore, theirScore: log.ourScore }),
+    ...(reversed && scoresInOneCell && { ourScore: log.theirScore, theirScore: log.ourScore }),
+    ...(reversed &&
+      log.ourScore === null && { sets: log.sets.map(({ our, their }) => ({ our: their, their: our })) }),
     result: forfeit && (result === "W" || result === "L") ? `forfeit${result}` : result,
   };
 }

@@ -123,12 +123,24 @@ export function planFor(sport: Sport, role: Role, columns: readonly Column[]): L
   return { role, meanings };
 }
 
-/** The plan that explains the most columns, in the team's own role where several do. Null when none does. */
+/** A pitcher's sheet also has at-bats and doubles, so a role's main stats count for more than how many columns fit. */
+function fitOf({ role, meanings }: LogPlan): number {
+  const found = new Set(meanings.values());
+  const shareOfMain = role.main.filter((stat) => found.has(stat)).length / Math.max(1, role.main.length);
+  return meanings.size + (shareOfMain === 1 ? meanings.size : shareOfMain);
+}
+
+/** The plan of the role that fits the columns best, the team's own where several do. Null when none does. */
 export function proposePlan(sport: Sport, team: Team, columns: readonly Column[]): LogPlan | null {
   const plans = [...new Set([...rolesOf(sport, team), ...sport.roles])].map((role) =>
     planFor(sport, role, columns),
   );
-  const best = plans.reduce((first, plan) => (plan.meanings.size > first.meanings.size ? plan : first));
+  const [own] = plans as [LogPlan];
+  // Another role is in the running only with a column that the team's own can't explain.
+  const rivals = plans.filter(({ meanings }) =>
+    [...meanings.keys()].some((header) => !own.meanings.has(header)),
+  );
+  const best = rivals.reduce((first, plan) => (fitOf(plan) > fitOf(first) ? plan : first), own);
   return best.meanings.size > 0 ? best : null;
 }
 
