@@ -58,7 +58,8 @@ async function answer({ text, file, team = null, now, zone }: Request): Promise<
     const proposal: Proposal = await (file
       ? readFile(file, moment, team)
       : readTyped(text ?? "", moment, team));
-    const said = [...proposal.questions.map((question) => question.text), ...proposal.notices];
+    const asked = proposal.questions.filter(({ assumed }) => assumed === undefined);
+    const said = [...asked.map((question) => question.text), ...proposal.notices];
     return {
       games: asFirstImport(proposal.games, moment.now).map((game) => rowOf(game, moment)),
       message: said.join(" ") || null,

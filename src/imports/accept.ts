@@ -9,5 +9,9 @@ import type { Proposal } from "./proposal";
 export function acceptAll(core: Core, team: Team, proposal: Proposal): Promise<Committed<Applied>> {
   const sport = sportById(core.records.store.getState(), team.sportId);
   const logPlan = proposePlan(sport, team, columnsOf(proposal.games));
-  return applyImport(core, { teamId: team.id, proposal, logPlan }, ({ kind }) => kind !== "removed");
+  return applyImport(
+    core,
+    { teamId: team.id, proposal, logPlan, addSeasons: true },
+    ({ kind }) => kind !== "removed",
+  );
 }

@@ -1,6 +1,5 @@
 import { PlayerError } from "@/lib/errors";
 import { groupBy } from "@/lib/lists";
-import { cached } from "@/lib/memo";
 import { momentOf } from "@/lib/time";
 import { putLog } from "@/logs";
 import { type Committed, type Core, type Draft, type Game, stableId, type Team, UNTOUCHED } from "@/records";
@@ -8,8 +7,9 @@ import { ensureVenue } from "@/venues";
 
 import { fieldsOf, type Scheduled } from "./differences";
 import type { Entry } from "./entries";
+import { missingSeasons } from "./gameLogs/seasons";
 import { type Import, reviewOf } from "./review";
-import type { AddedRow, MatchedRow, RemovedRow, ReviewRow } from "./rows";
+import { type AddedRow, type MatchedRow, type RemovedRow, type ReviewRow, usualVenueId } from "./rows";
 import { listedNameOf } from "./sources";
 
 export type Applied = { added: number; changed: number; removed: number };
@@ -26,8 +26,13 @@ function idFor(draft: Draft, teamId: string, entry: Entry): string {
   }
 }
 
-function add(draft: Draft, team: Team, importBatchId: string, { entry, stated, sourceSaid }: AddedRow): Game {
-  const scheduled = { venueId: team.defaultVenueId, durationMin: team.gameLengthMin, ...stated } as Scheduled;
+function add(draft: Draft, team: Team, importBatchId: string, row: AddedRow): Game {
+  const { entry, stated, sourceSaid } = row;
+  const scheduled = {
+    venueId: usualVenueId(team, row),
+    durationMin: team.gameLengthMin,
+    ...stated,
+  } as Scheduled;
   const game = {
     ...scheduled,
     id: idFor(draft, team.id, entry),
@@ -66,6 +71,18 @@ function update(draft: Draft, rows: readonly MatchedRow[], isTaken: (row: Review
   }
 }
 
+function addVenues(draft: Draft, taken: readonly ReviewRow[]): void {
+  const entries = taken.flatMap((row) =>
+    row.kind === "added" || (row.kind === "changed" && row.fields.includes("venueId")) ? row.entry : [],
+  );
+  for (const [name, playedThere] of groupBy(entries, ({ venue }) => venue)) {
+    if (name === null) continue;
+    const venue = ensureVenue(draft, name);
+    const address = playedThere.find((entry) => entry.address)?.address;
+    if (address && !venue.address) draft.put("venue", { ...venue, address }, UNTOUCHED);
+  }
+}
+
 function cancel(draft: Draft, { game: { id, imported } }: RemovedRow): void {
   draft.patch("game", id, { cancelled: true, imported: imported && { ...imported, cancelled: true } });
 }
@@ -86,7 +103,6 @@ export const applyImport = (
     const isTaken = (row: ReviewRow): boolean => row.tickable && isChosen(row);
     const taken = rows.filter(isTaken);
     const batchId = newId();
-    const keepVenue = cached((name: string) => ensureVenue(draft, name));
     const applied = { added: 0, changed: 0, removed: 0 };
 
     for (const row of taken) {
@@ -95,13 +111,15 @@ export const applyImport = (
         cancel(draft, row);
         continue;
       }
-      const { venue } = row.entry;
-      if (venue !== null && (row.kind === "added" || row.fields.includes("venueId"))) keepVenue(venue);
       const { id } = row.kind === "added" ? add(draft, team, batchId, row) : row.game;
       if (row.log) putLog(draft, { ...row.log, id }, UNTOUCHED);
     }
     const matched = rows.filter((row) => "fields" in row);
     for (const ofGame of groupBy(matched, ({ game }) => game).values()) update(draft, ofGame, isTaken);
+    addVenues(draft, taken);
+    if (subject.addSeasons)
+      for (const season of missingSeasons(draft.tables, team.id, taken))
+        draft.put("season", season, UNTOUCHED);
 
     const { sourceType, origin, listedAs } = subject.proposal;
     if (taken.length > 0 || (listedAs !== null && listedAs !== listedNameOf(draft.tables, team.id))) {

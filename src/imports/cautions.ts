@@ -29,7 +29,7 @@ export function cautionsOf(
       time !== null && end > now ? gamesStarting(tables, startAt - LIMITS.minutes * MINUTE, end) : [];
     const clash =
       near.find((game) => endOf(game) > startAt && !listed.has(game.id) && isOpen(tables, game)) ?? null;
-    const outsideSeason = hasSeasons && !seasonOn(tables, team.id, day);
+    const outsideSeason = hasSeasons && !row.log && !seasonOn(tables, team.id, day);
     if (clash || outsideSeason) cautions.set(row.key, { clash, outsideSeason });
   }
   return cautions;

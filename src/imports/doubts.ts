@@ -25,6 +25,14 @@ const isPossible = (day: Day): boolean => startAt.safeParse(utcMidnight(day)).su
 const isLength = (minutes: number | null): boolean =>
   minutes !== null && durationMin.safeParse(minutes).success;
 
+/** Calendars run the address on from the name: "Bridgeport #2, 51 Bridge St E, Kitchener". */
+const NAME_AND_ADDRESS = /^(.{2,120}?)(?:,| -|\n) ?(\d+[a-z]? \S+ .{2,300})$/is;
+
+function placeOf({ venue }: ProposedGame): Pick<ProposedGame, "venue" | "address"> {
+  const [, name = venue, address] = NAME_AND_ADDRESS.exec(venue?.slice(0, 400) ?? "") ?? [];
+  return { venue: name?.trim().slice(0, LIMITS.name) || null, ...(address && { address }) };
+}
+
 /** A row without any value that a game can't hold, so that one odd cell never stops a whole import. */
 export function vetted(game: ProposedGame): ProposedGame {
   const doubts: Doubt[] = [];
@@ -44,7 +52,7 @@ export function vetted(game: ProposedGame): ProposedGame {
     ...game,
     day,
     opponent,
-    venue: game.venue?.trim().slice(0, LIMITS.name) || null,
+    ...placeOf(game),
     durationMin: isLength(game.durationMin) ? game.durationMin : null,
     doubts: withDoubts(game.doubts, doubts),
   };

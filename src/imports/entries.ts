@@ -85,7 +85,9 @@ export function entriesOf(
   return setStarts(
     read.map((entry) => {
       const edit = edits.get(entry.key);
-      return edit ? entryOf({ ...entry, ...edit, doubts: [] }, entry.key, entry) : { ...entry };
+      if (!edit) return { ...entry };
+      const address = "venue" in edit ? undefined : entry.address;
+      return entryOf({ ...entry, ...edit, address, doubts: [] }, entry.key, entry);
     }),
   );
 }

@@ -11,6 +11,8 @@ export type ProposedGame = {
   zone: Zone;
   opponent: string | null;
   venue: string | null;
+  /** The venue's street address. */
+  address?: string;
   durationMin: number | null;
   cancelled: boolean;
   /** The source's own id for the game. */
@@ -23,7 +25,13 @@ export type ProposedGame = {
 };
 
 /** A doubt that one answer settles for every row. */
-export type Question = { id: string; text: string; answers: { value: string; label: string }[] };
+export type Question = {
+  id: string;
+  text: string;
+  answers: { value: string; label: string }[];
+  /** The answer that was taken without asking, which the player can still change. */
+  assumed?: string;
+};
 
 /** The chosen value of each question, by its id. */
 export type Answers = Readonly<Record<string, string>>;

@@ -25,6 +25,8 @@ export type Import = {
   sameGame?: ReadonlyMap<string, boolean>;
   /** Given when the rows' results and stats are to be brought in as logs. */
   logPlan?: LogPlan | null;
+  /** Makes seasons for the logs that fall in none. */
+  addSeasons?: boolean;
 };
 
 export type Review = Pick<Matching, "span" | "follows"> & { rows: ReviewRow[] };

@@ -1,4 +1,4 @@
-import type { Game } from "@/records";
+import type { Game, Team } from "@/records";
 
 import type { Field, Scheduled } from "./differences";
 import type { Entry } from "./entries";
@@ -49,6 +49,19 @@ export type Ticks = ReadonlyMap<string, boolean>;
 export const isTicked = (row: ReviewRow, ticks: Ticks): boolean =>
   row.tickable && (ticks.get(row.key) ?? row.ticked);
 
+/** Where a new game is played when its row doesn't say. Today's usual venue says nothing of a season long over. */
+export const usualVenueId = (team: Team, { log }: AddedRow): string | null =>
+  log ? null : team.defaultVenueId;
+
 /** Where a row is listed. A missing game beyond the import's dates is folded away, unless it seems to have moved. */
 export const sectionOf = (row: ReviewRow): ReviewRow["kind"] | "beyond" =>
   row.kind === "removed" && !row.covered && !row.move ? "beyond" : row.kind;
+
+/** A row with no date stays after the one that it followed in the source, which helps to place it. */
+export function inDateOrder(rows: readonly ReviewRow[]): ReviewRow[] {
+  let startAt = Number.MIN_SAFE_INTEGER;
+  return rows
+    .map((row) => ({ row, startAt: (startAt = ("entry" in row ? row.entry : row.game).startAt ?? startAt) }))
+    .sort((a, b) => a.startAt - b.startAt)
+    .map(({ row }) => row);
+}

@@ -10,7 +10,7 @@ import type { Applied } from "./apply";
 import type { Field } from "./differences";
 import type { Entry } from "./entries";
 import type { ImportedLog } from "./gameLogs/cells";
-import type { MatchedRow, ReviewRow } from "./rows";
+import { type MatchedRow, type ReviewRow, usualVenueId } from "./rows";
 
 /** A row in words. */
 export type RowText = {
@@ -52,15 +52,15 @@ const savedValues = (tables: Tables, game: Game, formats: Formats): Values => ({
   durationMin: formatMinutes(game.durationMin),
 });
 
+function timeText({ time, startAt, zone }: Entry, formats: Formats): string | null {
+  if (time === null) return null;
+  return startAt === null ? formats.time(time) : formats.timeAt(startAt, zone);
+}
+
 const readValues = (entry: Entry, formats: Formats): Values => ({
   cancelled: statusText(entry.cancelled),
   opponent: entry.opponent,
-  startAt:
-    entry.time === null
-      ? null
-      : entry.startAt === null
-        ? formats.time(entry.time)
-        : formats.timeAt(entry.startAt, entry.zone),
+  startAt: timeText(entry, formats),
   venueId: entry.venue,
   durationMin: entry.durationMin === null ? null : formatMinutes(entry.durationMin),
 });
@@ -90,11 +90,11 @@ function logText(tables: Tables, team: Team, log: ImportedLog): string {
   return dotted(outcome, ...figures, log.partner && `with ${log.partner}`) || "Stats";
 }
 
-export function textOf(row: ReviewRow, tables: Tables, team: Team, formats: Formats, today: Day): RowText {
+export function textOf(row: ReviewRow, tables: Tables, team: Team, formats: Formats): RowText {
   const values =
     row.kind === "added" ? readValues(row.entry, formats) : savedValues(tables, row.game, formats);
   if (row.kind === "added")
-    values.venueId ??= venueOf(tables, { venueId: team.defaultVenueId })?.name ?? null;
+    values.venueId ??= venueOf(tables, { venueId: usualVenueId(team, row) })?.name ?? null;
   const fields = "fields" in row ? row.fields : [];
   const isNew = (field: Field): boolean => row.kind === "added" || fields.includes(field);
   const day = "entry" in row && isNew("startAt") ? row.entry.day : "game" in row ? dayOf(row.game) : null;
@@ -103,20 +103,17 @@ export function textOf(row: ReviewRow, tables: Tables, team: Team, formats: Form
   const staying = (["cancelled", "startAt", "venueId"] as const).map(
     (field) => !fields.includes(field) && values[field],
   );
-  const year = day?.slice(0, 4);
   const hint = row.kind === "removed" ? row.kind : "held" in row ? row.held : null;
   return {
     day,
     title,
-    facts: dotted(
-      year !== today.slice(0, 4) && year,
-      day && fields.length === 0 && formats.day(day, "weekday"),
-      ...staying,
-    ),
+    facts: dotted(day && fields.length === 0 && formats.day(day, "weekday"), ...staying),
     changes: "fields" in row ? changesOf(row, values, formats) : [],
     log: "log" in row && row.log ? logText(tables, team, row.log) : null,
     hint: hint && HINTS[hint],
-    name: [title, day ? formats.day(day) : "no date", values.startAt].filter(Boolean).join(", "),
+    name: [title, day ? formats.day(day) : "no date", values.startAt, hint === "byHand" && "your own change"]
+      .filter(Boolean)
+      .join(", "),
   };
 }
 

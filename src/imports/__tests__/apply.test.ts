@@ -27,6 +27,19 @@ describe("applying", () => {
     expect(review([row(SEASON[0], { venue: "Rink 3" })])[0]).toMatch(/^\[x\] changed/);
   });
 
+  it("keeps a calendar's street address apart from the venue's name", async () => {
+    const { apply, review, tables } = await owls();
+    await apply([
+      row(SEASON[0], { venue: "Riverside, Rink 2, 400 River Road, Boston" }),
+      row(SEASON[1], { venue: "Iceplex, 2 North" }),
+    ]);
+    expect([...tables().venue.values()]).toMatchObject([
+      { name: "Riverside, Rink 2", address: "400 River Road, Boston" },
+      { name: "Iceplex, 2 North", address: null },
+    ]);
+    expect(review([row(SEASON[0], { venue: "Riverside, Rink 2" })])[0]).toMatch("unchanged");
+  });
+
   it("saves everything or nothing", async () => {
     const { apply, tables, device } = await owls();
     const before = tables();

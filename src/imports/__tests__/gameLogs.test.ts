@@ -1,6 +1,8 @@
-import { setAvailability } from "@/games";
+import { dayOf, setAvailability } from "@/games";
+import { plusDays } from "@/lib/time";
 import { putLog } from "@/logs";
 import { sportById } from "@/sports";
+import { seasonOn, seasonsOf } from "@/teams";
 
 import { acceptAll } from "../accept";
 import { readLog } from "../gameLogs/cells";
@@ -34,6 +36,18 @@ describe("which column is which", () => {
     );
     expect(Object.keys(labels)).toEqual(["GF", "GA", "GOALS", "a", "pen_min", "+/-"]);
     expect(labels).toMatchObject({ GF: "Our score", GA: "Their score", GOALS: "Goals", a: "Assists" });
+  });
+
+  it("takes PF and PA as the score only when both are there", async () => {
+    expect((await reading(sheetOf("PF|PA|PTS", "61|55|12"), "basketball")).logs[0]).toMatchObject({
+      ourScore: 61,
+      theirScore: 55,
+    });
+    expect((await reading(sheetOf("PF|PTS", "3|12"), "basketball")).logs[0].stats).toEqual({
+      fouls: 3,
+      points: 12,
+    });
+    expect((await reading(sheetOf("PA|AB", "5|4"), "baseball")).labels).toEqual({ AB: "At-bats" });
   });
 
   it("leaves out a running total, whichever way the rows run", async () => {
@@ -176,6 +190,35 @@ describe("bringing logs in", () => {
     const once = tables();
     await apply(sheet, { logPlan: plan });
     expect(tables()).toBe(once);
+  });
+
+  it("makes seasons for the years that have none, and gives old games no usual venue", async () => {
+    const { core, team, tables, games } = await owls({ defaultVenueId: "home" });
+    await core.records.commit((draft) =>
+      draft.put("season", { id: "s", teamId: "owls", name: "Now", startDate: "2026-09-01" }),
+    );
+    const weekly = (first: string, weeks: number) =>
+      Array.from({ length: weeks }, (_, week) =>
+        row(`${plusDays(first, 7 * week)} ? Otters`, { extras: { G: "1" } }),
+      );
+    await acceptAll(
+      core,
+      team,
+      proposalOf([
+        ...weekly("2020-03-01", 60),
+        ...weekly("2024-10-06", 24),
+        ...weekly("2025-06-01", 12),
+        ...weekly("2026-09-06", 4),
+      ]),
+    );
+    expect(seasonsOf(tables(), "owls").map(({ name }) => name)).toEqual([
+      "Now",
+      "Summer 2025",
+      "2024–25",
+      "2021",
+      "2020",
+    ]);
+    expect(games().filter((game) => game.venueId || !seasonOn(tables(), "owls", dayOf(game)))).toEqual([]);
   });
 
   it("never replaces a log that was typed on the other device", async () => {

@@ -2,22 +2,21 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { FoldRow, Row, Rows, SwitchRow, Text } from "@/components/ui";
-import { dotted } from "@/lib/text";
-import type { Team } from "@/records";
-import { useTables } from "@/records/hooks";
+import { dotted, listOf, plural } from "@/lib/text";
+import type { Tables, Team } from "@/records";
 import { sportById } from "@/sports";
 
-import type { LogPlan } from "../gameLogs/columns";
+import { missingSeasons } from "../gameLogs/seasons";
 import { type Total, totalsOf } from "../gameLogs/totals";
 import type { ReviewRow } from "../rows";
 import { ColumnsSheet } from "./ColumnsSheet";
-import type { LogOffer } from "./useReview";
+import type { LogOffer, ReviewActions } from "./useReview";
 
 type Props = LogOffer & {
+  tables: Tables;
   team: Team;
   ticked: readonly ReviewRow[];
-  onPlan: (plan: LogPlan) => void;
-  onTake: (taken: boolean) => void;
+  actions: ReviewActions;
 };
 
 const FIRST_TOTALS = 9;
@@ -49,12 +48,22 @@ function Totals({ totals, note }: { totals: readonly Total[]; note: string }): R
 }
 
 /** Offers a sheet's results and stats as logs, and shows what they add up to before anything is saved. */
-export function LogOfferCard({ columns, plan, taken, team, ticked, onPlan, onTake }: Props): ReactElement {
-  const sport = sportById(useTables(), team.sportId);
+export function LogOfferCard({
+  columns,
+  plan,
+  taken,
+  addSeasons,
+  tables,
+  team,
+  ticked,
+  actions,
+}: Props): ReactElement {
+  const sport = sportById(tables, team.sportId);
   const [choosing, setChoosing] = useState(false);
   const [showingAll, setShowingAll] = useState(false);
   const logs = ticked.flatMap((row) => ("log" in row && row.log) || []);
   const { totals, note } = totalsOf(sport, team, plan.role, logs);
+  const seasons = missingSeasons(tables, team.id, ticked).map(({ name }) => name);
   const leftOut = columns.length - plan.meanings.size;
   return (
     <>
@@ -62,9 +71,9 @@ export function LogOfferCard({ columns, plan, taken, team, ticked, onPlan, onTak
         <SwitchRow
           icon="stats-chart"
           title="Log the past games"
-          detail="With the results and stats listed here"
+          detail="From the results and stats"
           value={taken}
-          onChange={onTake}
+          onChange={actions.takeLogs}
         />
         {taken && (
           <Row
@@ -72,6 +81,15 @@ export function LogOfferCard({ columns, plan, taken, team, ticked, onPlan, onTak
             title="Columns"
             detail={dotted(`${plan.meanings.size} used`, leftOut > 0 && `${leftOut} left out`)}
             onPress={() => setChoosing(true)}
+          />
+        )}
+        {seasons.length > 0 && (
+          <SwitchRow
+            icon="calendar-outline"
+            title={`Add ${plural(seasons.length, "season")}`}
+            detail={seasons.length > 3 ? `${seasons[0]} to ${seasons.at(-1)}` : listOf(seasons)}
+            value={addSeasons}
+            onChange={actions.takeSeasons}
           />
         )}
         {totals.length > 0 && (
@@ -86,7 +104,7 @@ export function LogOfferCard({ columns, plan, taken, team, ticked, onPlan, onTak
           sport={sport}
           columns={columns}
           plan={plan}
-          onPlan={onPlan}
+          onPlan={actions.planLogs}
           onClose={() => setChoosing(false)}
         />
       )}

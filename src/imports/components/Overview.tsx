@@ -9,7 +9,7 @@ import { Remark } from "./Remark";
 
 type Props = { rows: readonly ReviewRow[]; notices: readonly string[]; children: ReactNode };
 
-const TINTS = { added: "win", changed: "gold", moved: "brand", removed: "loss", unchanged: "muted" } as const;
+const TINTS = { added: "win", changed: "gold", moved: "brand", removed: "loss" } as const;
 
 /** A game that seems to have moved counts once. */
 function countedAs(row: ReviewRow): string | null {
@@ -20,10 +20,11 @@ function countedAs(row: ReviewRow): string | null {
 /** What the import comes to, above whatever it asks of the player. */
 export function Overview({ rows, notices, children }: Props): ReactElement {
   const counted = groupBy(rows, countedAs);
+  const toCheck = rows.filter(({ kind, doubts }) => kind !== "unchanged" && doubts.length > 0).length;
   const counts = Object.entries(TINTS).filter(([what]) => counted.has(what));
   return (
     <View className="gap-3">
-      {counts.length === 1 && counted.has("unchanged") ? (
+      {counts.length === 0 && counted.has("unchanged") ? (
         <Notice
           tint="win"
           icon="checkmark-circle"
@@ -36,6 +37,7 @@ export function Overview({ rows, notices, children }: Props): ReactElement {
             {counts.map(([what, tint]) => (
               <Pill key={what} tint={tint} label={`${counted.get(what)?.length} ${what}`} />
             ))}
+            {toCheck > 0 && <Pill outlined tint="gold" icon="alert-circle" label={`${toCheck} to check`} />}
           </View>
         )
       )}

@@ -47,7 +47,7 @@ function OpenQuestion({
             variant="secondary"
             label={label}
             onPress={() => onAnswer(question, value)}
-            className="min-w-[40%] max-w-full grow"
+            className="min-w-[48%] max-w-full grow"
           />
         ))}
       </View>
@@ -55,16 +55,21 @@ function OpenQuestion({
   );
 }
 
-type Props = { open: readonly Question[]; answered: readonly Answered[]; onAnswer: ReviewActions["answer"] };
+type Props = { asked: readonly Question[]; answered: readonly Answered[]; onAnswer: ReviewActions["answer"] };
 
 /** An answered question shrinks to a row, from which the answer can be changed. */
-export function Questions({ open, answered, onAnswer }: Props): ReactElement {
+export function Questions({ asked, answered, onAnswer }: Props): ReactElement {
+  const unanswered = asked.filter(({ id }) => !answered.some(({ question }) => question.id === id));
+  const assumed = unanswered.flatMap((question) =>
+    question.assumed ? { question, value: question.assumed } : [],
+  );
+  const settled = [...assumed, ...answered];
   const [changing, setChanging] = useState<Answered | null>(null);
   return (
     <>
-      {answered.length > 0 && (
+      {settled.length > 0 && (
         <Rows>
-          {answered.map(({ question, value }) => (
+          {settled.map(({ question, value }) => (
             <Row
               key={question.id}
               icon="checkmark"
@@ -75,8 +80,8 @@ export function Questions({ open, answered, onAnswer }: Props): ReactElement {
           ))}
         </Rows>
       )}
-      {open
-        .filter(({ id }) => !answered.some(({ question }) => question.id === id))
+      {unanswered
+        .filter((question) => !question.assumed)
         .map((question) => (
           <OpenQuestion key={question.id} question={question} onAnswer={onAnswer} />
         ))}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button, Checkbox, Icon, Text, Touchable } from "@/components/ui";
-import { useFormats, useToday } from "@/lib/hooks";
+import { useFormats } from "@/lib/hooks";
 import type { Tables, Team } from "@/records";
 
 import type { Caution } from "../cautions";
@@ -51,7 +51,7 @@ function Doubts({ doubts, sourceText, name, onFix }: DoubtsProps): ReactElement 
 /** One game in the review: its tick, its facts, and whatever it has to say or ask. */
 export function ReviewLine({ row, tables, team, caution, ticked, actions, onEdit }: Props): ReactElement {
   const formats = useFormats();
-  const text = textOf(row, tables, team, formats, useToday());
+  const text = textOf(row, tables, team, formats);
   const entry = row.kind === "added" || row.kind === "changed" ? row.entry : null;
   const flagged = entry !== null && row.doubts.length > 0;
   const confidence = entry && (flagged ? "Low" : "High");

@@ -10,7 +10,7 @@ import type { Tables, Team } from "@/records";
 import { cautionsOf } from "../cautions";
 import type { Entry } from "../entries";
 import type { Review } from "../review";
-import { isTicked, type ReviewRow, sectionOf, type Ticks } from "../rows";
+import { inDateOrder, isTicked, type ReviewRow, sectionOf, type Ticks } from "../rows";
 import { ReviewLine } from "./ReviewLine";
 import type { ReviewActions } from "./useReview";
 
@@ -36,7 +36,7 @@ export function ReviewList({ tables, team, review, ticks, actions, onEdit, aside
   const [opened, setOpened] = useState({ beyond: false, unchanged: false });
   const { rows, span } = review;
   const cautions = cautionsOf(tables, team, rows, now);
-  const sections = groupBy(rows, sectionOf);
+  const sections = groupBy(inDateOrder(rows), sectionOf);
 
   function listed(key: "added" | "changed" | "removed"): ListGroup<ReviewRow> {
     const items = sections.get(key) ?? [];

@@ -62,15 +62,9 @@ function OpenReview({ request, team }: { request: ReviewRequest; team: Team }): 
 
   const aside = (
     <Overview rows={rows} notices={subject.proposal.notices}>
-      <Questions open={subject.proposal.questions} answered={answered} onAnswer={actions.answer} />
+      <Questions asked={subject.proposal.questions} answered={answered} onAnswer={actions.answer} />
       {logOffer && (
-        <LogOfferCard
-          {...logOffer}
-          team={team}
-          ticked={ticked}
-          onPlan={actions.planLogs}
-          onTake={actions.takeLogs}
-        />
+        <LogOfferCard {...logOffer} team={team} ticked={ticked} tables={tables} actions={actions} />
       )}
     </Overview>
   );

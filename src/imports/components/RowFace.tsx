@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { DateStamp, Icon, Pill, Text } from "@/components/ui";
-import { useFormats } from "@/lib/hooks";
+import { useFormats, useToday } from "@/lib/hooks";
 import { partsOf } from "@/lib/time";
 
 import type { RowText } from "../wording";
@@ -11,9 +11,14 @@ type Props = RowText & { confidence: "High" | "Low" | null };
 
 export function RowFace({ day, title, facts, changes, log, hint, confidence }: Props): ReactElement {
   const formats = useFormats();
+  const thisYear = partsOf(useToday()).year;
+  const { year = thisYear, date = "?" } = day ? partsOf(day) : {};
   return (
     <View className="min-h-16 flex-row items-center gap-3 py-2.5 pr-4">
-      <DateStamp above={day ? formats.day(day, "month") : "Date"} date={day ? partsOf(day).date : "?"} />
+      <View className="items-center">
+        <DateStamp above={day ? formats.day(day, "month") : "Date"} date={date} />
+        {year !== thisYear && <Text variant="caption">{year}</Text>}
+      </View>
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="strong" numberOfLines={2} className="shrink">

@@ -13,7 +13,7 @@ import type { Move, ReviewRow, Ticks } from "../rows";
 
 export type Answered = { question: Question; value: string };
 
-export type LogOffer = { columns: readonly Column[]; plan: LogPlan; taken: boolean };
+export type LogOffer = { columns: readonly Column[]; plan: LogPlan; taken: boolean; addSeasons: boolean };
 
 export type ReviewActions = {
   tick: (rows: readonly ReviewRow[], ticked: boolean) => void;
@@ -22,6 +22,7 @@ export type ReviewActions = {
   answer: (question: Question, value: string) => void;
   planLogs: (plan: LogPlan) => void;
   takeLogs: (taken: boolean) => void;
+  takeSeasons: (taken: boolean) => void;
 };
 
 type ReviewState = {
@@ -45,11 +46,24 @@ export function useReview(tables: Tables, team: Team, read: ReviewRequest["read"
   const [ticks, setTicks] = useState<Ticks>(new Map());
   const [chosenPlan, planLogs] = useState<LogPlan | null>(null);
   const [takingLogs, takeLogs] = useState<boolean | null>(null);
+  const [addSeasons, takeSeasons] = useState(true);
 
   const columns = columnsOf(proposal.games);
   const plan = chosenPlan ?? proposePlan(sportById(tables, team.sportId), team, columns);
-  const logOffer = plan && { columns, plan, taken: takingLogs ?? (chosenPlan !== null || hasOwnStats(plan)) };
-  const subject = { teamId: team.id, proposal, edits, sameGame, logPlan: logOffer?.taken ? plan : null };
+  const logOffer = plan && {
+    columns,
+    plan,
+    taken: takingLogs ?? (chosenPlan !== null || hasOwnStats(plan)),
+    addSeasons,
+  };
+  const subject = {
+    teamId: team.id,
+    proposal,
+    edits,
+    sameGame,
+    logPlan: logOffer?.taken ? plan : null,
+    addSeasons,
+  };
   const review = reviewOf(tables, moment, subject);
 
   const resetTick = (key: string): void =>
@@ -73,6 +87,7 @@ export function useReview(tables: Tables, team: Team, read: ReviewRequest["read"
     },
     planLogs,
     takeLogs,
+    takeSeasons,
   };
   return { subject, review, ticks, answered, logOffer, actions };
 }

@@ -5,7 +5,7 @@ import type { ProposedGame } from "../proposal";
 import { readOutcome } from "./outcome";
 
 /** The parts of a log beside its stats, each with the headers that it goes by. */
-export const LOG_PARTS = {
+const LOG_PARTS = {
   outcome: {
     label: "Result or score",
     headers:
@@ -13,12 +13,12 @@ export const LOG_PARTS = {
   },
   ourScore: {
     label: "Our score",
-    headers: /^((our|my)(score|goals|runs|points)|us|ours|(goals|runs|points|score)?for|[grp]f|rs)$/,
+    headers: /^((our|my)(score|goals|runs|points)|us|ours|(goals|runs|points|score)?for)$/,
   },
   theirScore: {
     label: "Their score",
     headers:
-      /^((their|opp|opponents?)(score|goals|runs|points)|them|theirs|(goals|runs|points|score)?against|[grp]a)$/,
+      /^((their|opp|opponents?)(score|goals|runs|points)|them|theirs|(goals|runs|points|score)?against)$/,
   },
   sets: { label: "Set scores", headers: /^(sets|(set|game)(scores|\d))$/ },
   partner: { label: "Partner", headers: /^((doubles)?partner|(played)?with)$/ },
@@ -27,7 +27,8 @@ export const LOG_PARTS = {
 type LogPart = keyof typeof LOG_PARTS;
 export type Meaning = LogPart | Stat;
 
-export type Column = { header: string; /** Those that aren't blank. */ cells: string[] };
+/** Blank cells are left out. */
+export type Column = { header: string; cells: string[] };
 
 /** Which column is which stat or result. A column that is not in `meanings` is left out. */
 export type LogPlan = { role: Role; meanings: ReadonlyMap<string, Meaning> };
@@ -108,16 +109,34 @@ const holdsResults = ({ cells }: Column): boolean =>
 /** A result may be spread over several columns, and so may the sets. Anything else has one. */
 const isShared = (meaning: Meaning): boolean => meaning === "outcome" || meaning === "sets";
 
+/** GF and GA, RF and RA or PF and PA are the score only as a pair: alone, PF is fouls and PA plate appearances. */
+function scoreColumns(columns: readonly Column[]): [ours?: Column, theirs?: Column] {
+  const named = (header: RegExp): Column | undefined =>
+    columns.find((column) => header.test(plain(column.header)));
+  const pairs = [
+    [/^gf$/, /^ga$/],
+    [/^r[fs]$/, /^ra$/],
+    [/^pf$/, /^pa$/],
+  ].map((headers) => headers.map(named));
+  const [ours, theirs] = pairs.find((pair) => pair.every(Boolean)) ?? [];
+  return [ours, theirs];
+}
+
 export function planFor(sport: Sport, role: Role, columns: readonly Column[]): LogPlan {
   const meanings = new Map<string, Meaning>();
   const free = new Set(meaningsIn(sport, role));
+  const [ours, theirs] = scoreColumns(columns);
+  const goesBy = (meaning: Meaning, column: Column): boolean =>
+    column === ours
+      ? meaning === "ourScore"
+      : isNamed(meaning, column.header) || (column === theirs && meaning === "theirScore");
   for (const column of columns) {
-    const meaning = [...free].find((one) => isNamed(one, column.header) && fits(one, column));
+    const meaning = [...free].find((one) => goesBy(one, column) && fits(one, column));
     if (!meaning || isRunning(column)) continue;
     meanings.set(column.header, meaning);
     if (!isShared(meaning)) free.delete(meaning);
   }
-  const results = columns.filter(holdsResults);
+  const results = free.has("ourScore") || free.has("theirScore") ? columns.filter(holdsResults) : [];
   if (results[0] && !results.some(({ header }) => meanings.has(header)))
     meanings.set(results[0].header, "outcome");
   return { role, meanings };

@@ -1,7 +1,7 @@
 import type { GameLog } from "@/records";
 
-export type ScorePair = GameLog["sets"][number];
-export type Outcome = Partial<Pick<GameLog, "result" | "decidedIn">> & {
+type ScorePair = GameLog["sets"][number];
+type Outcome = Partial<Pick<GameLog, "result" | "decidedIn">> & {
   scores: ScorePair[];
   forfeit?: boolean;
 };
