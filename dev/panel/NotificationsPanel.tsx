@@ -63,7 +63,7 @@ export function NotificationsPanel({ runtime }: PanelProps): ReactElement {
 
   function press(id: string, button: Press["button"]): void {
     const pressed = pressNotification(id, button);
-    if (pressed?.opensApp) closePanel();
+    if (!pressed || pressed.opensApp) closePanel();
     if (pressed) void runtime.reminders.press(pressed);
   }
 

@@ -1,5 +1,5 @@
 import { availabilityOf, teamOf } from "@/games";
-import { dayAt, daysBetween, formatMinutes, type Formats, type Instant, type Moment } from "@/lib/time";
+import { dayAt, daysBetween, type Formats, type Instant, type Moment } from "@/lib/time";
 import type { Game, Settings } from "@/records";
 
 import { channelOf, type TimedKind } from "./kinds";
@@ -61,6 +61,6 @@ export function outlookOf(
       ? { fires: false, text: BLOCKED }
       : { fires: true, text: fireTimeText(fireAt, moment, formats) };
   }
-  const tooClose = `None to come: the game is within ${formatMinutes(settings.reminderLeadMin)}`;
-  return { fires: false, text: moment.now < game.startAt ? tooClose : "Its time has passed" };
+  const tooClose = moment.now < game.startAt;
+  return { fires: false, text: tooClose ? "None to come this close to the game" : "Its time has passed" };
 }
