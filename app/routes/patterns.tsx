@@ -1,8 +1,15 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { TypeScheduleScreen } from "@/patterns/components";
+
+function TypeScheduleRoute({
+  route,
+}: StaticScreenProps<{ teamId?: string; text?: string } | undefined>): ReactElement {
+  const { teamId, text } = route.params ?? {};
+  return <TypeScheduleScreen key={text} teamId={teamId} text={text} />;
+}
 
 export const patternRoutes = {
-  TypeSchedule: {
-    screen: (_props: StaticScreenProps<{ teamId?: string } | undefined>): null => null,
-    linking: "type",
-  },
+  TypeSchedule: { screen: TypeScheduleRoute, linking: "type" },
 };

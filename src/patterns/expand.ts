@@ -24,6 +24,7 @@ export type Expansion = {
   pattern: Pattern;
   from: WallTime;
   games: TypedGame[];
+  played: Day[];
   skipped: Day[];
   /** How many games each list of opponents had to cover. */
   turns: Map<string, number>;
@@ -78,6 +79,7 @@ function play(run: Expansion, slot: Slot, number: number, week: number, most: nu
     run.skipped.push(day);
     return false;
   }
+  run.played.push(day);
   const list = slot.opponents.join();
   for (const { minutes, lengthMin } of slot.times) {
     if (games.length >= most) break;
@@ -100,6 +102,7 @@ export function expand(pattern: Pattern, from: WallTime): Expansion {
     pattern,
     from,
     games: [],
+    played: [],
     skipped: [],
     turns: new Map(),
     weeks: 0,

@@ -31,7 +31,8 @@ export type Reading = {
   patterns: Pattern[];
   /** In order of their start. */
   games: TypedGame[];
-  skipped: Day[];
+  /** The days on which each pattern plays, and those that it skips. */
+  days: Map<Pattern, { played: Day[]; skipped: Day[] }>;
   queries: Query[];
   notices: string[];
 };
@@ -41,7 +42,7 @@ const refusing = (source: string, refusal: string): Reading => ({
   refusal,
   patterns: [],
   games: [],
-  skipped: [],
+  days: new Map(),
   queries: [],
   notices: [],
 });
@@ -67,11 +68,8 @@ function shownOrder(phrases: readonly Phrase[]): DateOrder | null {
 }
 
 /** Where "then" takes over: in the same rhythm if the days are the same, or else the week after. */
-function handover({ pattern, games, skipped, from }: Expansion, next: Pattern): WallTime {
-  const last = [games.at(-1)?.day, skipped.at(-1)]
-    .filter((day) => day !== undefined)
-    .sort()
-    .at(-1);
+function handover({ pattern, played, skipped, from }: Expansion, next: Pattern): WallTime {
+  const last = [...played, ...skipped].sort().at(-1);
   if (!last) return from;
   const rhythmOf = ({ slots }: Pattern): string => slots.map(({ weekdays }) => weekdays).join();
   const [limit] = pattern.limits;
@@ -117,7 +115,7 @@ export function readSchedule(source: string, moment: Moment, known: Known = NOTH
     if (reading.games.length + kept.length + expansion.skipped.length > MOST_GAMES)
       return refusing(source, "That's more than the 1,000 games that can be added at once.");
     reading.games.push(...kept);
-    reading.skipped.push(...expansion.skipped);
+    reading.days.set(pattern, expansion);
   }
   reading.games.sort((a, b) => compareText(a.day, b.day) || (a.time ?? 0) - (b.time ?? 0));
   checkGames(desk, expansions, reading.games);

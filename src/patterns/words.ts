@@ -59,8 +59,11 @@ function wordsForNames(names: readonly string[], write: (names: readonly string[
   return write(readsBack ? names : names.map(quoted));
 }
 
-export const wordsForOpponents = (opponents: readonly string[]): string =>
-  wordsForNames(opponents, (names) => `${names.length > 1 ? "rotating" : "vs"} ${listOf(names)}`);
+/** Names that are played `once` each, in order, also say how many games there are. */
+export const wordsForOpponents = (opponents: readonly string[], once: boolean = false): string =>
+  wordsForNames(opponents, (names) =>
+    once || names.length === 1 ? `vs ${names.join(", then ")}` : `rotating ${listOf(names)}`,
+  );
 
 export const wordsForVenue = (venue: string): string =>
   wordsForNames(venue ? [venue] : [], ([name]) => `at ${name}`);

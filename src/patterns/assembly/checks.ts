@@ -43,7 +43,7 @@ function checkLimits(desk: Desk, { pattern, games, from }: Expansion): void {
 function checkSkips(desk: Desk, expansions: readonly Expansion[]): void {
   for (const { pattern, weeks } of expansions) {
     const picker = { topic: "skips", part: (pattern.slots[0] as Slot).part } as const;
-    for (const skip of weeks > 0 ? pattern.skips : []) {
+    for (const skip of weeks > 0 && pattern.limits.length > 0 ? pattern.skips : []) {
       if (expansions.some(({ skipped }) => skipped.some((day) => skip.from <= day && day <= skip.to)))
         continue;
       const when =

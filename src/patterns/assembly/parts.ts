@@ -24,16 +24,20 @@ const isDated = (phrases: readonly Phrase[]): boolean => has(phrases, "dates") &
 const opener = ({ own }: Part): Phrase => own[0] as Phrase;
 const partOf = (own: Phrase[]): Part => ({ own, phrases: own, follows: own[0]?.gap.word === "then" });
 
-/** Cuts at "then", and at the longest pause between two phrases of a kind. */
+/** Cuts at "then", at a day that heads a list, and at the longest pause between two phrases of a kind. */
 function cut(phrases: readonly Phrase[]): Part[] {
   const parts: Part[] = [];
+  const heading = hasDays(phrases.slice(0, 1)) && phrases[0]?.kind;
   let own: Phrase[] = [];
   for (const phrase of phrases) {
     const { kind, gap } = phrase;
     const isChoice = gap.word === "or" && own.at(-1)?.kind === kind;
     const earlier =
       ONCE_EACH.includes(kind) && !isChoice ? own.findIndex((other) => other.kind === kind) : -1;
-    const isNext = gap.word === "then" && kind !== "skip" && (parts.length > 0 || hasDays(own));
+    const isHeading =
+      kind === heading && gap.pause > 1 && has(own, "times") && has(own, "opponents") && !hasDays(own);
+    const isNext =
+      isHeading || (gap.word === "then" && kind !== "skip" && (parts.length > 0 || hasDays(own)));
     own.push(phrase);
     if (earlier < 0 && !isNext) continue;
     let at = own.length - 1;

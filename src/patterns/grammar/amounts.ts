@@ -41,7 +41,7 @@ const AND_A_HALF = saying("and a half", "½", "1 / 2");
 const NOT_A_LENGTH = saying(
   "early|earlier|before|late|later|after|ahead|prior|away|apart|halves|periods|quarters|break|drive|warm|warmup",
 );
-const LONGEST_HOURS = 12;
+export const LONGEST_HOURS = 12;
 
 const EVERY = saying("once? every|each");
 const A_WEEK = saying("a|per|each|every|/ week|wk", "weekly");

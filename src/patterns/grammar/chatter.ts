@@ -1,12 +1,12 @@
-import { readNumber, textAt, type Token, wordSet } from "@/lib/reading";
+import { digitsAt, readDate, readNumber, textAt, type Token, wordSet } from "@/lib/reading";
 import { offsetAt, partsOf } from "@/lib/time";
 
 import { afterKnownName } from "./nameEnd";
 import { readOpponents } from "./names";
-import { firstOf, kindBefore, type Scan } from "./phrases";
+import { firstOf, type Kind, kindBefore, type Scan } from "./phrases";
 import { saying, says } from "./sayings";
 import { readTiming } from "./timing";
-import { ALARMING, GLUE, MODIFIERS, NEGATIONS, PASTIMES } from "./vocabulary";
+import { ALARMING, BEFORE_A_RUN, GLUE, MODIFIERS, NEGATIONS, PASTIMES } from "./vocabulary";
 
 const PLEASANTRY = saying(
   "good morning|afternoon|evening|night",
@@ -23,6 +23,9 @@ const PLEASANTRY = saying(
   "first of all",
   "if|when you cant|cannot|can",
   "no breaks|byes|exceptions|excuses",
+  "5|6|7|11|five|six|seven|eleven -? a -? side",
+  "2|3|4|5|6|7|8|11 -? v|vs|on -? 2|3|4|5|6|7|8|11",
+  "2|3|4|two|three|four x? 10|12|15|20|25|30|35|40|45 -? minute|min halves|periods|quarters",
   "face|facing|square|squaring off",
 );
 
@@ -58,6 +61,28 @@ const SOUTHERN = /^Australia|Auckland|Johannesburg|Argentina|Sao_Paulo|Santiago/
 const CLAUSE_ENDS = wordSet(", . ; ! ? ( ) and but then game games");
 const ERRAND_KINDS = wordSet("times dates weekdays dayPart length");
 const LONGEST_ASIDE = 24;
+const ROW_LABEL = saying("week|wk|game|match|round #?", "#");
+const CONTACT = /https?:\/\/\S+|www\.\S+|[\w.+-]{1,64}@[\w-]+\.[a-z.]{2,}|(?:\d{3}[-.) ]+)?\d{3}[-.]\d{4}\b/y;
+const RUN_KINDS = wordSet("count start end skip cadence");
+
+/** The "Week 2:" or "2." before a date in a list. */
+function afterRowLabel(scan: Scan, at: number): number {
+  const { tokens } = scan;
+  const numberAt = ROW_LABEL(tokens, at);
+  const startsLine = at === 0 || textAt(tokens, at - 1) === "\n";
+  if (digitsAt(tokens, numberAt, 1, 2) === null || (numberAt === at && !startsLine)) return at;
+  const hasMark = /^[.):,-]$/.test(textAt(tokens, numberAt + 1)) && !tokens[numberAt + 2]?.glued;
+  const dateAt = numberAt + (hasMark ? 2 : 1);
+  return (hasMark || numberAt > at) && readDate(tokens, dateAt) ? dateAt : at;
+}
+
+/** A link, an email address or a phone number. */
+function afterContact({ source, tokens }: Scan, at: number): number {
+  CONTACT.lastIndex = (tokens[at] as Token).start;
+  if (!tokens[at + 1]?.glued || !CONTACT.test(source)) return at;
+  while ((tokens[at]?.end ?? Infinity) <= CONTACT.lastIndex) at++;
+  return at;
+}
 
 /** The end of a clause that says nothing about the games, or `from` if it does say something. */
 function afterClause(scan: Scan, from: number, at: number): number {
@@ -88,7 +113,12 @@ export function afterAside(scan: Scan, at: number): number {
     return at + 1;
   const afterErrand = ERRAND(tokens, at);
   if (afterErrand > at) return afterClause(scan, at, afterErrand);
-  return Math.max(PLEASANTRY(tokens, at), known.team ? afterKnownName(scan, at, [known.team]) : at);
+  return Math.max(
+    PLEASANTRY(tokens, at),
+    afterRowLabel(scan, at),
+    kindBefore(scan, at) ? at : afterContact(scan, at),
+    known.team ? afterKnownName(scan, at, [known.team]) : at,
+  );
 }
 
 /** Passes over "practice Tuesdays at 6", which is then asked about as a whole. */
@@ -109,10 +139,12 @@ function isOtherSeason({ tokens, today, moment, phrases }: Scan, at: number): bo
 }
 
 /** Tokens that no reader took, between two phrases or pauses. */
-export type Leftover = { at: number; next: number; followsPhrase: boolean; leadsToPhrase: boolean };
+export type Leftover = { at: number; next: number; followsPhrase: boolean; leadsTo: Kind | null };
 
-export function couldMatter(scan: Scan, { at, next, followsPhrase, leadsToPhrase }: Leftover): boolean {
+export function couldMatter(scan: Scan, { at, next, followsPhrase, leadsTo }: Leftover): boolean {
   const { tokens } = scan;
+  const leadsToPhrase = leadsTo !== null;
+  if (leadsTo === "count" && textAt(tokens, next - 1) === "in") return true;
   const telling: number[] = [];
   for (let index = at; index < next; index++) if (!GLUE.has(textAt(tokens, index))) telling.push(index);
   return telling.some((index, place) => {
@@ -120,6 +152,9 @@ export function couldMatter(scan: Scan, { at, next, followsPhrase, leadsToPhrase
     const isLast = place === telling.length - 1;
     const isBeside = (followsPhrase && place === 0) || (leadsToPhrase && isLast);
     if (ALARMING.has(text) || isOtherSeason(scan, index)) return true;
+    if (text === "played" && !/^(be|are|is|games|matches)$/.test(textAt(tokens, index - 1))) return true;
+    const isHarmless = tokens[index]?.kind !== "word" || BEFORE_A_RUN.has(text) || PASTIMES.has(text);
+    if (isLast && RUN_KINDS.has(leadsTo ?? "") && !isHarmless) return true;
     if (NEGATIONS.has(text))
       return (
         followsPhrase ||

@@ -108,7 +108,7 @@ function fitOf(scan: Scan, first: number, end: number, at: number): "yes" | "no"
     return hasCapitals ? "no" : "maybe";
   }
   if (NAME_ENDINGS.has(word) || PLACES.has(word) || STREETS.has(word)) return "yes";
-  if (looksWhole) return hasCapitals && !isLastWord ? "no" : "maybe";
+  if (looksWhole && (hasCapitals || !word.endsWith("s"))) return hasCapitals && !isLastWord ? "no" : "maybe";
   return (hasCapitals ? word.endsWith("s") : at - first < 3) ? "yes" : "maybe";
 }
 

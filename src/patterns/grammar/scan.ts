@@ -4,6 +4,7 @@ import type { Day, Moment } from "@/lib/time";
 import { afterAside, afterOtherEvent, couldMatter, type Leftover } from "./chatter";
 import { readOpponents, readVenue } from "./names";
 import type { Gap, Known, Phrase, Scan } from "./phrases";
+import { saying, says } from "./sayings";
 import { readTiming } from "./timing";
 import { GLUE } from "./vocabulary";
 
@@ -14,6 +15,7 @@ export type Scanned = {
   chatter: Span[];
 };
 
+const THEN = saying("then|afterwards|thereafter", "followed by", "after that|which");
 const FULL_STOP = 3;
 const PAUSES = new Map(
   [", - / | ( ) [ ] : • ·", "and & + plus also then", ". ! ? ;", "\n"].flatMap((marks, index) =>
@@ -45,7 +47,7 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
 
     const read = isTail ? null : (readTiming(scan, at) ?? readOpponents(scan, at) ?? readVenue(scan, at));
     if (read) {
-      if (open) open.leadsToPhrase = true;
+      if (open) open.leadsTo = read.value.kind;
       const isChoice = open?.at === at - 1 && open.followsPhrase && /^(or|to)$/.test(textAt(tokens, open.at));
       if (isChoice && scan.phrases.at(-1)?.kind === read.value.kind) {
         scan.gap.word = "or";
@@ -59,15 +61,15 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
       continue;
     }
 
-    next = at + 1;
-    if (token.text === "then" || token.text === "or") scan.gap.word = token.text;
+    next = Math.max(at + 1, THEN(tokens, at));
+    const text = says(THEN, tokens, at) ? "then" : token.text;
+    if (text === "then" || text === "or") scan.gap.word = text;
     const isInNumber =
       open &&
-      token.glued &&
-      tokens[at - 1]?.kind === "digits" &&
+      (token.glued ? tokens[at - 1]?.kind === "digits" : text === "-") &&
       tokens[next]?.glued &&
       tokens[next]?.kind === "digits";
-    const pause = isInNumber ? undefined : PAUSES.get(token.text);
+    const pause = isInNumber ? undefined : PAUSES.get(text);
     if (pause) {
       scan.gap.pause = Math.max(scan.gap.pause, pause);
       if (pause === FULL_STOP) scan.gap.word = null;
@@ -75,7 +77,7 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
     }
     scan.gap.hasChatter ||= token.kind !== "mark" && !GLUE.has(token.text);
     if (open) open.next = next;
-    else leftovers.push({ at, next, followsPhrase: scan.settled === at, leadsToPhrase: false });
+    else leftovers.push({ at, next, followsPhrase: scan.settled === at, leadsTo: null });
   }
 
   for (const leftover of leftovers) {

@@ -14,7 +14,7 @@ import { AND, saying, says } from "./sayings";
 import { STREETS } from "./vocabulary";
 import { readWeekday } from "./weekdays";
 
-const MOST_IN_A_DAY = 6;
+export const MOST_IN_A_DAY = 6;
 
 const LEAD = saying(
   "starting|starts|start|beginning|begins? at|@|from",

@@ -21,13 +21,19 @@ export const GLUE = wordSet(`
   a an the on at in of for is are be it its we were well will our i im my us have has got play plays playing game
   games match matches all both each with but that again always too also only just`);
 
+/** Any other word right before a count, a start, an end or a skip may change it: "up to 8 weeks", "away until May". */
+export const BEFORE_A_RUN = wordSet(`
+  run runs running go goes going continues continuing repeat repeats repeating recurring add create book booked set
+  schedule scheduled played held there theres thats theyre weve ive this which they you so and um uh ok okay please
+  new officially`);
+
 /** In lower case these start a remark, so a name ends before them. */
 export const REMARKS = wordSet(`
   i im ive ill id we were weve well you youre they theyre he she it its this that thats these those there theres here
   my our your their them me us is are was will would should could can cant has have had do does be been so but because
   cause since when where which who while as if please pls plz thanks thx thank ty cheers lol lmao haha btw fyi ok okay
   yeah yay woo um uh like bring wear see let lets go come hope good remember need get make check text call dont again
-  always too also plus then only just all both each everyone everybody anyone guys folks yall home away sharp now
+  always too also plus then only just all both each everyone everybody anyone guys folks lads yall home away sharp now
   still already really right course season game games match matches from starting starts start runs running going
   lasting beginning begins ending ends by and or at on in for with to total repeat repeating repeats rotating
   alternating next not no after before around about same what how least once some different various whoever someone`);

@@ -1,0 +1,91 @@
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui";
+import { useFormats, useMoment, useToday } from "@/lib/hooks";
+import { dateOrderOf } from "@/lib/reading";
+import { listOf } from "@/lib/text";
+import { daysInMonth, partsOf, plusDays, weekdayOf } from "@/lib/time";
+
+import type { MonthMarks } from "../months";
+
+const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
+
+/** A small month. Each weekday is one column of text with marks laid over it, so that a year stays quick to draw. */
+export function MonthGrid({ first, played, skipped }: MonthMarks): ReactElement {
+  const formats = useFormats();
+  const today = useToday();
+  const { locale } = useMoment();
+  const { year, month } = partsOf(first);
+  const length = daysInMonth(year, month);
+  // Where the day is written before the month, weeks nearly always start on Monday.
+  const blanks = (weekdayOf(first) + (dateOrderOf(locale) === "dayFirst" ? 6 : 0)) % 7;
+  const weeks = Math.ceil((blanks + length) / 7);
+  const title = formats.day(first, year === partsOf(today).year ? "monthLong" : "monthAndYear");
+  const [games = [], skips = []] = [played, skipped].map((dates) => (dates ? dates.split(",") : []));
+  const spoken = [
+    games.length > 0 && `games on ${listOf(games)}`,
+    skips.length > 0 && `no game on ${listOf(skips, "or")}`,
+  ];
+
+  function columnText(column: number): string {
+    const dates = Array.from({ length: weeks }, (_, week) => week * 7 + column - blanks + 1);
+    return dates.map((date) => `\n${date >= 1 && date <= length ? date : "\u00a0"}`).join("");
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}: ${spoken.filter(Boolean).join("; ")}`}
+      className="gap-1"
+    >
+      <Text variant="detail" weight="bold" tone="ink">
+        {title}
+      </Text>
+      <View className="flex-row">
+        {COLUMNS.map((column) => (
+          <Text key={column} variant="caption" tone="ink" className="flex-1 text-center leading-[1.375rem]">
+            <Text variant="caption" weight="bold" className="leading-[1.375rem]">
+              {formats.day(plusDays(first, column - blanks), "weekdayInitial")}
+            </Text>
+            {columnText(column)}
+          </Text>
+        ))}
+        {[...games, ...skips].map((date, index) => {
+          const cell = blanks + Number(date) - 1;
+          const isPlayed = index < games.length;
+          return (
+            <View
+              key={index}
+              className="absolute items-center"
+              style={{
+                left: `${((cell % 7) * 100) / 7}%`,
+                top: `${((Math.floor(cell / 7) + 1) * 100) / (weeks + 1)}%`,
+                width: `${100 / 7}%`,
+                height: `${100 / (weeks + 1)}%`,
+              }}
+            >
+              <View
+                className={clsx(
+                  "aspect-square h-full items-center justify-center rounded-full",
+                  isPlayed ? "bg-brand" : "bg-loss-tint",
+                )}
+              >
+                <Text
+                  variant="caption"
+                  weight={isPlayed ? "bold" : "regular"}
+                  tone={isPlayed ? "on-brand" : "loss"}
+                  className={isPlayed ? "no-underline" : "line-through"}
+                >
+                  {date}
+                </Text>
+              </View>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { TypeScheduleScreen } from "./TypeScheduleScreen";
