@@ -215,7 +215,7 @@ describe("bringing logs in", () => {
       "Now",
       "Summer 2025",
       "2024–25",
-      "2021",
+      "Winter 2021",
       "2020",
     ]);
     expect(games().filter((game) => game.venueId || !seasonOn(tables(), "owls", dayOf(game)))).toEqual([]);

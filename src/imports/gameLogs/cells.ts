@@ -2,7 +2,7 @@ import { deriveResult } from "@/logs";
 import { type GameLog, LIMITS } from "@/records";
 
 import type { Doubt } from "../proposal";
-import { isBlank, type LogPlan, type Meaning, readCount, readStat } from "./columns";
+import { isBlank, type LogPlan, type Meaning, readCount, readStat, saysSatOut } from "./columns";
 import { readOutcome } from "./outcome";
 
 export type ImportedLog = Omit<GameLog, "id" | "updatedAt" | "loggedAt" | "resultOverridden">;
@@ -11,8 +11,6 @@ export type ImportedLog = Omit<GameLog, "id" | "updatedAt" | "loggedAt" | "resul
 export type LogReading = { log: ImportedLog | null; doubts: readonly Doubt[] };
 
 export const NO_LOG: LogReading = { log: null, doubts: [] };
-
-const SAT_OUT = /^\s*(dnp|did not (play|dress)|didn['’]?t play|inactive|absent|injured|scratch(ed)?)\b/i;
 
 type Building = ImportedLog & { forfeit: boolean; scoresInOneCell: boolean };
 
@@ -67,7 +65,7 @@ export function readLog(
   cells: Readonly<Record<string, string>> = {},
 ): LogReading {
   const filled = Object.entries(cells).filter(([header, cell]) => meanings.has(header) && !isBlank(cell));
-  if (filled.some(([, cell]) => SAT_OUT.test(cell))) return NO_LOG;
+  if (filled.some(([, cell]) => saysSatOut(cell))) return NO_LOG;
   const log: Building = {
     ...{ ourScore: null, theirScore: null, result: null, decidedIn: null, partner: null },
     ...{ roles: [role.id], stats: {}, sets: [], forfeit: false, scoresInOneCell: false },

@@ -34,7 +34,9 @@ export type Column = { header: string; cells: string[] };
 export type LogPlan = { role: Role; meanings: ReadonlyMap<string, Meaning> };
 
 const COUNT = { type: "count" } as const;
+const SAT_OUT = /^\s*(dnp|did not (play|dress)|didn['’]?t play|inactive|absent|injured|scratch(ed)?)\b/i;
 
+export const saysSatOut = (cell: string): boolean => SAT_OUT.test(cell);
 export const isBlank = (cell: string): boolean => parseStat(COUNT, cell) === null;
 export const readCount = (cell: string): number | null | undefined => parseStat(COUNT, cell);
 
@@ -43,7 +45,7 @@ export function columnsOf(games: readonly ProposedGame[]): Column[] {
   for (const { extras = {} } of games) {
     for (const [header, cell] of Object.entries(extras)) {
       if (!columns.has(header)) columns.set(header, { header, cells: [] });
-      if (!isBlank(cell)) columns.get(header)?.cells.push(cell);
+      if (!isBlank(cell) && !saysSatOut(cell)) columns.get(header)?.cells.push(cell);
     }
   }
   return [...columns.values()].filter(({ cells }) => cells.length > 0);
