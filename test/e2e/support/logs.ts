@@ -28,4 +28,6 @@ export async function logGame(page: Page, log: Log = {}) {
   await fillLog(page, log);
   await button(page, "Save game").click();
   await button(page, "Save game").waitFor({ state: "hidden" });
+  // The address follows a moment later, and a reload before then would open the form again.
+  await page.waitForURL(({ pathname }) => !pathname.endsWith("/log"));
 }
