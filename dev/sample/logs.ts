@@ -144,7 +144,7 @@ export function putSampleLog(draft: Draft, game: Game, team: SampleTeam, random:
   const { stats, ...played } = role.play(random);
   const loggedAt = endOf(game);
   putLog(draft, { ...played, stats: random.chance(0.95) ? stats : {}, id: game.id, loggedAt });
-  if (random.chance(0.1)) {
+  if (random.chance(0.14)) {
     const text = role.moments[Math.floor(game.startAt / (7 * DAY)) % role.moments.length];
     draft.put("highlight", { id: `${game.id}-moment`, gameId: game.id, text, createdAt: loggedAt });
   }

@@ -59,6 +59,9 @@ const STAT_RULES: Record<Stat["type"], string> = {
   bool: "Choose yes or no",
 };
 
+const ruleBrokenBy = ({ type }: Stat, text: string): string =>
+  parseStat({ type, signed: true }, text) === undefined ? STAT_RULES[type] : "Enter 0 or more";
+
 /** Stored stats that the form never showed, such as a custom stat that was removed, are kept as they are. */
 export function logForm(sport: Sport, team: Team, stored?: GameLog): z.ZodType<FilledLog, LogForm> {
   const shownIn = (roles: string[]): Stat[] =>
@@ -68,9 +71,10 @@ export function logForm(sport: Sport, team: Team, stored?: GameLog): z.ZodType<F
     const stats = { ...stored?.stats };
     for (const { key } of shownIn(stored?.roles ?? [])) stats[key] = null;
     for (const stat of shownIn(form.roles)) {
-      const value = parseStat(stat, form.stats[stat.key] ?? "");
+      const text = form.stats[stat.key] ?? "";
+      const value = parseStat(stat, text);
       if (value !== undefined) stats[stat.key] = value;
-      else context.addIssue({ code: "custom", path: ["stats", stat.key], message: STAT_RULES[stat.type] });
+      else context.addIssue({ code: "custom", path: ["stats", stat.key], message: ruleBrokenBy(stat, text) });
     }
     const result = override ?? deriveResult(form);
     const decidedIn = isForfeit(result) ? null : form.decidedIn;

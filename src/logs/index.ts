@@ -1,3 +1,3 @@
 export { type LogInput, putLog } from "./commands";
 export { deriveResult } from "./result";
-export { setScores, statLines } from "./summary";
+export { featsOf, setScores } from "./summary";

@@ -60,7 +60,7 @@ function readTime(text: string): number {
 }
 
 /** The ways to write no, one and two outs after the whole innings. */
-const THIRDS = [/^([.,]0*)?$/, /^([.,](10*|3+)|⅓|1\/3)$/, /^([.,](20*|6*7|66+)|⅔|2\/3)$/];
+const THIRDS = [/^([.,]0*)?$/, /^([.,](10*|33+)|⅓|1\/3)$/, /^([.,](20*|6+[67])|⅔|2\/3)$/];
 
 function readInnings(text: string): number {
   const whole = /^\d+(?!\/)/.exec(text)?.[0] ?? "";

@@ -1,7 +1,19 @@
 import { createCanvas } from "@napi-rs/canvas";
 import { imageMeta } from "image-meta";
 
-import { addGame, button, expect, field, launch, launchWithTeam, radio, sheet, tab, test, text } from "./support/app";
+import {
+  addGame,
+  button,
+  expect,
+  field,
+  launch,
+  launchWithTeam,
+  radio,
+  sheet,
+  tab,
+  test,
+  text,
+} from "./support/app";
 import { fillLog, logGame, openWaitingLog } from "./support/logs";
 
 const figure = (page, name) => page.getByRole("group", { name, exact: true });
@@ -14,7 +26,9 @@ async function openNewLog(page) {
   await button(page, "Log game").click();
 }
 
-test("acceptance check 7: pickleball doubles sets give a win, and the partner is stored", async ({ page }) => {
+test("acceptance check 7: pickleball doubles sets give a win, and the partner is stored", async ({
+  page,
+}) => {
   await launchWithTeam(page, { name: "Dink Dynasty", sport: "Pickleball" });
   await openNewLog(page);
   for (const [place, set] of ["11–7", "8–11", "11–9"].entries()) {
@@ -69,7 +83,9 @@ test("a doubleheader is logged in a row, batting and pitching", async ({ page })
   await checkbox(page, "Pitcher").click();
   await page.waitForURL(/\/log$/);
   const firstLogged = page.url().replace(/\/log$/, "");
-  await fillLog(page, { stats: { "Hits as batter": 1, "Innings as pitcher": "5.2", "Strikeouts as pitcher": 4 } });
+  await fillLog(page, {
+    stats: { "Hits as batter": 1, "Innings as pitcher": "5.2", "Strikeouts as pitcher": 4 },
+  });
   await button(page, "Save and log next").click();
   await expect(text(page, "vs Otters · Wed, Jan 6 · Game 1")).toBeVisible();
   await expect(field(page, "Hits")).toHaveValue("");
@@ -77,7 +93,8 @@ test("a doubleheader is logged in a row, batting and pitching", async ({ page })
   await logGame(page);
   await expect(button(page, /^Log the game/)).toBeHidden();
   await page.goto(firstLogged);
-  for (const name of ["Hits: 1", "Innings: 5.2", "Strikeouts: 4"]) await expect(figure(page, name)).toBeVisible();
+  for (const name of ["Hits: 1", "Innings: 5.2", "Strikeouts: 4"])
+    await expect(figure(page, name)).toBeVisible();
 });
 
 test("a photo is shrunk, kept with its game and found among all highlights", async ({ page }) => {
@@ -112,7 +129,11 @@ test("a custom sport is made on the way to a team, and logged like any other", a
   await button(page, /^Sport: /).click();
   await button(page, "Custom sport").click();
   await field(page, "Sport name").fill("Dodgeball");
-  for (const [name, kind] of [["Catches", "Count"], ["Time alive", "Time"], ["Last one in", "Yes/no"]]) {
+  for (const [name, kind] of [
+    ["Catches", "Count"],
+    ["Time alive", "Time"],
+    ["Last one in", "Yes/no"],
+  ]) {
     await button(page, "Add stat").click();
     await field(page, "Stat name").fill(name);
     await radio(page, kind).click();
@@ -123,7 +144,8 @@ test("a custom sport is made on the way to a team, and logged like any other", a
   await openNewLog(page);
   await radio(page, "Yes").click();
   await logGame(page, { stats: { Catches: 4, "Time alive": 12, "Time alive, seconds": 5 } });
-  for (const name of ["Catches: 4", "Time alive: 12:05", "Last one in: Yes"]) await expect(figure(page, name)).toBeVisible();
+  for (const name of ["Catches: 4", "Time alive: 12:05", "Last one in: Yes"])
+    await expect(figure(page, name)).toBeVisible();
   await button(page, "Back").click();
   await tab(page, "Settings").click();
   await button(page, /^Custom sports/).click();

@@ -19,7 +19,11 @@ async function withGame(teamFields = {}) {
   function read(changes) {
     const stored = tables().log.get(id);
     const form = logFormOf(sport, team, stored, []);
-    return logForm(sport, team, stored).safeParse({ ...form, ...changes, stats: { ...form.stats, ...changes.stats } });
+    return logForm(sport, team, stored).safeParse({
+      ...form,
+      ...changes,
+      stats: { ...form.stats, ...changes.stats },
+    });
   }
   /** Opens the form, changes these fields and saves. */
   async function edit(changes) {
@@ -27,7 +31,8 @@ async function withGame(teamFields = {}) {
     await saveLog(core, { ...log, id }, highlights);
     return tables().log.get(id);
   }
-  const problems = (changes) => read(changes).error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
+  const problems = (changes) =>
+    read(changes).error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
   return { core, tables, clock, id, sport, team, read, edit, problems };
 }
 
@@ -48,17 +53,28 @@ it("derives the result again when a score is corrected, unless it was overridden
   await edit({ ourScore: "5", theirScore: "3" });
   expect(await edit({ theirScore: "6" })).toMatchObject({ result: "L", resultOverridden: false });
   await edit({ override: "forfeitW", decidedIn: "overtime" });
-  expect(await edit({ theirScore: "5" })).toMatchObject({ result: "forfeitW", resultOverridden: true, decidedIn: null });
+  expect(await edit({ theirScore: "5" })).toMatchObject({
+    result: "forfeitW",
+    resultOverridden: true,
+    decidedIn: null,
+  });
 });
 
 it("stores a zero and leaves a blank out", async () => {
   const { edit } = await withGame();
-  expect((await edit({ stats: { goals: "2", penaltyMinutes: "0" } })).stats).toEqual({ goals: 2, penaltyMinutes: 0 });
+  expect((await edit({ stats: { goals: "2", penaltyMinutes: "0" } })).stats).toEqual({
+    goals: 2,
+    penaltyMinutes: 0,
+  });
   expect((await edit({ stats: { goals: "" } })).stats).toEqual({ penaltyMinutes: 0 });
 });
 
 it("drops the stats of a role that was unticked, and keeps those that the form never showed", async () => {
-  const { core, id, edit } = await withGame({ sportId: "softball", role: "batter", untrackedStats: ["hitByPitch"] });
+  const { core, id, edit } = await withGame({
+    sportId: "softball",
+    role: "batter",
+    untrackedStats: ["hitByPitch"],
+  });
   const stats = { hits: 2, hitByPitch: 1, outs: 17, fromANewerLaceup: 4 };
   await saveLog(core, { id, roles: ["batter", "pitcher"], stats }, []);
   expect((await edit({})).stats).toEqual(stats);
@@ -79,7 +95,10 @@ it("refuses malformed figures beside their fields", async () => {
     "theirScore: Scores go from 0 to 999",
     "sets.0.their: Enter both scores",
   ]);
-  expect(problems({ stats: { aces: "1.5", winners: "-2" } })).toEqual(["stats.aces: Enter a whole number", "stats.winners: Enter 0 or more"]);
+  expect(problems({ stats: { aces: "1.5", winners: "-2" } })).toEqual([
+    "stats.aces: Enter a whole number",
+    "stats.winners: Enter 0 or more",
+  ]);
 });
 
 it("doubts a partner who is an opponent, and a score that the sets contradict", async () => {
@@ -102,7 +121,12 @@ it.each([
 
 it("saves a log with its highlights, which outlast it", async () => {
   const { core, tables, id, edit } = await withGame();
-  await edit({ highlights: [{ id: "a", text: "Top shelf", photoId: null }, { id: "b", text: " ", photoId: null }] });
+  await edit({
+    highlights: [
+      { id: "a", text: "Top shelf", photoId: null },
+      { id: "b", text: " ", photoId: null },
+    ],
+  });
   await deleteLog(core, id);
   expect([tables().log.size, [...tables().highlight.keys()]]).toEqual([0, ["a"]]);
 });
@@ -110,7 +134,8 @@ it("saves a log with its highlights, which outlast it", async () => {
 it("offers the earliest recent game next, and each partner once", async () => {
   const { core, tables, clock, id, edit } = await withGame({ sportId: "pickleball", role: "doubles" });
   const games = [];
-  for (const day of ["2026-11-01", "2027-01-02", "2027-01-04"]) games.push(await addGame(core, `${day}T10:00`));
+  for (const day of ["2026-11-01", "2027-01-02", "2027-01-04"])
+    games.push(await addGame(core, `${day}T10:00`));
   expect(nextToLog(tables(), clock.now(), id)).toBe(games[1]);
   await saveLog(core, { id: games[1].id, partner: "priya" }, []);
   await saveLog(core, { id: games[2].id, partner: "Jo" }, []);

@@ -12,6 +12,7 @@ import { dotted } from "@/lib/text";
 import type { Game } from "@/records";
 import { useCore, useTables } from "@/records/hooks";
 import { enteredStats, sportById } from "@/sports";
+import { useViewport } from "@/theme/hooks";
 
 import { saveLog } from "../commands";
 import { type FilledLog, logForm, logFormOf } from "../form";
@@ -34,6 +35,7 @@ export function LogGameScreen({ game }: { game: Game }): ReactElement {
   const formats = useFormats();
   const { now } = useMoment();
   const { haptic } = useSystem();
+  const { isTablet } = useViewport();
   const team = teamOf(tables, game);
   const sport = sportById(tables, team.sportId);
   const [stored] = useState(tables.log.get(game.id));
@@ -88,6 +90,10 @@ export function LogGameScreen({ game }: { game: Game }): ReactElement {
   );
 
   const fields = { control, sport, team };
+  const hasStats = enteredStats(sport).length > 0;
+  // On a tablet they go under whichever column is shorter.
+  const highlightsFirst = isTablet && hasStats && !sport.setNoun;
+  const highlights = <HighlightsFields control={control} getValues={getValues} />;
   return (
     <DetailPage
       title={stored ? "Edit log" : "Log game"}
@@ -100,12 +106,13 @@ export function LogGameScreen({ game }: { game: Game }): ReactElement {
           <>
             <ScoreCard {...fields} opponent={game.opponent} />
             <PartnerField {...fields} />
+            {highlightsFirst && highlights}
           </>
         }
         second={
           <>
-            {enteredStats(sport).length > 0 && <StatsFields {...fields} setValue={setValue} />}
-            <HighlightsFields control={control} getValues={getValues} />
+            {hasStats && <StatsFields {...fields} setValue={setValue} />}
+            {!highlightsFirst && highlights}
           </>
         }
       />

@@ -9,6 +9,7 @@ const SIZES = {
   set: "min-h-12 min-w-0 flex-1 bg-well text-22",
   clock: "min-h-11 w-[3.25rem] bg-well text-18",
   stepper: "min-h-11 w-[3.25rem] text-22",
+  longStepper: "min-h-11 w-[3.25rem] text-14",
 };
 
 type Props = ComponentProps<typeof TextBox> & { size: keyof typeof SIZES };

@@ -28,8 +28,8 @@ function Stepper({ stat, ...box }: Props): ReactElement {
       />
       <NumberBox
         {...box}
-        size="stepper"
-        maxLength={7}
+        size={value.length > 3 ? "longStepper" : "stepper"}
+        maxLength={6}
         inputMode={stat.signed ? undefined : stat.type === "count" ? "numeric" : "decimal"}
         // The number pads have no minus sign.
         keyboardType={stat.signed ? "numbers-and-punctuation" : undefined}

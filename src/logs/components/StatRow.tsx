@@ -28,18 +28,18 @@ export function StatRow({ control, stat, fullGame, roleName }: Props): ReactElem
         <View className="grow basis-[4rem]">
           <Text variant="strong">{stat.label}</Text>
           {stat.type === "innings" && <Text variant="caption">5.2 is 5 and 2 outs</Text>}
+          {offersFullGame && (
+            <Touchable
+              label="Full game"
+              onPress={() => field.onChange(formatStat(stat, fullGame * 60))}
+              className="-mb-1 -mt-5 min-h-11 justify-end self-start pb-1 pt-5"
+            >
+              <Text variant="detail" weight="bold" tone="brand">
+                Full game
+              </Text>
+            </Touchable>
+          )}
         </View>
-        {offersFullGame && !field.value && (
-          <Touchable
-            label="Full game"
-            onPress={() => field.onChange(formatStat(stat, fullGame * 60))}
-            className="min-h-11 justify-center"
-          >
-            <Text variant="detail" weight="bold" tone="brand">
-              Full game
-            </Text>
-          </Touchable>
-        )}
         <Input
           stat={stat}
           label={roleName ? `${stat.label} as ${roleName.toLowerCase()}` : stat.label}

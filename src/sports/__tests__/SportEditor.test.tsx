@@ -18,8 +18,17 @@ async function save(onClose) {
 
 async function withDodgeball() {
   const { core, tables } = await testCore();
-  const statDefs = [{ ...newStatDef("k1"), label: "Catches" }, { ...newStatDef("k2"), label: "Hits" }];
-  const { result: sport } = await saveSport(core, { id: "dodge", name: "Dodgeball", isSetBased: false, hasDoubles: false, statDefs });
+  const statDefs = [
+    { ...newStatDef("k1"), label: "Catches" },
+    { ...newStatDef("k2"), label: "Hits" },
+  ];
+  const { result: sport } = await saveSport(core, {
+    id: "dodge",
+    name: "Dodgeball",
+    isSetBased: false,
+    hasDoubles: false,
+    statDefs,
+  });
   await addTeam(core, { sportId: "dodge" });
   const { id } = await addGame(core, "2027-01-06T19:00");
   await core.records.commit((draft) => draft.put("log", { id, stats: { k1: 3 }, loggedAt: draft.now }));
@@ -44,7 +53,10 @@ it("makes a sport in the shape of a built-in one", async () => {
   const sport = sportById(tables(), onSaved.mock.calls[0][0]);
   expect(sport).toMatchObject({ name: "Padel", setNoun: "set", hasDoubles: false });
   expect(sport.roles[0]).toMatchObject({
-    main: [{ one: "smash", many: "smashes" }, { type: "time", aggregate: "max", direction: "lower" }],
+    main: [
+      { one: "smash", many: "smashes" },
+      { type: "time", aggregate: "max", direction: "lower" },
+    ],
     scoring: [{ stat: { label: "Smashes" }, atLeast: 1 }],
   });
 });
@@ -69,7 +81,10 @@ it("keeps a logged stat's key and kind when it is renamed, and only hides a remo
   press("Remove stat");
   expect(screen.getByRole("button", { name: "Bring back Hits" })).toBeOnTheScreen();
   await save(onClose);
-  expect(tables().sport.get("dodge").statDefs).toMatchObject([{ key: "k1", label: "Grabs" }, { key: "k2", hidden: true }]);
+  expect(tables().sport.get("dodge").statDefs).toMatchObject([
+    { key: "k1", label: "Grabs" },
+    { key: "k2", hidden: true },
+  ]);
   expect(sportById(tables(), "dodge").roles[0].stats).toHaveLength(1);
 });
 

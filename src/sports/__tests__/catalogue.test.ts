@@ -18,12 +18,20 @@ describe.each(ROLES)("%s", (path) => {
 
   it("tells its figures apart by key, label and abbreviation", () => {
     const figures = [...role.stats, ...role.rates];
-    expect(["key", "label", "abbr"].flatMap((name) => repeated(figures.map((figure) => figure[name])))).toEqual([]);
+    expect(
+      ["key", "label", "abbr"].flatMap((name) => repeated(figures.map((figure) => figure[name]))),
+    ).toEqual([]);
   });
 
   it("knows nothing and doubts nothing about a blank log", () => {
-    const blank = played(sport, { us: 0, them: 0, untracked: role.stats.filter(({ optional }) => optional).map(({ key }) => key) });
-    expect(role.stats.filter((stat) => (statValue(stat, blank) ?? stat.knownPart?.(blank) ?? null) !== null)).toEqual([]);
+    const blank = played(sport, {
+      us: 0,
+      them: 0,
+      untracked: role.stats.filter(({ optional }) => optional).map(({ key }) => key),
+    });
+    expect(
+      role.stats.filter((stat) => (statValue(stat, blank) ?? stat.knownPart?.(blank) ?? null) !== null),
+    ).toEqual([]);
     expect(role.rates.filter((rate) => rateOver(rate, [blank]).recorded > 0)).toEqual([]);
     expect(warningsFor([role], blank)).toEqual([]);
   });

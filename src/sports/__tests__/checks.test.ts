@@ -8,7 +8,12 @@ function warnings(path, game) {
 
 // Each row is a plausible game at the very limit, the change that tips it over, and the warning.
 it.each([
-  ["ice-hockey/skater", { us: 5, goals: 3, assists: 2 }, { assists: 3 }, /^3 goals and 3 assists .* score of 5/],
+  [
+    "ice-hockey/skater",
+    { us: 5, goals: 3, assists: 2 },
+    { assists: 3 },
+    /^3 goals and 3 assists .* score of 5/,
+  ],
   ["ice-hockey/skater", { us: 2, goals: 2 }, { goals: 22 }, /^22 goals/],
   ["ice-hockey/skater", { goals: 1, shots: 1 }, { goals: 2 }, /1 shot\./],
   ["ice-hockey/skater", { goals: 1, powerPlayGoals: 1 }, { shortHandedGoals: 1 }, /1 goal\./],

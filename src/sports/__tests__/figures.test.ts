@@ -33,7 +33,12 @@ it.each([
   ["pickleball/doubles", "pickles", { sets: "11-0 0-11 11-9" }, 1],
 ])("works out %s %s from %j", (path, key, game, expected) => {
   const { sport, role } = roleAt(path);
-  expect(statValue(role.stats.find((stat) => stat.key === key), played(sport, game))).toBe(expected);
+  expect(
+    statValue(
+      role.stats.find((stat) => stat.key === key),
+      played(sport, game),
+    ),
+  ).toBe(expected);
 });
 
 it("knows part of a total whose other parts are blank", () => {
@@ -44,7 +49,10 @@ it("knows part of a total whose other parts are blank", () => {
 function rateOf(path, key, games) {
   const { sport, role } = roleAt(path);
   const rate = role.rates.find((each) => each.key === key);
-  const { value, recorded } = rateOver(rate, games.map((game) => played(sport, game)));
+  const { value, recorded } = rateOver(
+    rate,
+    games.map((game) => played(sport, game)),
+  );
   return [formatRate(rate, value), recorded];
 }
 

@@ -9,11 +9,30 @@ export function roleAt(path) {
 }
 
 /** A game from its stats, with `us`, `them`, `sets` such as "11-7 8-11" and its team's settings beside them. */
-export function played(sport, { us = null, them = null, result = null, decidedIn = null, sets, regulation = null, untracked = [], ...stats }) {
+export function played(
+  sport,
+  {
+    us = null,
+    them = null,
+    result = null,
+    decidedIn = null,
+    sets,
+    regulation = null,
+    untracked = [],
+    ...stats
+  },
+) {
   const scores = (sets?.split(" ") ?? []).map((set) => set.split("-").map(Number));
   return playedOf(
     sport,
     { regulation, untrackedStats: untracked },
-    { ourScore: us, theirScore: them, result, decidedIn, stats, sets: scores.map(([our, their]) => ({ our, their })) },
+    {
+      ourScore: us,
+      theirScore: them,
+      result,
+      decidedIn,
+      stats,
+      sets: scores.map(([our, their]) => ({ our, their })),
+    },
   );
 }

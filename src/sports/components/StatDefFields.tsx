@@ -67,7 +67,8 @@ export function StatDefFields({
         <View className="gap-3 px-3 pb-3">
           <TextField
             label="Stat name"
-            placeholder="Catches"
+            placeholder="Catches, aces, lap time"
+            autoFocus={label === ""}
             value={label}
             onChange={(text) => onChange({ label: text })}
             error={error}
