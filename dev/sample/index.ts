@@ -1,3 +1,4 @@
+import { markAllCelebrated } from "@/achievements";
 import { endOf } from "@/games";
 import { DAY, dayAt, fromIsoTime, instantOf, plusDays, plusMonths, type Zone } from "@/lib/time";
 import type { Core, Draft } from "@/records";
@@ -74,4 +75,5 @@ export async function loadSample(
     }
     for (const slot of slots) putGame(draft, slot, clock.region().zone, random);
   });
+  await records.commit(markAllCelebrated);
 }

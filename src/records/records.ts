@@ -6,7 +6,7 @@ import type { Clock } from "@/lib/time";
 import { type Database, migrate } from "./database";
 import { createDraft, type Draft } from "./draft";
 import * as queries from "./queries";
-import { isRecordType, schemas } from "./schemas";
+import { isRecordType, type RecordType, schemas } from "./schemas";
 import { type Tables, versionIn, withVersions } from "./tables";
 import { keyOf, supersedes, type Version, type VersionRef } from "./versions";
 
@@ -74,17 +74,18 @@ export async function openRecords(database: Database, clock: Clock): Promise<Rec
       const result = command(draft);
       await save([...writes.values()], false);
       if (writes.size > 0) for (const listener of commitListeners) listener(before, store.getState());
-      return { result, undo: () => commit((next) => revert(next, writes.values(), before)) };
+      return { result, undo: () => commit((next) => revert(next, [...writes.values()], before)) };
     });
 
-  function revert(draft: Draft, written: Iterable<Version>, before: Tables): void {
-    for (const { type, id, updatedAt } of written) {
-      if (!isRecordType(type) || versionIn(draft.tables, deletions, type, id)?.updatedAt !== updatedAt)
-        continue;
+  function revert(draft: Draft, written: Version[], before: Tables): void {
+    let overtaken = 0;
+    for (const { type, id, updatedAt } of written as (VersionRef & { type: RecordType })[]) {
       const previous = before[type].get(id);
-      if (previous) draft.put(type, previous);
+      if (versionIn(draft.tables, deletions, type, id)?.updatedAt !== updatedAt) overtaken++;
+      else if (previous) draft.put(type, previous);
       else draft.remove(type, id);
     }
+    if (overtaken > 0 && overtaken === written.length) throw new PlayerError("That has changed since, so it can't be undone.");
   }
 
   const merge: Records["merge"] = (versions, synced) =>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
@@ -51,10 +52,11 @@ const ABOVE_FOOTER = 92;
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : 200;
   return (
     <Toast
       type="done"
-      config={CONFIG}
+      config={CONFIG} animationConfig={{ type: "timing", duration }}
       topOffset={insets.top + 68}
       bottomOffset={insets.bottom + ABOVE_FOOTER}
     />
