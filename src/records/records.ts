@@ -85,7 +85,8 @@ export async function openRecords(database: Database, clock: Clock): Promise<Rec
       else if (previous) draft.put(type, previous);
       else draft.remove(type, id);
     }
-    if (overtaken > 0 && overtaken === written.length) throw new PlayerError("That has changed since, so it can't be undone.");
+    if (overtaken > 0 && overtaken === written.length)
+      throw new PlayerError("That has changed since, so it can't be undone.");
   }
 
   const merge: Records["merge"] = (versions, synced) =>

@@ -56,7 +56,8 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       type="done"
-      config={CONFIG} animationConfig={{ type: "timing", duration }}
+      config={CONFIG}
+      animationConfig={{ type: "timing", duration }}
       topOffset={insets.top + 68}
       bottomOffset={insets.bottom + ABOVE_FOOTER}
     />

@@ -5,10 +5,12 @@ import { messageFor } from "@/lib/errors";
 type Undo = () => Promise<unknown>;
 
 export function showToast(message: string, undo?: Undo): void {
-  const onUndo = undo && (() => {
-Toast.hide();
-void attempt(undo().then(() => showToast("Undone")));
-});
+  const onUndo =
+    undo &&
+    (() => {
+      Toast.hide();
+      void attempt(undo().then(() => showToast("Undone")));
+    });
   Toast.show({
     type: "done",
     text1: message,
