@@ -84,6 +84,12 @@ module.exports = defineConfig([
       "no-restricted-syntax": [
         "error",
         { selector: "Literal[value=/^#[0-9a-f]{6,8}$/i]", message: "Colours live in the theme." },
+        {
+          selector:
+            "JSXOpeningElement:has(> JSXAttribute[name.name='className']) > JSXAttribute[name.name='style'] > JSXExpressionContainer > ArrayExpression",
+          message:
+            "NativeWind pushes classes into a style array, which React Compiler reuses. Pass one object.",
+        },
       ],
     },
   },

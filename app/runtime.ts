@@ -56,6 +56,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     await Promise.all(Object.values(followers).map((follower) => follower.reconcile()));
   }
 
+  followers.sync.onGamesMoved(followers.reminders.announceMoves);
   for (const reconciler of [glance, ...Object.values(followers)]) reconciler.watch();
   services.onForeground(() => void refresh());
   void refresh();

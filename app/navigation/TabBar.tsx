@@ -17,9 +17,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const isFirstRun = useTables().team.size === 0 && state.index === 0;
   if (isFirstRun) return null;
   return (
-    <SchemeView scheme="dark" style={{ paddingBottom: insets.bottom }}>
+    <SchemeView scheme="dark">
       <Band />
-      <View role="tablist" aria-label="Main" className="w-full max-w-[620px] flex-row self-center">
+      <View
+        role="tablist"
+        aria-label="Main"
+        className="w-full max-w-[620px] flex-row self-center"
+        style={{ paddingBottom: insets.bottom }}
+      >
         {state.routes.map(({ key, name }, index) => {
           const chosen = index === state.index;
           const icon = ICONS[name as keyof typeof ICONS];

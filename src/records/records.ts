@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { PlayerError } from "@/lib/errors";
 import { createTaskQueue } from "@/lib/tasks";
 import type { Clock } from "@/lib/time";
 

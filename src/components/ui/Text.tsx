@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
 
 const TONES = {
   ink: "text-ink",
@@ -45,7 +45,7 @@ export function Text({ variant = "body", tone, weight, className, style, ...rest
     <NativeText
       maxFontSizeMultiplier={2}
       className={clsx(size, WEIGHTS[weight ?? usualWeight], TONES[tone ?? usualTone], className)}
-      style={[TABULAR, style]}
+      style={style ? StyleSheet.flatten([TABULAR, style]) : TABULAR}
       {...rest}
     />
   );

@@ -52,7 +52,7 @@ export function Frame({ header, backdrop, footer, scroll = true, children }: Pro
           {backdrop}
           <View
             className="grow gap-6 pt-2"
-            style={[frame, { paddingBottom: 24 + (footer ? 0 : insets.bottom) }]}
+            style={{ ...frame, paddingBottom: 24 + (footer ? 0 : insets.bottom) }}
           >
             {children}
           </View>
@@ -64,7 +64,7 @@ export function Frame({ header, backdrop, footer, scroll = true, children }: Pro
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             className="border-t border-line bg-page pt-3"
-            style={[frame, { paddingBottom: 12 + insets.bottom }]}
+            style={{ ...frame, paddingBottom: 12 + insets.bottom }}
           >
             <View className="w-full max-w-[520px] gap-3 self-center">{footer}</View>
           </View>
