@@ -8,6 +8,8 @@ import type { Facts, Line, Status } from "./cells/facts";
 export type Entry = {
   kind: "game" | "bye" | "event";
   date: StatedDate | null;
+  /** The date is that of a row above it in a picture, and holds only if the player says so. */
+  sharesDate: boolean;
   /** The years that the nearest title above it gives. */
   years: readonly number[];
   time: StatedTime | null;
@@ -47,6 +49,7 @@ export type Entry = {
 export const newEntry = (known: Partial<Entry>): Entry => ({
   kind: "game",
   date: null,
+  sharesDate: false,
   years: [],
   time: null,
   offset: null,

@@ -68,6 +68,14 @@ function startsAmong(text: string, found: FoundTime[]): FoundTime[] {
   });
 }
 
+/** "Jan" over "13" is a date, but not the "2" that ends "Rink 2" over "May 5". */
+function findAcrossLines(text: string): Found[] {
+  const found = findDatesAndTimes(oneLine(text));
+  const isWhole = ({ start, end }: Found): boolean =>
+    !text.slice(start, end).includes("\n") || start === 0 || text[start - 1] === "\n";
+  return found.every(isWhole) ? found : findDatesAndTimes(text);
+}
+
 function withoutSpans(text: string, spans: Found[]): string {
   let [rest, from] = ["", 0];
   for (const { start, end } of [...spans].sort((a, b) => a.start - b.start)) {
@@ -95,7 +103,7 @@ export function readCell(written: string): Facts {
   if (!text) return BLANK;
   if (text.length > LONGEST_CELL) return { ...BLANK, text, phrases: [{ kind: "note", text }] };
 
-  const all = /\d|noon|mid/i.test(text) ? findDatesAndTimes(text) : [];
+  const all = /\d|noon|mid/i.test(text) ? findAcrossLines(text) : [];
   const found = all.filter(({ start, kind }) => {
     const before = text.slice(0, start);
     return !leadsToAnotherMoment(before) && !(kind === "date" && /\bfrom $/i.test(before));

@@ -21,7 +21,8 @@ export type Phrase = Matchup | { kind: Kind | "venue"; text: string };
 
 const LONGEST_NAME = 90;
 const SCORE =
-  /^(?:(?:[WLTD]|OTL|SOL|OTW|SOW|won|lost|win|loss|tie|draw|final|FT)[ ,:]*)?\(?\d{1,3} ?[-–:] ?\d{1,3}(?:-\d+)?\)?(?: ?\(?(?:[WLTD]|OT|SO|F)\)?)?$/i;
+  /^(?:(?:[WLTD]|OTL|SOL|OTW|SOW|won|lost|win|loss|tie|draw|final|FT)[ ,:]*)?\(?\d{1,3} ?[-–:] ?\d{1,3}\)?(?: ?\(?(?:[WLTD]|OT|SO|F)\)?)?$/i;
+const SCORELINE = /^(\p{L}.*?) (\d{1,3}) ?[-–:] ?(\d{1,3}) (\p{Lu}.{2,})$/u;
 const VENUE_LABEL = /^(?:location|venue|where|facility|field|rink|arena|court|place|lieu|ort|lugar) ?:\s*/i;
 const ASIDE =
   /^(?:ref(?:eree)?s?|ump(?:ire)?s?|officials?|duty|work(?: team)?|scorekeepers?|snacks?|notes?|div(?:ision)?|league|jerseys?|uniform) ?:/i;
@@ -54,7 +55,7 @@ export function kindOfPhrase(text: string): Kind {
 
 function phrasesAround(piece: string): Phrase[] {
   const phraseOf = (text: string): Phrase[] => (text ? [{ kind: kindOfPhrase(text), text }] : []);
-  const text = trimmed(piece);
+  const text = trimmed(piece).replace(/^\((\p{L}[^()]*)\)\.?$/u, "$1");
   if (ASIDE.test(text) || isConnector(text)) return phraseOf(text);
   for (const pattern of CONNECTORS) {
     const found = pattern.exec(text);
@@ -81,7 +82,7 @@ function teamBeside(phrases: Phrase[], from: number, step: 1 | -1): number | nul
     if (canBeTeam(phrases[at])) return at;
     if (!isBeside(phrases[at])) break;
   }
-  return /^(?:#?\d{1,2}|[A-Z])$/.test(phrases[from]?.text ?? "") ? from : null;
+  return /^(?:#?\d{1,2}|[A-Z])(?: ?[([].*)?$/.test(phrases[from]?.text ?? "") ? from : null;
 }
 
 /** A team's name with the number that follows it, in brackets. */
@@ -137,9 +138,11 @@ export function phrasesOf(text: string): Phrase[] {
   );
 }
 
+export const isScoreline = (text: string): boolean => SCORELINE.test(text);
+
 /** "Owls - Otters", "Owls 3 - 2 Otters", "4-11". Names hold dashes too, so a whole column must bear this out. */
 export function looseSidesOf(text: string): string[] | null {
-  const scored = /^(\D.*?) (\d{1,3}) ?[-–:] ?(\d{1,3}) (\D.*)$/.exec(text);
+  const scored = SCORELINE.exec(text);
   if (scored) return [`${scored[1]} (${scored[2]})`, `${scored[4]} (${scored[3]})`];
   const sides = text.split(/^\d+ ?[-x] ?\d+$/.test(text) ? / ?[-x] ?/ : / [-–—x/] /);
   return sides.length === 2 ? sides : null;

@@ -59,12 +59,18 @@ const FURNITURE =
   played, completed?, scheduled, confirmed, full time, (?:start |game )?(?:date|time), when, kick-?off, opponent,
   results?, scores?, (?:view |game |match )?(?:details?|info|preview|recap|report|summary|sheet|cent(?:er|re)), box ?score,
   (?:view )?map, (?:get )?directions, tickets, watch, rsvp, going, not going, maybe, more, view, edit, share, stats,
-  schedule, standings, roster, add to calendar, today, tomorrow, tonight, \\d+ (?:inn?(?:ing)?s?|ings|mins?|minutes)`);
+  match-?up, schedule, standings, roster, add to calendar, today, tomorrow, tonight, \\d+ (?:inn?(?:ing)?s?|ings|mins?|minutes)`);
 
 /** Says something about a game, or is part of the page, and names no one: "Week 3", "Home", "Box score". */
 export const isLabel = matcher(
   whole(
     String.raw`(?:(?:${STAGE}|${SPORT}|${FURNITURE}|\d(?:st|nd|rd|th))(?: ?#? ?\d{1,4}(?: of \d+)?)?(?:[ :/-]{1,3}|$)){1,4}(?:\(.*\))?|(?:[\w'’+/-]+ ){0,3}${GROUP}(?: \w{1,3})?|[ecmp][sd]?t`,
+  ),
+);
+/** "Adult D3", "Sunday Co-Ed Rec". */
+export const isCategory = matcher(
+  whole(
+    String.raw`(?:(?:adult|(?:wo)?men['’]?s|ladies|co-?ed|mixed|rec|open|senior|masters|intermediate|competitive|\w+day|${SPORT}|[a-z]\d{1,2}|\d\d\+)(?: |$)){1,5}`,
   ),
 );
 export const namesAGame = matcher(/\b(?:game|match|play-?offs?|(?:semi|quarter)?-?finals?|championship)\b/i);
@@ -100,7 +106,7 @@ export const POSTPONED = anyOf(
 
 /** The words before a date or time that is not when a game starts. */
 export const leadsToAnotherMoment = matcher(
-  /\b(?:updated?|printed|generated|revised|published|posted|created|modified|as of|deadline|due|was|originally|(?:moved|rescheduled|postponed|changed|make-?up)(?: from| to| of| for| until)|arriv(?:e|al)(?: time)?|warm-?ups?|check-?in|meet|doors|ends?)(?: on| at| by)?[\s:@(-]*$/i,
+  /\b(?:updated?|printed|generated|revised|published|posted|created|modified|as of|deadline|due|by|was|originally|(?:moved|rescheduled|postponed|changed|make-?up)(?: from| to| of| for| until)|arriv(?:e|al)(?: time)?|warm-?ups?|check-?in|meet|doors|ends?)(?: on| at| by)?[\s:@(-]*$/i,
 );
 export const isSmallPrint = matcher(
   /©|\(c\)|\b(?:copyright|since|est|established|founded|updated|printed|revised|champions)\b/i,

@@ -116,7 +116,7 @@ export async function readPage(html: string, pace: Pace): Promise<Grid> {
       } else if (name === "tr" || name === "table") flushRow();
       else if (BLOCKS.has(name)) endLine(flow());
       if (name === "table" && tables.length > 1) tables.pop();
-      if ((name === "table" || CARDS.has(name)) && flow() === page) page.lines.push([]);
+      if (CARDS.has(name) && flow() === page) page.lines.push([]);
     },
   });
 

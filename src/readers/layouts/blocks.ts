@@ -1,4 +1,5 @@
 import { filledIn, type Line } from "../cells/facts";
+import { shareOf } from "../counting";
 import { roleOf, tableHeadedBy } from "./headers";
 import { overlapOf, type Profile, profilesOf, sampleOf } from "./profiles";
 
@@ -11,6 +12,8 @@ const canBeGame = (cells: Line): boolean =>
 function holdSameKind(left: Profile[], right: Profile[]): boolean {
   const hasMatchups = (columns: Profile[]): boolean =>
     columns.some((column) => amountOf(column, "matchups") > 1.5);
+  const hasTimes = (columns: Profile[]): boolean => columns.some(({ times }) => times > 0);
+  if (hasTimes(left) !== hasTimes(right)) return false;
   const namesOf = (columns: Profile[]): Set<string> =>
     new Set(columns.filter(({ names }) => names > 0.5).flatMap(({ vocabulary }) => [...vocabulary]));
   return (hasMatchups(left) && hasMatchups(right)) || overlapOf(namesOf(left), namesOf(right)) >= 0.5;
@@ -46,7 +49,13 @@ function cutsByDates(sample: Line[]): number[] {
       !columns.slice(start + 1).some((column, index, all) => isWhen(column) && index === all.length - 1);
     const cut = takesPrevious ? start - 1 : start;
     const sharesRows = sample.some((line) => canBeGame(line.slice(from, cut)) && canBeGame(line.slice(cut)));
-    if (sharesRows && holdSameKind(columns.slice(from, cut), columns.slice(cut))) cuts.push(cut);
+    // An end date repeats the date of its own row.
+    const dated = sample.filter((line) => line[start]?.date);
+    const isEcho =
+      shareOf(dated, (line) =>
+        line.slice(from, cut).some(({ date }) => date?.date.date === line[start]?.date?.date.date),
+      ) > 0.6;
+    if (sharesRows && !isEcho && holdSameKind(columns.slice(from, cut), columns.slice(cut))) cuts.push(cut);
   }
   return cuts;
 }

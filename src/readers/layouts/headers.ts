@@ -55,7 +55,7 @@ const ROLES = [
   ["ownTeam", new RegExp(`^((my|our|your) )?(${TEAM})( name)?$`)],
   [
     "venue",
-    /^((game|match|event|playing|sub) )?(venues?|locations?|loc|fields?|rinks?|arena|courts?|diamonds?|facility|park|ballpark|site|gym|pitch|ground|stadium|sheet|surface|where|place|complex|lieu|endroit|terrain|ort|spielort|halle|lugar|cancha|campo|sede)( (name|no|number|field|rink|court|location|venue))?$/,
+    /^((game|match|event|playing|sub) )?(venues?|locations?|loc|fields?|rinks?|arena|courts?|diamonds?|facility|park|ballpark|site|gym|pitch|ground|stadium|sheet|surface|where|place|complex|lieu|endroit|terrain|ort|spielort|austragungsort|halle|lugar|cancha|campo|sede)( (name|no|number|field|rink|court|location|venue))?$/,
   ],
   [
     "matchup",
@@ -75,6 +75,8 @@ export const roleOf = cachedPer((header: Facts): Role | null => {
   const words = wordsOf(header);
   return ROLES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 });
+
+export const saysUtc = (header: string): boolean => /(?:\b|_)utc\b/i.test(header);
 
 const isValue = (cell: Facts): boolean => cell.date !== null || cell.times.length > 0;
 

@@ -69,3 +69,14 @@ export function profilesOf(sample: Line[], header: Line | null): Profile[] {
 /** How much of the smaller set of names is also in the other. Teams turn up on both sides; venues do not. */
 export const overlapOf = (a: ReadonlySet<string>, b: ReadonlySet<string>): number =>
   countOf(a, (name) => b.has(name)) / (Math.min(a.size, b.size) || 1);
+
+/** Whether pairs such as "Owls - Otters" are matchups, rather than names with a dash in them. */
+export function recurOnBothSides(pairs: (string[] | null)[]): boolean {
+  const namesOn = (side: number): Set<string> =>
+    new Set(
+      pairs.flatMap((sides) =>
+        sides ? [wordsOfName((sides[side] ?? "").replace(/^.*: |[,(].*/g, ""))] : [],
+      ),
+    );
+  return overlapOf(namesOn(0), namesOn(1)) > 0;
+}

@@ -1,13 +1,14 @@
 import { cached } from "@/lib/memo";
 
 import { kindOfPhrase, trimmed } from "../cells/phrases";
-import { looksLikePlace, NUMBERED_PLACE, plain } from "../cells/words";
+import { isCategory, looksLikePlace, NUMBERED_PLACE, plain } from "../cells/words";
+import { countOf } from "../counting";
 import type { Entry } from "../entry";
 
 /** A side of a matchup in running text, parted into the team and what was written after it. */
 export type Parted = { name: string; venue?: string; result?: string };
 
-type Cut = { name: string; affix: string; mark: string };
+type Cut = { name: string; affix: string; mark: string; isGlued: boolean };
 
 const BEFORE_NAME = /: | [-–—|] |[\])] (?=\S)|, /g;
 const AFTER_NAME =
@@ -24,20 +25,21 @@ const coreOf = (name: string): string => plain(name.replace(/^#\d+ | ?\([^)]*\)/
 const unbracketed = (text: string): string =>
   trimmed(text.replace(/^[([]([^()]*)[)\]]$/, "$1")).replace(/(?<=\w{3}|\d)\.$/, "");
 
+/** Every way to take an affix off one end: at punctuation first, then at any space. */
 function cutsOf(text: string, edge: "first" | "last"): Cut[] {
-  const cuts = [...text.matchAll(edge === "first" ? BEFORE_NAME : AFTER_NAME)]
-    .slice(0, 8)
-    .map(({ 0: mark, index }) => {
-      const [head, tail] = [text.slice(0, index), text.slice(index + mark.length)];
-      return edge === "first"
-        ? { name: tail, affix: head.replace(/^[([]/, ""), mark }
-        : { name: head, affix: tail, mark };
-    });
-  const place = edge === "last" ? NUMBERED_PLACE.exec(text) : null;
-  if (place?.index) cuts.push({ name: trimmed(text.slice(0, place.index)), affix: place[0], mark: " " });
-  return (edge === "first" ? cuts.reverse() : cuts).filter(({ name }) =>
-    /[\p{L}\d]/u.test(name.replace(/\(.*/, "")),
-  );
+  const patterns = edge === "first" ? [BEFORE_NAME, / /g] : [AFTER_NAME, / /g];
+  return patterns
+    .flatMap((pattern) => {
+      const cuts = [...text.matchAll(pattern)].slice(0, 8).map(({ 0: mark, index }) => {
+        const [head, tail] = [text.slice(0, index), text.slice(index + mark.length)];
+        const isGlued = pattern.source === " ";
+        return edge === "first"
+          ? { name: tail, affix: head.replace(/^[([]/, ""), mark, isGlued }
+          : { name: head, affix: tail, mark, isGlued };
+      });
+      return edge === "first" ? cuts.reverse() : cuts;
+    })
+    .filter(({ name }) => /[\p{L}\d]/u.test(name.replace(/\(.*/, "")));
 }
 
 /**
@@ -61,18 +63,25 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
     for (const text of sides[edge])
       for (const { name, affix } of cutsOf(text, edge)) sharers(affix).add(coreOf(name));
 
+    const isGluedAffix = ({ name, affix }: Cut, text: string): boolean => {
+      if (NUMBERED_PLACE.test(affix) && (edge === "first" || NUMBERED_PLACE.exec(affix)?.index === 0))
+        return true;
+      if (known.has(coreOf(text)) || !known.has(coreOf(name)) || PART_OF_NAME.test(affix)) return false;
+      return looksLikePlace(affix) || countOf(sharers(affix), (sharer) => known.has(sharer)) > 2;
+    };
+
     const isAffix = ({ name, affix, mark }: Cut, text: string): boolean => {
       const [nearest = ""] = edge === "last" ? affix.split(AFTER_NAME) : affix.split(BEFORE_NAME).slice(-1);
       const kinds = [nearest, affix].map((part) => kindOfPhrase(unbracketed(part)));
       if (/^[:\]]|@|\|/.test(mark.trim()) || kinds.includes("score")) return true;
       if (PART_OF_NAME.test(nearest) && (edge === "last" || !/\d/.test(nearest))) return false;
-      if (/label|place|note/.test(kinds[0] ?? "")) return true;
+      if (/label|place|note/.test(kinds[0] ?? "") || (edge === "first" && isCategory(nearest))) return true;
       if (known.has(coreOf(text)) || mark === " " || mark === ") ") return false;
       return /at/i.test(mark) || known.has(coreOf(name)) || bare.has(plain(name)) || sharers(affix).size > 1;
     };
 
     return cached((text: string): Parted => {
-      const cut = cutsOf(text, edge).find((one) => isAffix(one, text));
+      const cut = cutsOf(text, edge).find((one) => (one.isGlued ? isGluedAffix : isAffix)(one, text));
       if (!cut) return { name: text };
       const parts = cut.affix.split(/ [-–—|@] |^@| at | (?=\((?:[WLT] )?\d+ ?[-–])/i).map(unbracketed);
       const isVenue = (part: string): boolean =>

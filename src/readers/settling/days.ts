@@ -1,22 +1,35 @@
 import type { Doubt, Question } from "@/imports";
 import { groupBy } from "@/lib/lists";
 import { type DateOrder, dateOrderOf, dayOf, type StatedDate } from "@/lib/reading";
-import { type Day, dayAt, formatsFor, nextWeekday, partsOf, weekdayOf } from "@/lib/time";
+import { type Day, dayAt, daysBetween, formatsFor, nextWeekday, partsOf, weekdayOf } from "@/lib/time";
 
-import { commonest } from "../counting";
+import { commonest, countOf } from "../counting";
 import type { Entry } from "../entry";
 import type { ReadingContext } from "../source";
 import { settleYears, type Yearless } from "./years";
 
 const MOST_YEARS_OFFERED = 10;
 
+const ABOVE_QUESTION: Question = {
+  id: "above",
+  text: "Do the rows with no date share the date above them?",
+  answers: [
+    { value: "yes", label: "Yes" },
+    { value: "no", label: "No" },
+  ],
+};
+
 /** What the file as a whole shows about its dates. */
-export type DateEvidence = { order: DateOrder | null; yearsInName: readonly number[] };
+export type DateEvidence = { order: DateOrder | null; yearsInName: readonly number[]; fromPictures: boolean };
 
 export type SettledDay = { day: Day | null; doubts: Doubt[] };
 
 const isPlayed = ({ scores, result }: Entry): boolean =>
   Boolean(scores?.some(Boolean)) || /[1-9WLT]/i.test(result ?? "");
+
+const hasStats = ({ cells, otherColumns, time }: Entry): boolean =>
+  countOf(otherColumns?.keys() ?? [], (column) => cells[column]?.phrases[0]?.kind === "number") >
+  (time ? 2 : 0);
 
 function orderQuestion(date: StatedDate, usual: DateOrder, { moment }: ReadingContext): Question {
   const { year } = partsOf(dayAt(moment.now, moment.zone));
@@ -31,14 +44,30 @@ function orderQuestion(date: StatedDate, usual: DateOrder, { moment }: ReadingCo
   };
 }
 
+/** A slip in a year or a month puts a date far from two neighbours that are close together. */
+function isAstray(days: SettledDay[], index: number, least: number): boolean {
+  const from = Math.max(0, Math.min(index - 1, days.length - 3));
+  const [a, b] = days
+    .slice(from, from + 3)
+    .filter((other) => other !== days[index])
+    .map(({ day }) => day);
+  const day = days[index]?.day;
+  const isInside = from === index - 1;
+  if (!day || !a || !b || Math.abs(daysBetween(a, b)) > 21) return false;
+  return [a, b].every((other) => Math.abs(daysBetween(other, day)) > (isInside ? least : 330));
+}
+
 /** The day of each entry. One answer settles the order of day and month for them all, and one the year. */
 export function settleDays(
-  entries: Entry[],
+  written: Entry[],
   evidence: DateEvidence,
   context: ReadingContext,
 ): { days: SettledDay[]; questions: Question[] } {
   const { answers, moment, seasons } = context;
-  const questions: Question[] = [];
+  const questions = !answers.above && written.some(({ sharesDate }) => sharesDate) ? [ABOVE_QUESTION] : [];
+  const entries = written.map((entry) =>
+    entry.sharesDate && answers.above !== "yes" ? { ...entry, date: null } : entry,
+  );
   const known =
     evidence.order ?? (answers.order === "dayFirst" || answers.order === "monthFirst" ? answers.order : null);
   const order = known ?? dateOrderOf(moment.locale);
@@ -56,6 +85,7 @@ export function settleDays(
           {
             date: entry.date,
             isPlayed: isPlayed(entry),
+            hasStats: hasStats(entry),
             years: entry.years,
             settled: days[index] as SettledDay,
           },
@@ -103,6 +133,12 @@ export function settleDays(
       doubt(
         `The schedule says ${weekdayName(nextWeekday(day, date.weekday))}, but this date is a ${weekdayName(day)}.`,
       );
+    else if (
+      date.weekday === null &&
+      (date.year !== null || evidence.fromPictures) &&
+      isAstray(days, index, evidence.fromPictures ? 14 : 300)
+    )
+      doubt("This date is far from the games next to it.");
   });
   return { days, questions };
 }

@@ -22,13 +22,7 @@ export function extrasOf(game: OwnGame): Record<string, string> | undefined {
   const extras = new Map<string, string>();
   for (const [column, header] of otherColumns ?? []) {
     const text = oneLine(cells[column]?.text ?? "");
-    if (
-      scores &&
-      cells[column]?.phrases[0]?.kind === "score" &&
-      result?.includes(text) &&
-      !/\b(?:OT|SO)/.test(text)
-    )
-      continue;
+    if (scores && /^[\d ]+[-–:][\d ]+$/.test(text) && result?.includes(text)) continue;
     extras.set(extras.has(header) ? `${header} (${column + 1})` : header, text);
   }
   if (scores) extras.set("Our score", String(scores[0])).set("Their score", String(scores[1]));

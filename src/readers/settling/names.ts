@@ -8,7 +8,7 @@ import { createParter, isInline } from "./affixes";
 
 const SEED = /^(?:#\d{1,3}|\(\d{1,3}\)|\[\d{1,3}\]|\d{1,2}[.)]|\d{1,2} ?[-–]) +(?=.*\p{L})/u;
 const MARKS =
-  /^(?:@ ?|(?:vs?\.?|at) )|\s*[([](?:[hav]|home|away|visitor|[wlt]|dh|forfeit|(?:game|gm) ?\d|\d+-\d+(?:-\d+){0,2})[)\]]|\s*[*†^]+$|^[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}\s]+|[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}]+$/giu;
+  /^(?:@ ?|(?:vs?\.?|at) )|\s*[([](?:[hav]|home|away|visitor|dh|forfeit|(?:game|gm) ?\d|\d+-\d+(?:-\d+){0,2})[)\]]|\s*[*†^]+$|^[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}\s]+|[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}]+$/giu;
 const TRAILING_NUMBER = /^(.*\S)(?: ?\( ?(\d{1,3}) ?\)| (?:- )?(\d{1,3}))$/;
 
 /** Two spellings are one team when their keys are equal. */
@@ -22,18 +22,28 @@ function withoutAffixes(entries: Entry[]): void {
     const parts = entry.sides.map((side, index) =>
       (index === entry.sides.length - 1 ? part.last : part.first)(side),
     );
+    // In brackets after a lone name, or after both, 7-6 is a record rather than a score.
+    const mayBeRecord = entry.sides.every((side) => /\(\d+-\d+\)/.test(side));
     entry.sides = parts.map(({ name }) => name);
     entry.venue ??= parts.find(({ venue }) => venue)?.venue ?? null;
-    entry.result ??= parts.at(-1)?.result ?? null;
+    if (!mayBeRecord) entry.result ??= parts.at(-1)?.result ?? null;
   }
 
   const teams = new Set(inline.flatMap(({ basis, sides }) => (basis === "at" ? sides.slice(0, -1) : sides)));
+  const hosts = new Set(
+    inline.flatMap(({ basis, sides }) => (basis === "versus" && sides.length === 2 ? sides : [])),
+  );
+  // Nobody plays every game away.
+  const isAllAway = entries.every(({ basis, sides }) => basis === "at" && sides.length === 1);
   for (const entry of inline) {
     const host = entry.sides.at(-1) ?? "";
-    if (entry.basis !== "at" || teams.has(host) || !(looksLikePlace(host) || host === entry.venue)) continue;
-    if (entry.sides.length === 2 && (entry.venue ?? host).includes(host))
+    const mayBePlace = looksLikePlace(host) || (isAllAway && !entry.venue);
+    if (entry.basis !== "at" || teams.has(host) || !(mayBePlace || host === entry.venue)) continue;
+    // A school's team goes by the name of the place where it plays.
+    const isVisit = entry.sides.length === 1 || hosts.has(entry.sides[0] ?? "");
+    if (!isVisit && (entry.venue ?? host).includes(host))
       Object.assign(entry, { sides: entry.sides.slice(0, 1), venue: entry.venue ?? host });
-    else
+    else if (mayBePlace)
       entry.doubts = [
         ...entry.doubts,
         { about: "opponent", reason: `“${host}” may be a place rather than a team.` },
@@ -43,12 +53,19 @@ function withoutAffixes(entries: Entry[]): void {
 
 /** "#4 Owls" is the Owls. So is "11 Owls", where most of the others have a seed. */
 function withoutSeeds(entries: Entry[]): void {
-  const names = [...new Set(entries.flatMap(({ sides }) => sides))].filter(Boolean);
+  const names = [...new Set(entries.flatMap(({ sides }) => sides))].filter(
+    (name) => name && !isPlaceholder(name) && !isBye(name),
+  );
+  // Alone, "(W)" is a women's team.
+  const marksResults = names.some((name) => name.endsWith("(L)"));
   const isNumbered =
     shareOf(names, (name) => SEED.test(name)) >= 0.4 ||
     (names.length > 3 && shareOf(names, (name) => /^#?\d{1,2} /.test(name)) > 0.8);
   const tidy = cached((side: string) => {
-    const name = trimmed(side.replace(MARKS, "")).replace(/(?<=\p{Ll}{4})\.$/u, "");
+    const name = trimmed((marksResults ? side.replace(/\([WLT]\)$/, "") : side).replace(MARKS, "")).replace(
+      /(?<=\p{Ll}{4})\.$/u,
+      "",
+    );
     return isPlaceholder(name)
       ? name
       : name.replace(isNumbered && !SEED.test(name) ? /^\d{1,2} (?=\D)/ : SEED, "");

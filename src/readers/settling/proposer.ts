@@ -1,7 +1,6 @@
 import type { Doubt, Proposal, ProposedGame, Question } from "@/imports";
 import { listOf, plural } from "@/lib/text";
 import { dayAt, plusDays } from "@/lib/time";
-import { LIMITS } from "@/records";
 
 import { filledIn, oneLine, yearsIn } from "../cells/facts";
 import { isPlaceholder, isUndecided } from "../cells/words";
@@ -54,8 +53,8 @@ function gameOf(
   const extras = extrasOf(own);
   return {
     ...start,
-    opponent: opponent && (isUndecided(opponent) ? "TBD" : opponent.slice(0, LIMITS.name)),
-    venue: venue && !isUndecided(venue) ? venue.slice(0, LIMITS.name) : null,
+    opponent: opponent && (isUndecided(opponent) ? "TBD" : opponent),
+    venue: venue && !isUndecided(venue) && !/^(?:home|away)$/i.test(venue) ? venue : null,
     durationMin: length >= 10 && length <= 8 * 60 ? length : null,
     cancelled: entry.status === "cancelled",
     sourceKey: entry.key,
@@ -85,6 +84,7 @@ export function createProposer(
   const evidence = {
     order: orderShownBy(entries.flatMap(({ date }) => date ?? [])),
     yearsInName: yearsIn(source.name),
+    fromPictures: source.sourceType === "image",
   };
   const clock = clockOf(all);
   const positions = new Map(entries.map((entry, index) => [entry, index]));
@@ -112,7 +112,7 @@ export function createProposer(
         ? []
         : [{ game: gameOf(game, settled, clock, context), sheet: game.entry.sheet }];
     });
-    const games = withoutRepeats(placed, source.sourceType === "image");
+    const games = withoutRepeats(placed, evidence.fromPictures);
     const isRaised = (doubt: Doubt): boolean => games.some(({ doubts }) => doubts.includes(doubt));
     const skipped = skippedNotice([
       [byes, "bye"],

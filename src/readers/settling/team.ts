@@ -1,10 +1,10 @@
 import { distance } from "fastest-levenshtein";
 
 import type { Doubt, Question } from "@/imports";
-import { compareText } from "@/lib/lists";
+import { compareText, groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
 
-import { isPlaceholder, plain } from "../cells/words";
+import { isPlaceholder, namesAGame, plain } from "../cells/words";
 import { countOf } from "../counting";
 import type { Entry } from "../entry";
 import type { ReadingContext } from "../source";
@@ -12,6 +12,7 @@ import { teamKey } from "./names";
 
 const MOST_ANSWERS = 300;
 
+/** `key` is that of its side in its games. */
 type Team = { name: string; key: string; games: Entry[] };
 
 /** The teams of a source, and its games that name only an opponent. */
@@ -28,6 +29,22 @@ export type OwnGame = {
 
 export type Choice = { games: OwnGame[]; listedAs: string | null; questions: Question[]; notices: string[] };
 
+/** One name in two divisions that run at the same time is two teams. */
+function byDivision(team: Team): Team[] {
+  const divisions = [...groupBy(team.games, ({ division }) => division)];
+  if (divisions.length === 1 || divisions.some(([division, games]) => !division || games.length < 2))
+    return [team];
+  const dates = divisions.map(
+    ([, games]) => new Set(games.map(({ date }) => `${date?.year} ${date?.month}`)),
+  );
+  const runTogether = dates
+    .slice(1)
+    .every((months) => [...months].filter((month) => dates[0]?.has(month)).length > months.size / 2);
+  const isPlayoffs = divisions.some(([division]) => namesAGame(division ?? ""));
+  if (!runTogether || isPlayoffs) return [team];
+  return divisions.map(([division, games]) => ({ ...team, name: `${team.name} (${division})`, games }));
+}
+
 export function leagueOf(entries: Entry[]): League {
   const games = entries.filter(({ kind }) => kind === "game");
   const pairs = games.filter(({ sides }) => sides.length === 2);
@@ -39,7 +56,11 @@ export function leagueOf(entries: Entry[]): League {
     return teams.get(key) ?? null;
   });
   for (const entry of pairs) for (const side of new Set(entry.sides.map(teamNamed))) side?.games.push(entry);
-  return { teams: [...teams.values()], pairs, singles: games.filter(({ sides }) => sides.length < 2) };
+  return {
+    teams: [...teams.values()].flatMap(byDivision),
+    pairs,
+    singles: games.filter(({ sides }) => sides.length < 2),
+  };
 }
 
 /** Without a shirt colour or a club's letters. */
@@ -69,7 +90,7 @@ function findTeam(
 ): { team?: Team; isGuess?: boolean } {
   const names = [answers.team, listedAs, teamName].filter((name): name is string => Boolean(name));
   for (const key of names.map(teamKey)) {
-    const team = teams.find((one) => one.key === key);
+    const team = teams.find(({ name }) => teamKey(name) === key);
     if (team) return { team };
   }
   const keys = names.map(looseKey);
@@ -84,7 +105,7 @@ function aliasesOf(team: Team, { teams }: League): Team[] {
   const own = new Set(team.games);
   return teams.filter(
     (other) =>
-      other !== team &&
+      other.key !== team.key &&
       other.games.length <= Math.max(1, team.games.length / 3) &&
       !other.games.some((game) => own.has(game)) &&
       (isMisspelling(other.name, team.name) ||
@@ -194,7 +215,7 @@ export function chooseGames(league: League, context: ReadingContext): Choice {
       ...others.map((game) => (game.opponent && isStray(game) ? { ...game, doubts: [stray] } : game)),
     ],
     listedAs: team.name,
-    questions: [],
+    questions: holdsOthers ? [{ ...teamQuestion(league, team.name), assumed: team.name }] : [],
     notices: isGuess ? [`This is the schedule of “${team.name}”.`] : [],
   };
 }

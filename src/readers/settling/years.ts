@@ -10,7 +10,7 @@ const YEARS_BACK = 12;
 /** A schedule with no other sign of its year is this season's if it is under way, or starts within this many days. */
 const SOON = 120;
 
-export type Yearless = { date: StatedDate; isPlayed: boolean };
+export type Yearless = { date: StatedDate; isPlayed: boolean; hasStats: boolean };
 
 export type YearEvidence = Pick<ReadingContext, "seasons"> & {
   /** From the title, from other dates in the file, or from its name. */
@@ -96,9 +96,12 @@ export function settleYears(
     const isCurrent =
       behind <= 14 && (ahead <= SOON || fitsSeason) && !games.every(({ isPlayed }) => isPlayed);
     const isNear = ahead + behind < YEAR;
-    const isRecord = games.some(({ isPlayed }) => isPlayed);
+    const isRecord = games.some(({ isPlayed, hasStats }) => isPlayed || hasStats);
+    // The "2026 winter league" may play its January games in 2027.
     const isClearlyNamed =
-      fitsName && (isNear || isRecord) && (named.length === 2 || start.year === end.year);
+      fitsName &&
+      ((ahead < YEAR && behind < YEAR / 2) || isRecord || named.length === 2) &&
+      (named.length === 2 || start.year === end.year);
     const isSure =
       printed.length > 0
         ? fitsWeekdays && (fitsName || isNear)

@@ -1,9 +1,9 @@
 import { BLANK, type Facts } from "../../cells/facts";
-import { looseSidesOf } from "../../cells/phrases";
+import { isScoreline, looseSidesOf } from "../../cells/phrases";
 import { isBye, isOtherEvent, namesAGame } from "../../cells/words";
 import { shareOf } from "../../counting";
 import type { Entry } from "../../entry";
-import { overlapOf, wordsOfName } from "../../layouts/profiles";
+import { recurOnBothSides } from "../../layouts/profiles";
 
 export type Wording = { title: Facts; description: () => Facts };
 
@@ -14,13 +14,7 @@ export function meaningsOf(events: Wording[]): Meaning[] {
   const loose = events.map(({ title }) =>
     title.matchup ? null : looseSidesOf(title.phrases[0]?.text ?? ""),
   );
-  const namesOn = (side: number): Set<string> =>
-    new Set(
-      loose.flatMap((sides) =>
-        sides ? [wordsOfName((sides[side] ?? "").replace(/^.*: |[,(].*/g, ""))] : [],
-      ),
-    );
-  const usesDashes = overlapOf(namesOn(0), namesOn(1)) > 0;
+  const usesDashes = recurOnBothSides(loose);
   const namesMatchups =
     usesDashes || shareOf(events, ({ title }) => title.matchup && !isOtherEvent(title.text)) > 0.1;
 
@@ -38,7 +32,7 @@ export function meaningsOf(events: Wording[]): Meaning[] {
       return meaning("event", [], "unproven");
     if (title.matchup) return meaning("game", title.matchup.sides, title.matchup.isAt ? "at" : "versus");
     if (isBye(text)) return meaning("bye", [], "unproven");
-    if (usesDashes && loose[index]) return meaning("game", loose[index], "versus");
+    if (loose[index] && (usesDashes || isScoreline(text))) return meaning("game", loose[index], "versus");
     const isGame = namesAGame(text);
     const { matchup } = isGame || !namesMatchups ? description() : BLANK;
     if (matchup && !matchup.isAt) return meaning("game", matchup.sides, "versus");

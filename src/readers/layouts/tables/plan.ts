@@ -1,7 +1,7 @@
-import { type Line, oneLine } from "../cells/facts";
-import { bestOf, commonest, shareOf } from "../counting";
-import type { Role } from "./headers";
-import { isDated, type Profile, profilesOf, sampleOf } from "./profiles";
+import { type Line, oneLine } from "../../cells/facts";
+import { bestOf, commonest, shareOf } from "../../counting";
+import { type Role, saysUtc } from "../headers";
+import { isDated, type Profile, profilesOf, sampleOf } from "../profiles";
 import { type TeamColumns, teamColumnsOf } from "./teamColumns";
 
 /** What each column of a table is for, by its index. */
@@ -20,6 +20,8 @@ export type Plan = TeamColumns &
     others: Map<number, string>;
     /** The width of a whole row. */
     width: number;
+    /** Its matchups share their cells with their venues. */
+    hasVenuesInSlots: boolean;
     /** Its stamps end in Z, but it prints the same clock time beside them. */
     hasLocalStamps: boolean;
     /** The share of rows that fill each in. A table that leaves many blank means "as above". */
@@ -41,6 +43,9 @@ function timeColumnsOf(columns: Profile[], date: Profile | undefined): Profile[]
     (column) =>
       column !== date && isFree(column) && column.times >= 0.2 && column.matchups < 0.4 && isClock(column),
   );
+  const isDotted = ({ at, cells }: Profile): boolean =>
+    at - 1 === date?.at && shareOf(cells, ({ text }) => /^(?:[01]?\d|2[0-3])\.[0-5][05]$/.test(text)) > 0.9;
+  if (found.length + headed.length === 0) return columns.filter(isDotted);
   return headed.some(({ times }) => times > 0)
     ? [...headed, ...found.filter(({ header }) => !header)]
     : [...found, ...headed];
@@ -77,14 +82,17 @@ function pointsColumnsOf(columns: Profile[], [pair, ...others]: number[][]): Pro
   return pairs.find((found) => new Set(found).size === 2) ?? [];
 }
 
-function printsStampsAgain(sample: Line[], date: Profile | undefined): boolean {
-  return sample.some((line) => {
-    const stamp = date && line[date.at]?.times[0];
-    return (
-      stamp?.offset === 0 &&
-      line.some(({ times: [other] }) => other?.offset === null && other.time.minutes === stamp.time.minutes)
-    );
-  });
+function printsStampsAgain(sample: Line[], date: Profile | undefined, columns: Profile[]): boolean {
+  return (
+    !columns.some(({ header }) => saysUtc(header)) &&
+    sample.some((line) => {
+      const stamp = date && line[date.at]?.times[0];
+      return (
+        stamp?.offset === 0 &&
+        line.some(({ times: [other] }) => other?.offset === null && other.time.minutes === stamp.time.minutes)
+      );
+    })
+  );
 }
 
 /** Tells a table's columns by their headers and their contents. Null when it has no teams. */
@@ -166,7 +174,15 @@ export function planOf(lines: Line[], header: Line | null): Plan | null {
         .map((column) => [column.at, oneLine(column.header)]),
     ),
     width: commonest(sample.filter((line) => date && line[date.at]?.date).map((line) => line.length)) ?? 0,
-    hasLocalStamps: printsStampsAgain(sample, date),
-    filled: { date: filledShare([date]), time: filledShare(times), venue: filledShare(venues) },
+    hasVenuesInSlots: columns.some(({ at, cells }) => taken.has(at) && cells.some(({ matchup, phrases }) => matchup && phrases.some(({ kind }) => kind === "place"))),
+    hasLocalStamps: printsStampsAgain(sample, date, columns),
+    filled: {
+      date: shareOf(
+        games,
+        (line) => date && line[date.at]?.text && (line[date.at]?.date || date.dates === 0),
+      ),
+      time: filledShare(times),
+      venue: filledShare(venues),
+    },
   };
 }

@@ -2,10 +2,11 @@ import { cachedPer } from "@/lib/memo";
 import { ALL_LANGUAGES, lengthOf, readTimeRange, tokenize } from "@/lib/reading";
 import { DAY, utcDay } from "@/lib/time";
 
-import { BLANK, type Facts, type Line, oneLine, readCell, soleKindOf, type Status } from "../cells/facts";
-import { kindOfPhrase, trimmed } from "../cells/phrases";
-import { isUndecided } from "../cells/words";
-import { monthIn, type Place } from "./place";
+import { BLANK, type Facts, type Line, oneLine, readCell, soleKindOf, type Status } from "../../cells/facts";
+import { kindOfPhrase, trimmed } from "../../cells/phrases";
+import { isUndecided, NUMBERED_PLACE } from "../../cells/words";
+import { monthIn, type Above } from "../above";
+import { saysUtc } from "../headers";
 import type { Plan } from "./plan";
 
 export const cellAt = (line: Line, column: number | undefined): Facts =>
@@ -14,17 +15,20 @@ export const cellAt = (line: Line, column: number | undefined): Facts =>
 const monthNumbered = (text: string): string | undefined =>
   [...ALL_LANGUAGES.months].find(([, month]) => month === Number(text))?.[0];
 
-/** The date column's cell. There, 1-13, a spreadsheet's serial and the day of a known month are dates too. */
-export function dateCellOf(line: Line, plan: Plan, place: Place): Facts {
+/** The date column's cell. There, 1-13, 13 Jan 27, a spreadsheet's serial and the day of a known month are dates too. */
+export function dateCellOf(line: Line, plan: Plan, above: Above): Facts {
   const cell = cellAt(line, plan.date);
-  if (cell.date || !cell.text) return cell;
+  const lacksYear =
+    cell.date?.date.year === null && /\p{L},? \d\d$/u.test(cell.text) && cell.phrases.length === 1;
+  if ((cell.date && !lacksYear) || !cell.text) return cell;
   const { text: monthText } = cellAt(line, plan.month);
-  if (monthText) place.month = monthIn(monthText) ?? monthNumbered(monthText) ?? null;
+  if (monthText) above.month = monthIn(monthText) ?? monthNumbered(monthText) ?? null;
   const spelled = /^[2-6]\d{4}(\.0+)?$/.test(cell.text)
     ? utcDay(Date.UTC(1899, 11, 30) + Number(cell.text) * DAY)
     : cell.text
+        .replace(/(?<=\d.* \p{L}{3,9}),? (\d\d)$/u, " '$1")
         .replace(/^(\D*\d\d?)[-.](\d\d?)$/, "$1/$2")
-        .replace(/^(\p{L}+\.?,?\s)?(\d\d?(?:st|nd|rd|th)?)$/iu, place.month ? `$1 ${place.month} $2` : "$&");
+        .replace(/^(\p{L}+\.?,?\s)?(\d\d?(?:st|nd|rd|th)?)$/iu, above.month ? `$1 ${above.month} $2` : "$&");
   const { date, phrases } = readCell(spelled);
   return date && phrases.length === 0 ? { ...cell, date, phrases } : cell;
 }
@@ -48,6 +52,23 @@ export function columnsFor(columns: number[], { slots }: Plan, slot: number): nu
   if (columns.length === slots.length) return [...columns].sort((a, b) => a - b).slice(slot, slot + 1);
   const start = slots[slot]?.[0] ?? 0;
   return [...columns.filter((at) => at < start).reverse(), ...columns.filter((at) => at > start)];
+}
+
+/** The cell that gives a slot's start: a stamp in the date column, or else a time column. */
+export function startIn(line: Line, plan: Plan, slot: number, dateCell: Facts): Facts | undefined {
+  const withOffset = (cell: Facts, offset: number | null): Facts => ({
+    ...cell,
+    times: cell.times.map((time) => ({ ...time, offset })),
+  });
+  const [stamp] = dateCell.times;
+  if (stamp && plan.hasLocalStamps) return withOffset(dateCell, null);
+  const column = columnsFor(plan.times, plan, slot).find((at) => asTime(cellAt(line, at)).times.length > 0);
+  // Programs write a plain date as its midnight.
+  const isTimed = stamp && (stamp.time.minutes > 0 || (stamp.offset !== null && column === undefined));
+  const at = isTimed && (stamp.offset !== null || column === undefined) ? plan.date : column;
+  if (at === undefined) return undefined;
+  const cell = asTime(cellAt(line, at));
+  return saysUtc(plan.headers[at] ?? "") && cell.times[0]?.offset === null ? withOffset(cell, 0) : cell;
 }
 
 export function lengthIn(line: Line, plan: Plan, start: Facts | undefined): number | null {
@@ -74,7 +95,7 @@ export function venueIn(line: Line, columns: number[], { headers }: Plan): strin
     )
       continue;
     const word = /field|rink|court|diamond|pitch|gym|sheet|terrain/i.exec(headers[at] ?? "")?.[0];
-    if (!word && /^[ha]$/i.test(text)) continue;
+    if (!word && (/^[ha]$/i.test(text) || (parts.length > 0 && !NUMBERED_PLACE.test(text)))) continue;
     if (parts[0] && text.includes(parts[0])) parts.pop();
     if (word && /^#?(?:\d\d?[a-z]?|[a-z])$/i.test(text))
       parts.push(`${word[0]?.toUpperCase()}${word.slice(1).toLowerCase()} ${text}`);
@@ -94,12 +115,14 @@ export const nameIn = cachedPer(({ text }: Facts): string => {
   return kinds.at(-1) === "number" ? `${words.join(" ")} ${last}` : words.join(" ");
 });
 
-export function statusIn(line: Line, plan: Plan): Status | null {
+export function statusIn(line: Line, plan: Plan, slot: number): Status | null {
   const { text } = cellAt(line, plan.status);
   const isTicked =
     /^cancel/i.test(plan.headers[plan.status ?? -1] ?? "") && /^(?:y|yes|true|1|x)$/i.test(text);
   if (isTicked || /^(?:can|canc|cxl|cancel.*)$/i.test(text)) return "cancelled";
-  return line.find(({ status }) => status)?.status ?? null;
+  const isAnothers = (at: number): boolean =>
+    plan.slots.some((columns, index) => index !== slot && columns.includes(at));
+  return line.find(({ status }, at) => status && !isAnothers(at))?.status ?? null;
 }
 
 export function resultIn(line: Line, plan: Plan): string | null {

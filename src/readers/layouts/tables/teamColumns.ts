@@ -1,8 +1,8 @@
-import { type Line, oneLine } from "../cells/facts";
-import { looseSidesOf } from "../cells/phrases";
-import { bestOf, shareOf } from "../counting";
-import type { Entry } from "../entry";
-import { overlapOf, type Profile, wordsOfName } from "./profiles";
+import { type Line, oneLine, readCell, soleKindOf } from "../../cells/facts";
+import { looseSidesOf } from "../../cells/phrases";
+import { bestOf, shareOf, tally } from "../../counting";
+import type { Entry } from "../../entry";
+import { overlapOf, type Profile, recurOnBothSides, wordsOfName } from "../profiles";
 
 /** Where a row's games are. Each slot holds one: a pair of team columns, or a single column. */
 export type TeamColumns = {
@@ -10,6 +10,8 @@ export type TeamColumns = {
   /** What a single column's cells hold: a name, "A vs B", or "A - B". */
   form: "names" | "matchups" | "loose";
   basis: Entry["basis"];
+  /** Each column's header is the team whose opponents it lists. */
+  isByTeam?: boolean;
 };
 
 const inPairs = (columns: Profile[]): number[][] =>
@@ -54,12 +56,25 @@ function aroundConnectors(columns: Profile[]): TeamColumns | null {
 }
 
 function holdsLooseMatchups({ cells, role }: Profile): boolean {
-  const pairs = cells.map(({ text }) => looseSidesOf(oneLine(text))).filter((sides) => sides !== null);
-  const [left, right] = [0, 1].map((side) => new Set(pairs.map((sides) => wordsOfName(sides[side] ?? ""))));
-  return (
-    pairs.length > 0.6 * cells.length &&
-    (role === "matchup" || overlapOf(left ?? new Set(), right ?? new Set()) >= 0.25)
-  );
+  const pairs = cells.map(({ text }) => looseSidesOf(oneLine(text)));
+  return shareOf(pairs, Boolean) > 0.6 && (role === "matchup" || recurOnBothSides(pairs));
+}
+
+/** A club's list has a column of opponents under each of its teams. No name fills a column as one's own would. */
+function byTeamHeaders(open: Profile[]): TeamColumns | null {
+  const isOpponents = ({ header, role, names, places, vocabulary, cells }: Profile): boolean =>
+    role === null &&
+    /name|label/.test(soleKindOf(readCell(header)) ?? "") &&
+    names >= 0.8 &&
+    places < 0.5 &&
+    vocabulary.size >= Math.max(3, 0.3 * cells.length) &&
+    cells.every(({ matchup }) => matchup?.sides.length !== 2) &&
+    Math.max(...tally(cells).values()) <= Math.max(1, 0.3 * cells.length);
+  const teams = open.filter(isOpponents);
+  const [first, second] = teams;
+  if (!first || !second || (teams.length === 2 && overlapOf(first.vocabulary, second.vocabulary) > 0.7))
+    return null;
+  return { slots: teams.map(({ at }) => [at]), form: "names", basis: "columns", isByTeam: true };
 }
 
 /** The same teams turn up in both columns, but never in both on one row. */
@@ -121,6 +136,7 @@ export function teamColumnsOf(columns: Profile[], sample: Line[]): TeamColumns |
   const numbered = open.filter((column) => column.numbers > 0.8 && isCommon(column));
   return (
     byHeaders(columns) ??
+    byTeamHeaders(open) ??
     singles(repeatsItself ? titled.slice(0, 1) : matchups.sort((a, b) => a.at - b.at), "matchups") ??
     aroundConnectors(open) ??
     byRecurringNames(candidates, sample) ??

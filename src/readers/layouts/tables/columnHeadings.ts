@@ -1,6 +1,6 @@
-import { type Facts, type Line, oneLine } from "../cells/facts";
-import { countOf } from "../counting";
-import { roleOf } from "./headers";
+import { type Facts, type Line, oneLine } from "../../cells/facts";
+import { countOf } from "../../counting";
+import { roleOf } from "../headers";
 import type { Plan } from "./plan";
 
 /** What the top of a column of games says about all of them. */

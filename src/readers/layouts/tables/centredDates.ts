@@ -1,6 +1,6 @@
-import { BLANK, type Line } from "../cells/facts";
-import { shareOf } from "../counting";
-import type { Place } from "./place";
+import { BLANK, type Line } from "../../cells/facts";
+import { shareOf } from "../../counting";
+import type { Above } from "../above";
 import type { Plan } from "./plan";
 import { cellAt } from "./rowValues";
 
@@ -11,9 +11,9 @@ const startOf = (line: Line, plan: Plan): number | null =>
  * A printed cell that spans a day's rows has its date in the middle of them. A day's times run upwards, so the
  * days can be told apart without the dates. If each then has one date, and often not on top, it is moved there.
  */
-export function withDatesOnTop(lines: Line[], plan: Plan, place: Place): Line[] {
+export function withDatesOnTop(lines: Line[], plan: Plan, above: Above): Line[] {
   const column = plan.date;
-  if (column === undefined || plan.filled.date > 0.75 || place.fromPicture) return lines;
+  if (column === undefined || plan.filled.date > 0.75 || above.fromPicture) return lines;
   const days: { top: number; dates: number[] }[] = [];
   let last = Infinity;
   for (const [index, line] of lines.entries()) {
@@ -35,7 +35,8 @@ export function withDatesOnTop(lines: Line[], plan: Plan, place: Place): Line[] 
 
   const moved = [...lines];
   const put = (index: number, cell = BLANK): void => {
-    moved[index] = Object.assign([...(moved[index] ?? [])], { [column]: cell });
+    const line = moved[index] ?? [];
+    moved[index] = Array.from({ length: Math.max(line.length, column + 1) }, (_, at) => (at === column ? cell : cellAt(line, at)));
   };
   for (const { top, dates } of days) {
     const [first] = dates;
