@@ -36,7 +36,9 @@ export function withDatesOnTop(lines: Line[], plan: Plan, above: Above): Line[] 
   const moved = [...lines];
   const put = (index: number, cell = BLANK): void => {
     const line = moved[index] ?? [];
-    moved[index] = Array.from({ length: Math.max(line.length, column + 1) }, (_, at) => (at === column ? cell : cellAt(line, at)));
+    moved[index] = Array.from({ length: Math.max(line.length, column + 1) }, (_, at) =>
+      at === column ? cell : cellAt(line, at),
+    );
   };
   for (const { top, dates } of days) {
     const [first] = dates;

@@ -174,7 +174,11 @@ export function planOf(lines: Line[], header: Line | null): Plan | null {
         .map((column) => [column.at, oneLine(column.header)]),
     ),
     width: commonest(sample.filter((line) => date && line[date.at]?.date).map((line) => line.length)) ?? 0,
-    hasVenuesInSlots: columns.some(({ at, cells }) => taken.has(at) && cells.some(({ matchup, phrases }) => matchup && phrases.some(({ kind }) => kind === "place"))),
+    hasVenuesInSlots: columns.some(
+      ({ at, cells }) =>
+        taken.has(at) &&
+        cells.some(({ matchup, phrases }) => matchup && phrases.some(({ kind }) => kind === "place")),
+    ),
     hasLocalStamps: printsStampsAgain(sample, date, columns),
     filled: {
       date: shareOf(

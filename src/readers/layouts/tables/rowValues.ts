@@ -5,7 +5,7 @@ import { DAY, utcDay } from "@/lib/time";
 import { BLANK, type Facts, type Line, oneLine, readCell, soleKindOf, type Status } from "../../cells/facts";
 import { kindOfPhrase, trimmed } from "../../cells/phrases";
 import { isUndecided, NUMBERED_PLACE } from "../../cells/words";
-import { monthIn, type Above } from "../above";
+import { type Above, monthIn } from "../above";
 import { saysUtc } from "../headers";
 import type { Plan } from "./plan";
 
