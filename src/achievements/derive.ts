@@ -17,7 +17,7 @@ import {
   streaksOf,
   type StreakTest,
   teamsIn,
-  valuesIn,
+  leastValuesIn,
   wonOutright,
 } from "@/stats";
 
@@ -42,7 +42,7 @@ const SHORTEST_STREAK = 3;
 function newHighs(stat: Stat, games: LoggedGames): (Step & { beaten: number })[] {
   const steps: (Step & { beaten: number })[] = [];
   let best: number | null = null;
-  valuesIn(stat, games).forEach((value, index) => {
+  leastValuesIn(stat, games).forEach((value, index) => {
     if (value === null || (best !== null && value <= best)) return;
     if (best !== null && value > 0) steps.push({ value, beaten: best, logged: games[index] as LoggedGame });
     best = value;

@@ -1,5 +1,5 @@
 import type { GameLog, GameResult } from "@/records";
-import { bestGames, type Career, type LoggedGame, valueIn } from "@/stats";
+import { bestGames, type Career, type LoggedGame, leastIn } from "@/stats";
 
 const RESULT_RANKS: Record<GameResult, number> = { W: 3, T: 2, L: 1, forfeitW: 0, forfeitL: 0 };
 
@@ -20,7 +20,7 @@ export function bestGameOf({ role, games }: Career): LoggedGame | null {
   const [top] = games
     .map((logged) => ({
       logged,
-      showing: bests.reduce((sum, { stat, best }) => sum + (valueIn(stat, logged) ?? 0) / best, 0),
+      showing: bests.reduce((sum, { stat, best }) => sum + (leastIn(stat, logged) ?? 0) / best, 0),
       result: logged.log.result ? RESULT_RANKS[logged.log.result] : 0,
       margin: marginOf(logged.log),
     }))

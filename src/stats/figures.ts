@@ -11,6 +11,8 @@ export type Figure = {
   value: number | null;
   /** The games that have the stat, or all the inputs of the rate. */
   recorded: number;
+  /** Further games that add a part to a total, as goals do to points when assists are blank. */
+  partial: number;
   /** A stat's average over the games recorded. */
   perGame: number | null;
 };
@@ -26,6 +28,16 @@ export const valueIn = (measure: Measure, played: Played): number | null =>
 /** Each game's value, in the order of the games. */
 export const valuesIn = (measure: Measure, games: readonly Played[]): readonly (number | null)[] =>
   columns(games)(measure);
+
+/** What a game is known to add to a stat: its value, or else the parts of it that were entered. */
+export const leastIn = (stat: Stat, played: Played): number | null =>
+  statValue(stat, played) ?? stat.knownPart?.(played) ?? null;
+
+/** `leastIn` for each game. */
+export function leastValuesIn(stat: Stat, games: readonly Played[]): readonly (number | null)[] {
+  const values = valuesIn(stat, games);
+  return stat.knownPart ? games.map((played, index) => values[index] ?? leastIn(stat, played)) : values;
+}
 
 /** A game with no at-bats has no average of its own, and still counts towards the career's. */
 export const countsTowards = (measure: Measure, played: Played): boolean =>
@@ -45,24 +57,29 @@ export const bestAmong = (
     null,
   );
 
-function statFigure(stat: Stat, games: readonly Played[]): Figure {
-  const values = valuesIn(stat, games);
-  let [total, recorded] = [0, 0];
+function tally(values: readonly (number | null)[]): { total: number; count: number } {
+  let [total, count] = [0, 0];
   for (const value of values) {
     if (value === null) continue;
     total += value;
-    recorded++;
+    count++;
   }
-  if (recorded === 0) return { measure: stat, value: null, recorded, perGame: null };
-  const perGame = total / recorded;
-  const value =
-    stat.aggregate === "sum" ? total : stat.aggregate === "avg" ? perGame : bestAmong(stat, values);
-  return { measure: stat, value, recorded, perGame };
+  return { total, count };
+}
+
+function statFigure(stat: Stat, games: readonly Played[]): Figure {
+  const values = valuesIn(stat, games);
+  const whole = tally(values);
+  const all = stat.knownPart ? tally(leastValuesIn(stat, games)) : whole;
+  const perGame = whole.count > 0 ? whole.total / whole.count : null;
+  const total = all.count > 0 ? all.total : null;
+  const value = stat.aggregate === "sum" ? total : stat.aggregate === "avg" ? perGame : bestAmong(stat, values);
+  return { measure: stat, value, recorded: whole.count, partial: all.count - whole.count, perGame };
 }
 
 const figures = cachedPer((games: readonly Played[]) =>
   cachedPer((measure: Measure): Figure =>
-    isRate(measure) ? { measure, ...rateOver(measure, games), perGame: null } : statFigure(measure, games),
+    isRate(measure) ? { measure, ...rateOver(measure, games), partial: 0, perGame: null } : statFigure(measure, games),
   ),
 );
 
@@ -75,7 +92,7 @@ export function bestGames<Game extends Played>(
   games: readonly Game[],
   direction: Measure["direction"] = measure.direction,
 ): { value: number; games: Game[] } | null {
-  const values = valuesIn(measure, games);
+  const values = isRate(measure) || direction === "lower" ? valuesIn(measure, games) : leastValuesIn(measure, games);
   const value = bestAmong({ direction }, values);
   return value === null ? null : { value, games: games.filter((_, index) => values[index] === value) };
 }

@@ -1,4 +1,4 @@
-import { type Played, type Role, rolesOf, type Stat } from "@/sports";
+import { type Played, type Role, rolesOf, type Stat, WIN_RATE } from "@/sports";
 
 import { type Figure, figureOf, type Measure } from "./figures";
 import type { LoggedGame } from "./loggedGames";
@@ -12,9 +12,10 @@ const isPlainAverage = ({ key }: Measure): boolean => key.endsWith("PerGame");
 
 /** In the order that players quote them. Rates lead where the first is more than an average, as for a goalie. */
 function headlineMeasures({ rates, main, derived, further }: Role): Set<Measure> {
-  const ratesLead = rates[0] && !isPlainAverage(rates[0]);
+  const own = rates.filter(({ key }) => key !== WIN_RATE.key);
+  const ratesLead = own[0] && !isPlainAverage(own[0]);
   return new Set([
-    ...(ratesLead ? rates.slice(0, LEADING_RATES) : []),
+    ...(ratesLead ? own.slice(0, LEADING_RATES) : []),
     ...main.filter(isGood),
     ...derived.filter(isGood),
     ...main,
@@ -27,6 +28,12 @@ export const headlineFigures = (role: Role, games: readonly Played[]): Figure[] 
   [...headlineMeasures(role)]
     .map((measure) => figureOf(measure, games))
     .filter(({ measure, value }) => value !== null || role.main.some((stat) => stat === measure));
+
+/** What has something to chart: the first good main stat, the headline figures, then the other rates. */
+export const chartedMeasures = (role: Role, games: readonly Played[]): Measure[] =>
+  [...new Set([...role.main.filter(isGood).slice(0, 1), ...headlineMeasures(role), ...role.rates.filter((rate) => !isPlainAverage(rate))])].filter(
+    (measure) => figureOf(measure, games).value !== null,
+  );
 
 /** The first few headline figures that have a value. */
 export function knownHeadlines(role: Role, games: readonly Played[], count: number): Figure[] {
@@ -42,17 +49,17 @@ export function knownHeadlines(role: Role, games: readonly Played[], count: numb
 const A_LINE = 3;
 
 /**
- * What is worth telling of one game: its main stats and the first derived one, then anything further that went
+ * What is worth telling of one game: its main stats and their sum, then anything further that went
  * well. Zeros only fill up a short line.
  */
 export function gameFigures(logged: LoggedGame): Figure[] {
   const roles = rolesOf(logged.sport, logged.team, logged.log.roles);
   const known = (stats: Stat[]): Figure[] =>
-    [...new Set(stats)].map((stat) => figureOf(stat, [logged])).filter(({ value }) => value !== null);
+    [...new Set(stats)].map((stat) => figureOf(stat, [logged])).filter(({ recorded }) => recorded > 0);
   const main = known(roles.flatMap((role) => role.main));
   const extras = known(
     roles.flatMap(({ derived, further }) => [
-      ...(logged.sport.setNoun ? [] : derived.slice(0, 1)),
+      ...derived.filter(({ knownPart }) => knownPart),
       ...further.filter(isGood),
     ]),
   );

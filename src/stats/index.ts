@@ -10,6 +10,8 @@ export {
   type Measure,
   valueIn,
   valuesIn,
+  leastIn,
+  leastValuesIn,
 } from "./figures";
 export {
   gamesOfSeason,

@@ -1,6 +1,6 @@
 import type { Role, Stat } from "@/sports";
 
-import { valuesIn } from "./figures";
+import { leastValuesIn } from "./figures";
 import type { LoggedGame, LoggedGames } from "./loggedGames";
 
 const STAT_TARGETS = [10, 25, 50, 100, 250, 500];
@@ -36,7 +36,7 @@ export function milestonesOf(
   games: LoggedGames,
   targets: readonly number[] = stat === GAMES_PLAYED ? GAME_TARGETS : STAT_TARGETS,
 ): Milestones {
-  const values = valuesIn(stat, games);
+  const values = leastValuesIn(stat, games);
   const reached: Milestones["reached"][number][] = [];
   let total = 0;
   let next = targets[0];

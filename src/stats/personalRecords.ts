@@ -10,6 +10,6 @@ type PersonalRecord = { stat: Stat; value: number; games: LoggedGame[] };
 export const personalRecords = (role: Role, games: LoggedGames): PersonalRecord[] =>
   role.stats.flatMap((stat) => {
     const best = stat.direction === "higher" ? bestGames(stat, games) : null;
-    const toBeat = stat.type === "bool" || role.derived.includes(stat) ? 1 : 0;
+    const toBeat = stat.type === "bool" || stat.feat ? 1 : 0;
     return best && best.value > toBeat ? { stat, ...best } : [];
   });

@@ -1,6 +1,7 @@
 import { plural } from "@/lib/text";
 import { type Role, statValue } from "@/sports";
 
+import { leastIn } from "./figures";
 import type { LoggedGame, LoggedGames } from "./loggedGames";
 
 export type Streak = {
@@ -45,12 +46,13 @@ export function streaksOf(games: LoggedGames, test: StreakTest): Streaks {
 /** A tie ends a win streak, and so does a forfeit of either kind. Win streaks run over one team's games. */
 export const wonOutright: StreakTest = ({ log }) => (log.result ? log.result === "W" : null);
 
-/** Scoring streaks run over the games of one sport and role. */
+/** Scoring streaks run over the games of one sport and role. A goal is a point even when assists are blank. */
 export const scoredAtLeast =
   ({ stat, atLeast }: Role["scoring"][number]): StreakTest =>
   (logged) => {
     const value = statValue(stat, logged);
-    return value === null ? null : value >= atLeast;
+    if (value !== null) return value >= atLeast;
+    return (leastIn(stat, logged) ?? 0) >= atLeast || null;
   };
 
 /** "5 games, 1 not recorded". */

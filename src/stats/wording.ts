@@ -3,7 +3,7 @@ import { capitalize, plural } from "@/lib/text";
 import type { Formats } from "@/lib/time";
 import { formatRate, formatStat, formatTotal, type Rate, type Sport, statPhrase } from "@/sports";
 
-import { type Figure, isRate, type Measure } from "./figures";
+import { type Figure, isRate, leastIn, type Measure, valueIn } from "./figures";
 import { type LoggedGame, type LoggedGames, teamsIn } from "./loggedGames";
 
 /** A figure over several games: 12, .357, 140.1. A yes/no stat gives a count, a share or a yes. */
@@ -17,6 +17,13 @@ export function figureText({ measure, value }: Pick<Figure, "measure" | "value">
 /** One game's value. */
 export const valueText = (measure: Measure, value: number | null): string =>
   isRate(measure) ? formatRate(measure, value) : formatStat(measure, value);
+
+/** The same for a game in a list, where one that is known in part reads "2+". */
+export function gameValueText(measure: Measure, logged: LoggedGame): string {
+  const value = valueIn(measure, logged);
+  const least = value === null && !isRate(measure) ? leastIn(measure, logged) : null;
+  return least ? `${valueText(measure, least)}+` : valueText(measure, value);
+}
 
 /** A stat's average: 1.50, 58:20, 5.2 innings. */
 export function perGameText({ measure, perGame }: Figure): string {
@@ -32,24 +39,29 @@ export const gameNoun = (sport?: Sport): [one: string, many: string] =>
 
 /** What stands beside a stat's figure: "1.50 a game", "on average" or "at best". */
 export function figureNote(figure: Figure, sport: Sport): string | null {
-  const { measure, value } = figure;
-  if (isRate(measure) || value === null) return null;
+  const { measure, perGame } = figure;
+  if (isRate(measure) || perGame === null) return null;
   if (measure.aggregate === "sum") return `${perGameText(figure)} a ${gameNoun(sport)[0]}`;
   return measure.aggregate === "avg" ? "on average" : "at best";
 }
 
-/** "8 games recorded". */
-export const recordedText = ({ recorded }: Pick<Figure, "recorded">, sport?: Sport): string =>
-  `${plural(recorded, ...gameNoun(sport))} recorded`;
+/** "8 games recorded", "8 games recorded, 2 in part". */
+export const recordedText = ({ recorded, partial }: Figure, sport?: Sport): string =>
+  `${plural(recorded, ...gameNoun(sport))} recorded${partial > 0 ? `, ${partial} in part` : ""}`;
 
 /** The formula that was used for these games, or each of them where their teams keep different stats. */
 export const formulaText = (rate: Rate, games: LoggedGames): string =>
   [...new Set(teamsIn(games).map(({ untrackedStats }) => rate.formula(untrackedStats)))].join(", or ");
 
-/** "12 goals", ".357 AVG". */
+const hasInitials = ({ abbr }: Rate): boolean => /^[A-Z]+$/.test(abbr);
+
+/** "12 goals", ".357 AVG", "58.5% game win rate". */
 export function figurePhrase(figure: Figure): string {
   const { measure, value } = figure;
-  if (isRate(measure)) return `${figureText(figure)} ${measure.abbr}`;
+  if (isRate(measure)) {
+    const name = measure.display === "percent" ? measure.label.replace("%", "rate") : measure.label;
+    return `${figureText(figure)} ${measure.display === "average" || hasInitials(measure) ? measure.abbr : name.toLowerCase()}`;
+  }
   return measure.aggregate === "sum" && value !== null
     ? statPhrase(measure, value)
     : `${measure.label} ${figureText(figure)}`;
@@ -80,9 +92,9 @@ export function datesText(games: LoggedGames, formats: Formats): string {
 
 const LONGEST_LABEL = 12;
 
-/** A rate with a long name goes by its letters. */
+/** A rate with a long name goes by its initials, such as ERA. */
 export const shortLabel = (measure: Measure): string =>
-  isRate(measure) && measure.label.length > LONGEST_LABEL ? measure.abbr : measure.label;
+  isRate(measure) && hasInitials(measure) && measure.label.length > LONGEST_LABEL ? measure.abbr : measure.label;
 
 /** What stands under a figure: "Goal" under 1, "Goals" under 2. */
 export const figureCaption = ({ measure, value }: Figure): string =>

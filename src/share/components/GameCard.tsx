@@ -1,10 +1,12 @@
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { dayOf, RESULTS, scoreOf } from "@/games";
 import { useFormats } from "@/lib/hooks";
 import { dotted } from "@/lib/text";
-import { setScores } from "@/logs";
+import { featsOf, setScores } from "@/logs";
+import { rolesOf } from "@/sports";
 import { gameFigures, type LoggedGame } from "@/stats";
 
 import { CardCrest, CardFigures, CardText } from "./cardParts";
@@ -21,10 +23,21 @@ function Side({ name, color }: { name: string; color?: string }): ReactElement {
   );
 }
 
+function Ribbon({ label, gold = false }: { label: string; gold?: boolean }): ReactElement {
+  return (
+    <View className={clsx("max-w-full rounded-full px-4 py-1.5", gold ? "bg-gold-fill" : "bg-white")}>
+      <CardText variant="label" tone="on-gold">
+        {label}
+      </CardText>
+    </View>
+  );
+}
+
 /** A game's score and stat line. Notes, the venue and the partner's name stay private. */
 export function GameCard({ logged }: { logged: LoggedGame }): ReactElement {
   const formats = useFormats();
   const { game, log, team, sport } = logged;
+  const feats = rolesOf(sport, team, log.roles).flatMap((role) => featsOf(role, logged));
   const score = scoreOf(log) ?? "vs";
   return (
     <ShareCard team={team} heading={formats.day(dayOf(game), "withYear")}>
@@ -37,13 +50,14 @@ export function GameCard({ logged }: { logged: LoggedGame }): ReactElement {
         </View>
         <Side name={game.opponent} />
       </View>
-      {log.result && (
-        <View className="self-center rounded-full bg-gold-fill px-4 py-1.5">
-          <CardText variant="label" tone="on-gold">
-            {dotted(RESULTS[log.result].name, log.decidedIn && sport.deciders[log.decidedIn])}
-          </CardText>
-        </View>
-      )}
+      <View className="flex-row flex-wrap justify-center gap-2">
+        {log.result && (
+          <Ribbon label={dotted(RESULTS[log.result].name, log.decidedIn && sport.deciders[log.decidedIn])} />
+        )}
+        {feats.map((feat) => (
+          <Ribbon key={feat} label={feat} gold />
+        ))}
+      </View>
       {log.sets.length > 0 && <CardText variant="heading">{setScores(log)}</CardText>}
       <CardFigures figures={gameFigures(logged)} />
     </ShareCard>

@@ -52,7 +52,7 @@ export function OverviewTab({ scope, seasons }: Props): ReactElement {
             onPress={() => openGames(selectionOf(scope, "All games"))}
           />
           <FigureTiles scope={scope} figures={tiles} />
-          <Trends scope={scope} figures={headline} seasons={seasons} />
+          <Trends scope={scope} seasons={seasons} />
           {nearest && !scope.season && (
             <Rows>
               <MilestoneProgress brief career={career} milestones={nearest} />

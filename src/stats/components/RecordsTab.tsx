@@ -63,7 +63,7 @@ export function RecordsTab({ scope }: { scope: Scope }): ReactElement {
       label={label}
       items={kinds.flatMap((kind) => {
         const streak = kind[which];
-        return streak ? { kind, streak } : [];
+        return streak ? { kind, streak, running: !scope.season && streak === kind.current } : [];
       })}
       whenEmpty={whenEmpty}
       renderRow={(row) => (

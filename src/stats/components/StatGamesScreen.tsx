@@ -8,11 +8,11 @@ import type { Game } from "@/records";
 import { useTables } from "@/records/hooks";
 import type { Sport } from "@/sports";
 
-import { countsTowards, figureOf, isRate, type Measure, valueIn } from "../figures";
+import { countsTowards, figureOf, isRate, type Measure } from "../figures";
 import { knownHeadlines } from "../headline";
 import { loggedAmong, type LoggedGames } from "../loggedGames";
 import { select, type Selection } from "../selection";
-import { figureNote, figureText, formulaText, outcomeText, recordedText, valueText } from "../wording";
+import { figureNote, figureText, formulaText, outcomeText, recordedText, gameValueText } from "../wording";
 import { RowFigure } from "./FigureRow";
 import { FigureTiles } from "./FigureTiles";
 import { RecordCard } from "./RecordCard";
@@ -44,7 +44,7 @@ function MeasuredGameLine({ game, measure }: { game: Game; measure: Measure }): 
     <GameLine
       game={game}
       detail={logged && dotted(outcomeText(logged), logged.team.name)}
-      trailing={logged && <RowFigure figure={valueText(measure, valueIn(measure, logged))} />}
+      trailing={logged && <RowFigure figure={gameValueText(measure, logged)} />}
     />
   );
 }

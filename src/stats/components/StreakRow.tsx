@@ -11,18 +11,18 @@ import { type Streak, streakText } from "../streaks";
 import { datesText } from "../wording";
 import { FigureRow } from "./FigureRow";
 
-type Props = { kind: StreakKind; streak: Streak; career?: Career };
+type Props = { kind: StreakKind; streak: Streak; career?: Career; running?: boolean };
 
-export function StreakRow({ kind, streak, career }: Props): ReactElement {
+export function StreakRow({ kind, streak, career, running = false }: Props): ReactElement {
   const formats = useFormats();
   const openGames = useOpenGames();
-  const isAlive = streak === kind.current;
+  const hasGaps = streak.games.length > streak.length;
   return (
     <FigureRow
-      icon={isAlive ? "flame" : "flame-outline"}
-      tint={isAlive ? "gold" : "brand"}
+      icon={running ? "flame" : "flame-outline"}
+      tint={running ? "gold" : "brand"}
       title={dotted(kind.name, kind.team?.name)}
-      detail={`${streakText(streak)}\n${datesText(streak.games, formats)}`}
+      detail={(hasGaps ? `${streakText(streak)}\n` : "") + datesText(streak.games, formats)}
       figure={String(streak.length)}
       onPress={() => openGames(streakSelection(kind, streak, career))}
     />

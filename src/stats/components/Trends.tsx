@@ -6,26 +6,26 @@ import { dayOf } from "@/games";
 import { useFormats } from "@/lib/hooks";
 
 import { barsByGame, barsBySeason } from "../charts";
-import { type Figure, isRate } from "../figures";
 import type { Group } from "../groups";
+import { chartedMeasures } from "../headline";
+import { gameNoun } from "../wording";
 import { useOpenGames } from "../hooks";
 import type { Scope } from "../scope";
 import { selectionOf } from "../selection";
 import { ChartCard } from "./ChartCard";
 
-type Props = { scope: Scope; figures: readonly Figure[]; seasons: readonly Group[] };
+type Props = { scope: Scope; seasons: readonly Group[] };
 
 /** With no more bars than this, each has room for its date. */
 const DATED_BARS = 4;
 
-/** Charts by game and by season, of whichever of the figures is chosen. */
-export function Trends({ scope, figures, seasons }: Props): ReactElement | null {
+/** Charts by game and by season, of whichever figure is chosen. */
+export function Trends({ scope, seasons }: Props): ReactElement | null {
   const formats = useFormats();
   const openGames = useOpenGames();
   const [chosenKey, setChosenKey] = useState<string>();
-  const measures = figures.flatMap(({ measure, value }) => (value === null ? [] : measure));
-  const measure =
-    measures.find(({ key }) => key === chosenKey) ?? measures.find((one) => !isRate(one)) ?? measures[0];
+  const measures = chartedMeasures(scope.career.role, scope.games);
+  const measure = measures.find(({ key }) => key === chosenKey) ?? measures[0];
   if (!measure) return null;
 
   const byGame = barsByGame(measure, scope.games);
@@ -35,7 +35,7 @@ export function Trends({ scope, figures, seasons }: Props): ReactElement | null 
   return (
     <View className="gap-3">
       <ChartCard
-        title={`${measure.label} by game`}
+        title={`${measure.label} by ${gameNoun(scope.career.sport)[0]}`}
         bars={isDated ? byGame.map((bar, index) => ({ ...bar, label: dates[index] })) : byGame}
         ends={isDated ? [] : [...dates.slice(0, 1), ...dates.slice(-1)]}
         onPress={open}
