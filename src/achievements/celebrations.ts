@@ -26,8 +26,12 @@ function sportsLogged(before: Tables, after: Tables): Set<string> {
 function newlyAchieved(before: Tables, after: Tables): Achievement[] {
   const sportIds = sportsLogged(before, after);
   const earlier = standing(before, sportIds);
+  const rose = ({ series, value }: Achievement): boolean => value > (earlier.get(series)?.value ?? 0);
+  // A change to an earlier game can turn an old best into a record, which is no news.
+  const isOldRecord = ({ kind, logged: { log } }: Achievement): boolean =>
+    kind === "record" && before.log.get(log.id) === log;
   return [...standing(after, sportIds).values()].filter(
-    (one) => one.value > (earlier.get(one.series)?.value ?? 0) && !after.seenAchievement.has(idOf(one)),
+    (one) => rose(one) && !isOldRecord(one) && !after.seenAchievement.has(idOf(one)),
   );
 }
 

@@ -7,6 +7,7 @@ import {
   countedStats,
   gameNoun,
   GAMES_PLAYED,
+  leastValuesIn,
   LOG_TABLES,
   type LoggedGame,
   type LoggedGames,
@@ -17,7 +18,6 @@ import {
   streaksOf,
   type StreakTest,
   teamsIn,
-  leastValuesIn,
   wonOutright,
 } from "@/stats";
 

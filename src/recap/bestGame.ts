@@ -1,5 +1,5 @@
 import type { GameLog, GameResult } from "@/records";
-import { bestGames, type Career, type LoggedGame, leastIn } from "@/stats";
+import { bestGames, type Career, leastIn, type LoggedGame } from "@/stats";
 
 const RESULT_RANKS: Record<GameResult, number> = { W: 3, T: 2, L: 1, forfeitW: 0, forfeitL: 0 };
 

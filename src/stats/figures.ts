@@ -73,13 +73,16 @@ function statFigure(stat: Stat, games: readonly Played[]): Figure {
   const all = stat.knownPart ? tally(leastValuesIn(stat, games)) : whole;
   const perGame = whole.count > 0 ? whole.total / whole.count : null;
   const total = all.count > 0 ? all.total : null;
-  const value = stat.aggregate === "sum" ? total : stat.aggregate === "avg" ? perGame : bestAmong(stat, values);
+  const value =
+    stat.aggregate === "sum" ? total : stat.aggregate === "avg" ? perGame : bestAmong(stat, values);
   return { measure: stat, value, recorded: whole.count, partial: all.count - whole.count, perGame };
 }
 
 const figures = cachedPer((games: readonly Played[]) =>
   cachedPer((measure: Measure): Figure =>
-    isRate(measure) ? { measure, ...rateOver(measure, games), partial: 0, perGame: null } : statFigure(measure, games),
+    isRate(measure)
+      ? { measure, ...rateOver(measure, games), partial: 0, perGame: null }
+      : statFigure(measure, games),
   ),
 );
 
@@ -92,7 +95,8 @@ export function bestGames<Game extends Played>(
   games: readonly Game[],
   direction: Measure["direction"] = measure.direction,
 ): { value: number; games: Game[] } | null {
-  const values = isRate(measure) || direction === "lower" ? valuesIn(measure, games) : leastValuesIn(measure, games);
+  const values =
+    isRate(measure) || direction === "lower" ? valuesIn(measure, games) : leastValuesIn(measure, games);
   const value = bestAmong({ direction }, values);
   return value === null ? null : { value, games: games.filter((_, index) => values[index] === value) };
 }

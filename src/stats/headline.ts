@@ -31,9 +31,13 @@ export const headlineFigures = (role: Role, games: readonly Played[]): Figure[] 
 
 /** What has something to chart: the first good main stat, the headline figures, then the other rates. */
 export const chartedMeasures = (role: Role, games: readonly Played[]): Measure[] =>
-  [...new Set([...role.main.filter(isGood).slice(0, 1), ...headlineMeasures(role), ...role.rates.filter((rate) => !isPlainAverage(rate))])].filter(
-    (measure) => figureOf(measure, games).value !== null,
-  );
+  [
+    ...new Set([
+      ...role.main.filter(isGood).slice(0, 1),
+      ...headlineMeasures(role),
+      ...role.rates.filter((rate) => !isPlainAverage(rate)),
+    ]),
+  ].filter((measure) => figureOf(measure, games).value !== null);
 
 /** The first few headline figures that have a value. */
 export function knownHeadlines(role: Role, games: readonly Played[], count: number): Figure[] {

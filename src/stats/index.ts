@@ -7,11 +7,11 @@ export {
   figureOf,
   isBetter,
   isRate,
+  leastIn,
+  leastValuesIn,
   type Measure,
   valueIn,
   valuesIn,
-  leastIn,
-  leastValuesIn,
 } from "./figures";
 export {
   gamesOfSeason,

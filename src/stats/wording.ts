@@ -94,7 +94,9 @@ const LONGEST_LABEL = 12;
 
 /** A rate with a long name goes by its initials, such as ERA. */
 export const shortLabel = (measure: Measure): string =>
-  isRate(measure) && hasInitials(measure) && measure.label.length > LONGEST_LABEL ? measure.abbr : measure.label;
+  isRate(measure) && hasInitials(measure) && measure.label.length > LONGEST_LABEL
+    ? measure.abbr
+    : measure.label;
 
 /** What stands under a figure: "Goal" under 1, "Goals" under 2. */
 export const figureCaption = ({ measure, value }: Figure): string =>

@@ -5,13 +5,19 @@ import { markAllCelebrated, together, watchAchievements } from "../celebrations"
 import { achievementsOfSport } from "../derive";
 
 /** Without points, which rise with every goal. */
-const titlesOf = (achievements) => achievements.map(({ title }) => title).filter((title) => !/point/.test(title));
-const achieved = (logs, kind) => achievementsOfSport(history(logs), "ice-hockey").filter((one) => one.kind === kind);
+const titlesOf = (achievements) =>
+  achievements.map(({ title }) => title).filter((title) => !/point/.test(title));
+const achieved = (logs, kind) =>
+  achievementsOfSport(history(logs), "ice-hockey").filter((one) => one.kind === kind);
 
 describe("achievements", () => {
   test("a record must beat an earlier value", () => {
     expect(titlesOf(achieved(withGoals(null, 2, 2, 1), "record"))).toEqual([]);
-    expect(titlesOf(achieved(withGoals(0, 1, 3), "record"))).toEqual(["First goal", "3 goals in a game", "First hat trick"]);
+    expect(titlesOf(achieved(withGoals(0, 1, 3), "record"))).toEqual([
+      "First goal",
+      "3 goals in a game",
+      "First hat trick",
+    ]);
   });
 
   test.each([

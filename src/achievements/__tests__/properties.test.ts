@@ -1,7 +1,18 @@
 import fc from "fast-check";
 
 import { BUILT_IN_SPORTS, enteredStats } from "@/sports";
-import { bestGames, careersOf, figureOf, groupGames, milestonesOf, scoredAtLeast, scoringStreaksIn, streaksOf, winLossOf, winStreaksIn } from "@/stats";
+import {
+  bestGames,
+  careersOf,
+  figureOf,
+  groupGames,
+  milestonesOf,
+  scoredAtLeast,
+  scoringStreaksIn,
+  streaksOf,
+  winLossOf,
+  winStreaksIn,
+} from "@/stats";
 import { after, history, putWeek } from "@/stats/__tests__/history";
 
 import { achievementsOfSport } from "../derive";
@@ -14,7 +25,10 @@ const logOf = (sport) =>
   fc.record({
     ourScore: count,
     theirScore: count,
-    roles: fc.subarray(sport.roles.map(({ id }) => id), { minLength: 1, maxLength: sport.combinesRoles ? 2 : 1 }),
+    roles: fc.subarray(
+      sport.roles.map(({ id }) => id),
+      { minLength: 1, maxLength: sport.combinesRoles ? 2 : 1 },
+    ),
     stats: fc.record(Object.fromEntries(enteredStats(sport).map(({ key }) => [key, count]))),
     sets: fc.array(fc.record({ our: fc.nat(11), their: fc.nat(11) }), { maxLength: sport.setNoun ? 3 : 0 }),
     game: fc.record({
@@ -46,12 +60,18 @@ const everything = (tables, sport) => ({
     return {
       id,
       record: winLossOf(games),
-      figures: [...role.stats, ...role.rates].map((measure) => [figureOf(measure, games), bestOf(measure, games)]),
+      figures: [...role.stats, ...role.rates].map((measure) => [
+        figureOf(measure, games),
+        bestOf(measure, games),
+      ]),
       streaks: [...winStreaksIn(tables, career), ...scoringStreaksIn({ career, games })].map(lengths),
       opponents: groupGames(tables, games, "opponent").map((group) => [group.name, winLossOf(group.games)]),
     };
   }),
-  achievements: achievementsOfSport(tables, sport.id).map(({ logged, ...rest }) => ({ ...rest, gameId: logged.game.id })),
+  achievements: achievementsOfSport(tables, sport.id).map(({ logged, ...rest }) => ({
+    ...rest,
+    gameId: logged.game.id,
+  })),
 });
 
 test("a game with a blank stat changes none of that stat's figures", () =>
@@ -78,9 +98,12 @@ test("a game with a blank stat changes none of that stat's figures", () =>
 test("the order of logging changes no result", () =>
   holds(
     fc.property(players, fc.infiniteStream(fc.nat()), ({ sport, logs }, draws) => {
-      const shuffled = logs.map((log, week) => ({ log, week, draw: draws.next().value })).sort((a, b) => a.draw - b.draw);
+      const shuffled = logs
+        .map((log, week) => ({ log, week, draw: draws.next().value }))
+        .sort((a, b) => a.draw - b.draw);
       const oneByOne = shuffled.reduce(
-        (tables, { log, week }, loggedAt) => after(tables, (draft) => putWeek(draft, week, { ...log, loggedAt })),
+        (tables, { log, week }, loggedAt) =>
+          after(tables, (draft) => putWeek(draft, week, { ...log, loggedAt })),
         played(sport, []),
       );
       expect(everything(oneByOne, sport)).toEqual(everything(played(sport, logs), sport));

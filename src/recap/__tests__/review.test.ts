@@ -26,7 +26,11 @@ const LOGS = [
 test("a season's best game and streaks come from its own games", () => {
   const { bestGame, longestStreaks } = review(LOGS, "winter");
   expect(bestGame.game.id).toBe("g4");
-  expect(longestStreaks.map(({ kind, streak }) => `${kind.name}: ${streak.length}`)).toEqual(["Win streak: 2", "Goal streak: 3", "Point streak: 3"]);
+  expect(longestStreaks.map(({ kind, streak }) => `${kind.name}: ${streak.length}`)).toEqual([
+    "Win streak: 2",
+    "Goal streak: 3",
+    "Point streak: 3",
+  ]);
 });
 
 test("it is compared a game with the last season that was played, and unknown is not judged", () => {
@@ -50,7 +54,10 @@ test("a lower goals-against average is better", () => {
 });
 
 test("with no stats the best game is the widest win, and never a forfeit", () => {
-  const scores = [{ ourScore: 2, theirScore: 1 }, { ourScore: 6, theirScore: 1 }];
+  const scores = [
+    { ourScore: 2, theirScore: 1 },
+    { ourScore: 6, theirScore: 1 },
+  ];
   expect(review(scores, "fall").bestGame.game.id).toBe("g1");
   expect(review(withResults("F?"), "fall").bestGame).toBeNull();
 });

@@ -46,7 +46,12 @@ describe("totals and averages", () => {
 
 test("a career is one sport and role across teams, archived or not", () => {
   const tables = history(
-    [{}, { game: { teamId: "old" } }, { roles: ["goalie"] }, { game: { teamId: "saints" }, roles: ["batter", "pitcher"] }],
+    [
+      {},
+      { game: { teamId: "old" } },
+      { roles: ["goalie"] },
+      { game: { teamId: "saints" }, roles: ["batter", "pitcher"] },
+    ],
     { teams: [{}, { id: "old", archived: true }, { id: "saints", sportId: "softball" }] },
   );
   expect(careersOf(tables).map(({ name, games }) => [name, games.length])).toEqual([
@@ -58,8 +63,16 @@ test("a career is one sport and role across teams, archived or not", () => {
 });
 
 test("personal records are the best games of higher-is-better stats", () => {
-  const [{ role, games }] = careersOf(history(withStats({ goals: 3, assists: 0, penaltyMinutes: 12 }, { goals: 1 }, { goals: 3 })));
-  expect(personalRecords(role, games).map((one) => [one.stat.key, one.value, one.games.map(({ game }) => game.id)])).toEqual([
+  const [{ role, games }] = careersOf(
+    history(withStats({ goals: 3, assists: 0, penaltyMinutes: 12 }, { goals: 1 }, { goals: 3 })),
+  );
+  expect(
+    personalRecords(role, games).map((one) => [
+      one.stat.key,
+      one.value,
+      one.games.map(({ game }) => game.id),
+    ]),
+  ).toEqual([
     ["goals", 3, ["g0", "g2"]],
     ["points", 3, ["g0", "g2"]],
   ]);
@@ -68,7 +81,11 @@ test("personal records are the best games of higher-is-better stats", () => {
 test("a milestone belongs to the game that crossed it", () => {
   const [{ role, games }] = careersOf(history(withGoals(9, null, 2, 40)));
   const { reached, next, total } = milestonesOf(countedStats(role)[0], games);
-  expect(reached.map(({ target, logged }) => `${target} in ${logged.game.id}`)).toEqual(["10 in g2", "25 in g3", "50 in g3"]);
+  expect(reached.map(({ target, logged }) => `${target} in ${logged.game.id}`)).toEqual([
+    "10 in g2",
+    "25 in g3",
+    "50 in g3",
+  ]);
   expect([total, next]).toEqual([51, 100]);
   expect(nearestMilestone(role, games).stat.key).toBe("goals");
 });
@@ -87,12 +104,17 @@ test("a goalie is summed up by rates, and a skater by totals", () => {
     const [{ role, games }] = careersOf(history([log]));
     return knownHeadlines(role, games, 2).map(figurePhrase);
   };
-  expect(summary({ roles: ["goalie"], stats: { saves: 28, goalsAgainst: 2 } })).toEqual([".933 SV%", "28 saves"]);
+  expect(summary({ roles: ["goalie"], stats: { saves: 28, goalsAgainst: 2 } })).toEqual([
+    ".933 SV%",
+    "28 saves",
+  ]);
   expect(summary({ stats: { goals: 1, assists: 2 } })).toEqual(["1 goal", "2 assists"]);
 });
 
 test("a game's line tells nothing that is unknown", () => {
-  const lines = loggedGames(history(withStats({ goals: 2, penaltyMinutes: 0 }, { goals: 2, assists: 1, penaltyMinutes: 0 })));
+  const lines = loggedGames(
+    history(withStats({ goals: 2, penaltyMinutes: 0 }, { goals: 2, assists: 1, penaltyMinutes: 0 })),
+  );
   expect(lines.map((logged) => gameFigures(logged).map(figurePhrase))).toEqual([
     ["2 goals", "0 penalty minutes"],
     ["2 goals", "1 assist", "3 points"],

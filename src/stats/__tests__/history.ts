@@ -20,7 +20,14 @@ export function after(tables: Tables, command: (draft: Draft) => unknown) {
 }
 
 export const putTeam = (draft, fields = {}) =>
-  draft.put("team", { id: "owls", name: "Night Owls", sportId: "ice-hockey", color: TEAM_COLORS.Blue, createdAt: 0, ...fields });
+  draft.put("team", {
+    id: "owls",
+    name: "Night Owls",
+    sportId: "ice-hockey",
+    color: TEAM_COLORS.Blue,
+    createdAt: 0,
+    ...fields,
+  });
 
 /** Writes the game `g0`, `g1` and so on of a weekly schedule, with its log. `game` holds the game's own fields. */
 export function putWeek(draft, week, { game, ...log }) {

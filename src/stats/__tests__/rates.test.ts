@@ -17,8 +17,12 @@ test.each(WORKED_FIGURES)("the figures of $career", ({ career, regulation, logs,
 });
 
 test("the worked figures cover every rate of every role", () => {
-  const covered = WORKED_FIGURES.flatMap(({ career, figures }) => Object.keys(figures).map((key) => `${career}/${key}`));
-  const all = BUILT_IN_SPORTS.flatMap(({ id, roles }) => roles.flatMap((role) => role.rates.map(({ key }) => `${id}/${role.id}/${key}`)));
+  const covered = WORKED_FIGURES.flatMap(({ career, figures }) =>
+    Object.keys(figures).map((key) => `${career}/${key}`),
+  );
+  const all = BUILT_IN_SPORTS.flatMap(({ id, roles }) =>
+    roles.flatMap((role) => role.rates.map(({ key }) => `${id}/${role.id}/${key}`)),
+  );
   expect(all.filter((rate) => !covered.includes(rate))).toEqual([]);
 });
 
@@ -35,7 +39,9 @@ test("GAA weighs each team's minutes by its own game length", () => {
     { stats: { goalsAgainst: 2, minutesInGoal: 1800 } },
     { stats: { goalsAgainst: 3, minutesInGoal: 2700 }, game: { teamId: "short" } },
   ];
-  const tables = history(logs, { teams: [{ role: "goalie" }, { id: "short", role: "goalie", regulation: 45 }] });
+  const tables = history(logs, {
+    teams: [{ role: "goalie" }, { id: "short", role: "goalie", regulation: 45 }],
+  });
   expect(careerFigure(tables, "gaa")).toMatchObject({ text: "3.33", recorded: 2 }); // 5 / (30 / 60 + 45 / 45)
 });
 
@@ -46,7 +52,9 @@ test("a zero denominator gives a dash", () => {
 
 test("on-base % does without what a team doesn't keep, and says so", () => {
   const onBase = (untrackedStats) => {
-    const tables = history([{ stats: { atBats: 4, hits: 1, walks: 1 } }], { teams: [{ sportId: "softball", untrackedStats }] });
+    const tables = history([{ stats: { atBats: 4, hits: 1, walks: 1 } }], {
+      teams: [{ sportId: "softball", untrackedStats }],
+    });
     const { text, measure } = careerFigure(tables, "obp");
     return [text, formulaText(measure, careersOf(tables)[0].games)];
   };

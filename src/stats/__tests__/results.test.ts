@@ -1,4 +1,14 @@
-import { careersOf, recordAgainstOpponent, recordInSeason, scoringStreaksIn, winLossNote, winLossOf, winLossText, winRateText, winStreaksIn } from "..";
+import {
+  careersOf,
+  recordAgainstOpponent,
+  recordInSeason,
+  scoringStreaksIn,
+  winLossNote,
+  winLossOf,
+  winLossText,
+  winRateText,
+  winStreaksIn,
+} from "..";
 import { groupGames } from "../groups";
 import { loggedGames } from "../loggedGames";
 import { select, streakSelection } from "../selection";
@@ -9,7 +19,10 @@ const idsOf = (games) => games.map(({ game }) => game.id);
 
 describe("a record", () => {
   test("counts forfeits, skips games with no result, and notes overtime", () => {
-    const extra = [{ result: "L", decidedIn: "overtime" }, { result: "L", decidedIn: "shootout" }];
+    const extra = [
+      { result: "L", decidedIn: "overtime" },
+      { result: "L", decidedIn: "shootout" },
+    ];
     const games = loggedGames(history([...withResults("WWFfT?"), ...extra]));
     expect(winLossText(winLossOf(games))).toBe("3-3-1");
     expect(winLossNote(winLossOf(games))).toBe("2 losses in OT/SO · 2 forfeits");
@@ -19,13 +32,24 @@ describe("a record", () => {
   test("against an opponent joins spellings within a sport, and TBD has none", () => {
     const against = (opponent, result, teamId = "owls") => ({ result, game: { opponent, teamId } });
     const tables = history(
-      [against("The Otters", "W"), against("otter's", "W", "seals"), against("Otters", "L"), against("Otters 2", "T"), against("TBD", "W"), against("Otters", "W", "saints")],
+      [
+        against("The Otters", "W"),
+        against("otter's", "W", "seals"),
+        against("Otters", "L"),
+        against("Otters 2", "T"),
+        against("TBD", "W"),
+        against("Otters", "W", "saints"),
+      ],
       { teams: [{}, { id: "seals" }, { id: "saints", sportId: "softball" }] },
     );
     const recordAt = (id) => recordAgainstOpponent(tables, tables.game.get(id));
     expect(["g0", "g3", "g4", "g5"].map(recordAt)).toEqual(["2-1-0", "0-0-1", null, "1-0-0"]);
     const opponents = groupGames(tables, loggedGames(tables), "opponent");
-    expect(opponents.map(({ name, games }) => `${name}: ${games.length}`)).toEqual(["Otters: 3", "Otters 2: 1", "Otters: 1"]);
+    expect(opponents.map(({ name, games }) => `${name}: ${games.length}`)).toEqual([
+      "Otters: 3",
+      "Otters 2: 1",
+      "Otters: 1",
+    ]);
   });
 
   test("in a season goes by the date in the game's own zone", () => {
@@ -41,7 +65,9 @@ describe("a record", () => {
   });
 
   test("with a partner joins spellings and leaves out singles", () => {
-    const tables = history([{ partner: "priya" }, {}, { partner: "Priya" }], { teams: [{ sportId: "tennis" }] });
+    const tables = history([{ partner: "priya" }, {}, { partner: "Priya" }], {
+      teams: [{ sportId: "tennis" }],
+    });
     const partners = groupGames(tables, loggedGames(tables), "partner");
     expect(partners.map(({ name, games }) => [name, idsOf(games)])).toEqual([["Priya", ["g0", "g2"]]]);
   });
@@ -62,7 +88,12 @@ describe("streaks", () => {
   });
 
   test("of wins run per team, through a change of role", () => {
-    const logs = [{ result: "W" }, { result: "L", game: { teamId: "seals" } }, { result: "W", roles: ["goalie"] }, { result: "W" }];
+    const logs = [
+      { result: "W" },
+      { result: "L", game: { teamId: "seals" } },
+      { result: "W", roles: ["goalie"] },
+      { result: "W" },
+    ];
     const tables = history(logs, { teams: [{}, { id: "seals" }] });
     const [owls, seals] = winStreaksIn(tables, careersOf(tables)[0]);
     expect(idsOf(select(tables, streakSelection(owls, owls.current)).games)).toEqual(["g0", "g2", "g3"]);
@@ -71,7 +102,9 @@ describe("streaks", () => {
 
   test("of points go on with a goal, and end only when assists are known too", () => {
     const [career] = careersOf(history(withGoals(1, 2, 0, 1)));
-    const current = scoringStreaksIn({ career, games: career.games }).map((kind) => `${kind.name}: ${streakText(kind.current)}`);
+    const current = scoringStreaksIn({ career, games: career.games }).map(
+      (kind) => `${kind.name}: ${streakText(kind.current)}`,
+    );
     expect(current).toEqual(["Goal streak: 1 game", "Point streak: 3 games, 1 not recorded"]);
   });
 });

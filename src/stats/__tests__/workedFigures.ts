@@ -18,7 +18,13 @@ export const WORKED_FIGURES = [
     figures: { faceOffPct: "57.9%" }, // 11 / 19
   },
   {
-    careers: ["ice-hockey/goalie", "roller-hockey/goalie", "lacrosse/goalie", "field-hockey/keeper", "soccer/keeper"],
+    careers: [
+      "ice-hockey/goalie",
+      "roller-hockey/goalie",
+      "lacrosse/goalie",
+      "field-hockey/keeper",
+      "soccer/keeper",
+    ],
     regulation: 60,
     stats: { goalsAgainst: [3, 0, 4], saves: [31, 22, null], minutesInGoal: [2700, 3600, null] },
     figures: {
@@ -41,7 +47,17 @@ export const WORKED_FIGURES = [
   },
   {
     careers: ["basketball/player"],
-    stats: { points: [21, 8], rebounds: [11, 4], assists: [3, 10], fieldGoals: [8, 3], fieldGoalAttempts: [15, 11], threes: [2, 1], threeAttempts: [5, 3], freeThrows: [3, 1], freeThrowAttempts: [4, 2] },
+    stats: {
+      points: [21, 8],
+      rebounds: [11, 4],
+      assists: [3, 10],
+      fieldGoals: [8, 3],
+      fieldGoalAttempts: [15, 11],
+      threes: [2, 1],
+      threeAttempts: [5, 3],
+      freeThrows: [3, 1],
+      freeThrowAttempts: [4, 2],
+    },
     figures: {
       doubleDoubles: "1",
       pointsPerGame: "14.5",
@@ -56,7 +72,16 @@ export const WORKED_FIGURES = [
   },
   {
     careers: ["baseball/batter", "softball/batter"],
-    stats: { atBats: [4, 5, 0, 3], hits: [2, 2, 0, 1], doubles: [1, 0, 0, null], triples: [0, 1, 0, null], homeRuns: [1, 0, 0, 0], walks: [0, 0, 2, null], hitByPitch: [0, 1, 0, null], sacrificeFlies: [1, 0, 0, null] },
+    stats: {
+      atBats: [4, 5, 0, 3],
+      hits: [2, 2, 0, 1],
+      doubles: [1, 0, 0, null],
+      triples: [0, 1, 0, null],
+      homeRuns: [1, 0, 0, 0],
+      walks: [0, 0, 2, null],
+      hitByPitch: [0, 1, 0, null],
+      sacrificeFlies: [1, 0, 0, null],
+    },
     figures: {
       avg: ".417", // 5 / 12
       obp: ".538", // (4 + 2 + 1) / (9 + 2 + 1 + 1)
@@ -67,7 +92,14 @@ export const WORKED_FIGURES = [
   {
     careers: ["baseball/pitcher", "softball/pitcher"],
     regulation: 7,
-    stats: { outs: [17, 20], runsAllowed: [4, 2], earnedRuns: [3, 1], strikeoutsThrown: [6, 5], walksAllowed: [2, 1], hitsAllowed: [7, 4] },
+    stats: {
+      outs: [17, 20],
+      runsAllowed: [4, 2],
+      earnedRuns: [3, 1],
+      strikeoutsThrown: [6, 5],
+      walksAllowed: [2, 1],
+      hitsAllowed: [7, 4],
+    },
     figures: {
       outs: "12.1",
       era: "2.27", // 4 × 7 / (37 / 3)
@@ -79,7 +111,13 @@ export const WORKED_FIGURES = [
   },
   {
     careers: ["football/passer"],
-    stats: { completions: [12, 9], passAttempts: [20, 17], passingYards: [150, 88], touchdownPasses: [2, 1], rushingTouchdowns: [1, 0] },
+    stats: {
+      completions: [12, 9],
+      passAttempts: [20, 17],
+      passingYards: [150, 88],
+      touchdownPasses: [2, 1],
+      rushingTouchdowns: [1, 0],
+    },
     figures: {
       rushingPoints: "6",
       completionPct: "56.8%", // 21 / 37
@@ -88,7 +126,14 @@ export const WORKED_FIGURES = [
   },
   {
     careers: ["football/receiver"],
-    stats: { touchdowns: [2, 0], conversionPoints: [2, 0], carries: [9, 4], rushingYards: [51, -3], catches: [3, 4], receivingYards: [40, 35] },
+    stats: {
+      touchdowns: [2, 0],
+      conversionPoints: [2, 0],
+      carries: [9, 4],
+      rushingYards: [51, -3],
+      catches: [3, 4],
+      receivingYards: [40, 35],
+    },
     figures: {
       points: "14",
       yardsPerCarry: "3.7", // 48 / 13
@@ -102,7 +147,13 @@ export const WORKED_FIGURES = [
   },
   {
     careers: ["football/kicker"],
-    stats: { fieldGoals: [2, 1], fieldGoalAttempts: [3, 4], extraPoints: [3, 2], extraPointAttempts: [3, 3], longestKick: [41, 28] },
+    stats: {
+      fieldGoals: [2, 1],
+      fieldGoalAttempts: [3, 4],
+      extraPoints: [3, 2],
+      extraPointAttempts: [3, 3],
+      longestKick: [41, 28],
+    },
     figures: {
       kickingPoints: "14",
       longestKick: "41",
@@ -112,13 +163,28 @@ export const WORKED_FIGURES = [
   },
   {
     careers: ["flag-football/player"],
-    stats: { touchdowns: [1, 2], touchdownPasses: [3, 0], conversionPoints: [1, 2], completions: [10, 1], passAttempts: [14, 4] },
+    stats: {
+      touchdowns: [1, 2],
+      touchdownPasses: [3, 0],
+      conversionPoints: [1, 2],
+      completions: [10, 1],
+      passAttempts: [14, 4],
+    },
     figures: { points: "21", completionPct: "61.1%" }, // 11 / 18
   },
   {
     careers: ["volleyball/hitter", "volleyball/setter", "volleyball/libero"],
     logs: [sets("W", [25, 20], [22, 25], [15, 9]), sets("L", [18, 25], [23, 25])],
-    stats: { kills: [4, 1], attackErrors: [3, 4], attackAttempts: [12, 9], aces: [2, 1], blocks: [1, 0], sharedBlocks: [3, 0], assists: [5, 2], digs: [8, 6] },
+    stats: {
+      kills: [4, 1],
+      attackErrors: [3, 4],
+      attackAttempts: [12, 9],
+      aces: [2, 1],
+      blocks: [1, 0],
+      sharedBlocks: [3, 0],
+      assists: [5, 2],
+      digs: [8, 6],
+    },
     figures: {
       points: "10.5", // 5 + 3 + 1 + 3 / 2
       hittingPct: "-.095", // (5 − 7) / 21
@@ -133,7 +199,15 @@ export const WORKED_FIGURES = [
   },
   {
     careers: ["rugby/forward", "rugby/back", "rugby/kicker"],
-    stats: { tries: [1, 0], conversions: [3, 1], penaltyGoals: [0, 2], dropGoals: [1, 0], kicksAttempted: [4, 5], tackles: [9, 6], missedTackles: [1, 3] },
+    stats: {
+      tries: [1, 0],
+      conversions: [3, 1],
+      penaltyGoals: [0, 2],
+      dropGoals: [1, 0],
+      kicksAttempted: [4, 5],
+      tackles: [9, 6],
+      missedTackles: [1, 3],
+    },
     figures: {
       points: "22", // 5 + 8 + 6 + 3
       kickPct: "66.7%", // 6 / 9
@@ -147,7 +221,12 @@ export const WORKED_FIGURES = [
   },
   {
     careers: ["tennis/singles", "tennis/doubles"],
-    logs: [sets("W", [6, 4], [3, 6], [10, 8]), sets("L", [6, 0], [5, 7], [2, 6]), sets("T", [7, 6], [1, 6]), sets("W", [6, 2], [6, 3])],
+    logs: [
+      sets("W", [6, 4], [3, 6], [10, 8]),
+      sets("L", [6, 0], [5, 7], [2, 6]),
+      sets("T", [7, 6], [1, 6]),
+      sets("W", [6, 2], [6, 3]),
+    ],
     stats: { breakPointsWon: [2, 3, null, null], breakPointChances: [5, 9, 4, null] },
     figures: {
       winPct: "62.5%", // 2.5 / 4

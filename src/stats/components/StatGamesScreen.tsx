@@ -12,7 +12,7 @@ import { countsTowards, figureOf, isRate, type Measure } from "../figures";
 import { knownHeadlines } from "../headline";
 import { loggedAmong, type LoggedGames } from "../loggedGames";
 import { select, type Selection } from "../selection";
-import { figureNote, figureText, formulaText, outcomeText, recordedText, gameValueText } from "../wording";
+import { figureNote, figureText, formulaText, gameValueText, outcomeText, recordedText } from "../wording";
 import { RowFigure } from "./FigureRow";
 import { FigureTiles } from "./FigureTiles";
 import { RecordCard } from "./RecordCard";

@@ -8,10 +8,10 @@ import { useFormats } from "@/lib/hooks";
 import { barsByGame, barsBySeason } from "../charts";
 import type { Group } from "../groups";
 import { chartedMeasures } from "../headline";
-import { gameNoun } from "../wording";
 import { useOpenGames } from "../hooks";
 import type { Scope } from "../scope";
 import { selectionOf } from "../selection";
+import { gameNoun } from "../wording";
 import { ChartCard } from "./ChartCard";
 
 type Props = { scope: Scope; seasons: readonly Group[] };
