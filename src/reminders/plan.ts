@@ -44,9 +44,12 @@ const slotOf = (kind: GameKind, game: Game, settings: Settings): Slot => ({
 const expiryOf = ({ kind, game, fireAt }: Slot): Instant =>
   kind === "nudge" ? fireAt + NUDGE_KEEPS_FOR : Math.max(game.startAt, fireAt + MINUTE);
 
-const written = (slot: Slot, { tables, moment }: Situation): PlannedForGame => ({
-  ...slot,
-  ...contentOf(slot.kind, slot.game, tables, moment),
+const written = ({ id, kind, game, fireAt }: Slot, { tables, moment }: Situation): PlannedForGame => ({
+  id,
+  kind,
+  game,
+  fireAt,
+  ...contentOf(kind, game, tables, moment),
 });
 
 const notifiesIfIn = (game: Game, { tables, settings }: Situation): boolean =>

@@ -14,6 +14,7 @@ export type Outcome = {
 /** The same seed gives the same outcome. */
 export type Simulation = (seed: number) => Promise<Outcome>;
 
+const DETAILS_PER_RUN = 3;
 const DETAILS_SHOWN = 20;
 
 function addTo(total: Counts, counts: Counts) {
@@ -33,7 +34,7 @@ export async function simulate(simulation: Simulation, seed: number, runs: numbe
     });
     addTo(total.activity, activity);
     addTo(total.faults, faults);
-    total.details.push(...details.slice(0, DETAILS_SHOWN).map((detail) => `seed ${each}: ${detail}`));
+    total.details.push(...details.slice(0, DETAILS_PER_RUN).map((detail) => `seed ${each}: ${detail}`));
   }
   return total;
 }

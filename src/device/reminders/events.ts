@@ -18,6 +18,7 @@ export function createEvents({ default: notifee, EventType }: Library, system: S
   // Not among them is the event that every create emits, which would make each pass start another.
   const reasonsForPass = [EventType.DELIVERED, EventType.APP_BLOCKED, EventType.CHANNEL_BLOCKED];
   let latest: (Press & { at: number }) | null = null;
+  let anyPressHeard = false;
 
   function newPress({ notification, pressAction }: NotifeeEvent["detail"]): Press | null {
     const id = notification?.id;
@@ -26,6 +27,7 @@ export function createEvents({ default: notifee, EventType }: Library, system: S
       return null;
     const press = { id, button, opensApp: opensApp(system, button) };
     latest = { ...press, at: Date.now() };
+    anyPressHeard = true;
     return press;
   }
 
@@ -47,7 +49,8 @@ export function createEvents({ default: notifee, EventType }: Library, system: S
     },
     async launchPress() {
       const initial = await notifee.getInitialNotification();
-      return initial && newPress(initial);
+      // Android can hand an old press to a later screen of the same process.
+      return initial && !anyPressHeard ? newPress(initial) : null;
     },
   };
 }

@@ -6,9 +6,10 @@ import { renderScreen } from "../../../test/support/renderScreen";
 import { GameRemindersSection, RemindersScreen } from "../components";
 import { RemindersProvider } from "../hooks";
 
-async function show({ core, reminders }, content) {
+async function show({ core, reminders, settle }, content) {
   await reminders.reconcile();
   renderScreen(core, <RemindersProvider value={reminders}>{content}</RemindersProvider>);
+  await act(settle);
 }
 
 test("the screen says how far a long season is armed, and unfolds all of it", async () => {
@@ -17,6 +18,7 @@ test("the screen says how far a long season is armed, and unfolds all of it", as
   await show(phone, <RemindersScreen />);
   expect(screen.getByText("All set through Jun 23")).toBeOnTheScreen();
   fireEvent.press(screen.getByText("Show all 48"));
+  await act(phone.settle);
   expect(screen.getByText("Wed, Jun 23, 10:45 pm")).toBeOnTheScreen();
 });
 

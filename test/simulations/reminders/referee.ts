@@ -7,6 +7,7 @@ import type { Phone } from "./phone";
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
 const WINDOW = 48;
 
 const formatterIn = cached(
@@ -54,7 +55,10 @@ function tellsTheTruth({ title, body }, { game, team, tables }) {
   const thatDay = [...tables.game.values()]
     .filter(
       (other) =>
-        other.teamId === team.id && !other.cancelled && Math.abs(other.startAt - game.startAt) < 26 * HOUR,
+        other.teamId === team.id &&
+        !other.cancelled &&
+        other.startAt >= game.startAt - DAY &&
+        other.startAt < game.startAt + DAY,
     )
     .filter((other) => other === game || wallClock(other.startAt, other.zone).day === start.day)
     .sort((a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1));

@@ -52,6 +52,14 @@ describe.each(SYSTEMS)("on %s", (system) => {
     expect(refresh).toHaveBeenCalledTimes(1);
   });
 
+  test("a press whose event was lost is still found at launch, once", async () => {
+    const { notifier, notifee } = onFake();
+    await notifier.show("nudge:a", "Title", "Text", "plain");
+    await notifee.press("nudge:a");
+    expect(await notifier.launchPress()).toEqual({ id: "nudge:a", button: null, opensApp: true });
+    expect(await notifier.launchPress()).toBeNull();
+  });
+
   test("Notifee's own JavaScript accepts every call and passes on what matters", async () => {
     const answers = {
       getNotificationSettings: { authorizationStatus: 1, android: { alarm: 1 } },
