@@ -1,3 +1,5 @@
+import { groupBy } from "@/lib/lists";
+import { cachedPer } from "@/lib/memo";
 import type { Game, Team } from "@/records";
 
 import type { Field, Scheduled } from "./differences";
@@ -58,10 +60,12 @@ export const sectionOf = (row: ReviewRow): ReviewRow["kind"] | "beyond" =>
   row.kind === "removed" && !row.covered && !row.move ? "beyond" : row.kind;
 
 /** A row with no date stays after the one that it followed in the source, which helps to place it. */
-export function inDateOrder(rows: readonly ReviewRow[]): ReviewRow[] {
+function inDateOrder(rows: readonly ReviewRow[]): ReviewRow[] {
   let startAt = Number.MIN_SAFE_INTEGER;
   return rows
     .map((row) => ({ row, startAt: (startAt = ("entry" in row ? row.entry : row.game).startAt ?? startAt) }))
     .sort((a, b) => a.startAt - b.startAt)
     .map(({ row }) => row);
 }
+
+export const sectionsOf = cachedPer((rows: readonly ReviewRow[]) => groupBy(inDateOrder(rows), sectionOf));

@@ -3,14 +3,13 @@ import { View } from "react-native";
 
 import { FoldRow, GroupedList, type ListGroup, Text } from "@/components/ui";
 import { useFormats, useMoment } from "@/lib/hooks";
-import { groupBy } from "@/lib/lists";
 import { capitalize, dotted, plural } from "@/lib/text";
 import type { Tables, Team } from "@/records";
 
 import { cautionsOf } from "../cautions";
 import type { Entry } from "../entries";
 import type { Review } from "../review";
-import { inDateOrder, isTicked, type ReviewRow, sectionOf, type Ticks } from "../rows";
+import { isTicked, type ReviewRow, sectionsOf, type Ticks } from "../rows";
 import { ReviewLine } from "./ReviewLine";
 import type { ReviewActions } from "./useReview";
 
@@ -36,7 +35,7 @@ export function ReviewList({ tables, team, review, ticks, actions, onEdit, aside
   const [opened, setOpened] = useState({ beyond: false, unchanged: false });
   const { rows, span } = review;
   const cautions = cautionsOf(tables, team, rows, now);
-  const sections = groupBy(inDateOrder(rows), sectionOf);
+  const sections = sectionsOf(rows);
 
   function listed(key: "added" | "changed" | "removed"): ListGroup<ReviewRow> {
     const items = sections.get(key) ?? [];

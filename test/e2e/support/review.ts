@@ -1,6 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 
-import { button, field, pick } from "./app";
+import { button, choose, field, pick, sheet } from "./app";
 
 /** Rows are named like "vs Otters, Wed, Jan 13, 9:15 pm". Only those near the screen are drawn. */
 export const reviewRows = (page: Page, name: string | RegExp = /^(vs |No opponent)/) =>
@@ -29,4 +29,13 @@ export const applyButton = (page: Page, changes?: number) =>
 export async function applyReview(page: Page, changes?: number) {
   await applyButton(page, changes).click();
   await applyButton(page).waitFor({ state: "hidden" });
+}
+
+/** From Home, opens the review of a CSV file with these lines. `team` is needed when there are several. */
+export async function reviewSheet(page: Page, lines: string[], team?: string) {
+  await button(page, "Add games").click();
+  await button(sheet(page), /^Import/).click();
+  await choose(button(page, /^Choose a file/), { name: "schedule.csv", content: lines.join("\n") });
+  if (team) await sheet(page).getByText(team).click();
+  await page.getByRole("heading", { name: /^Review / }).waitFor();
 }
