@@ -1,4 +1,4 @@
-import { compareText } from "@/lib/lists";
+import { compareText, groupBy } from "@/lib/lists";
 import { type DateOrder, dateOrderOf } from "@/lib/reading";
 import {
   type Day,
@@ -11,7 +11,7 @@ import {
 } from "@/lib/time";
 
 import { checkGames } from "./assembly/checks";
-import { askAboutUnread, type Desk, type Query } from "./assembly/desk";
+import { askAboutUnread, type Desk, type Query, typedAt } from "./assembly/desk";
 import { partsByPattern } from "./assembly/parts";
 import { patternOf } from "./assembly/pattern";
 import { queryForAllHalves } from "./assembly/times";
@@ -79,11 +79,18 @@ function handover({ pattern, played, skipped, from }: Expansion, next: Pattern):
   return { day: !limit || rhythmOf(pattern) === rhythmOf(next) ? day : nextWeekday(day, 1), time: -1 };
 }
 
-/** Each is asked once. Where slots share one, the last slot's answer is put where it serves them all. */
-const distinct = (queries: Query[]): Query[] =>
-  queries.length < 2
-    ? queries
-    : [...queryForAllHalves(queries), ...new Map(queries.map((query) => [query.text, query])).values()];
+/** Unread words come first. Where slots share a query, the last slot's is kept, whose answer serves them all. */
+function queriesOn(desk: Desk): Query[] {
+  const gaps = desk.queries.splice(0);
+  if (gaps.length + desk.unread.length === 0) return [];
+  for (const [span, ...repeats] of groupBy(desk.unread, (one) => typedAt(desk, one)).values()) {
+    if (span) askAboutUnread(desk, span, repeats);
+  }
+  const distinct = new Map(
+    [...desk.queries, ...queryForAllHalves(gaps), ...gaps].map((query) => [query.text, query]),
+  );
+  return [...distinct.values()];
+}
 
 /** Reads a schedule that was typed or dictated. It never throws. */
 export function readSchedule(source: string, moment: Moment, known: Known = NOTHING_KNOWN): Reading {
@@ -94,8 +101,7 @@ export function readSchedule(source: string, moment: Moment, known: Known = NOTH
   if (!phrases.some(isAboutGames)) return refusing(source, UNREADABLE);
 
   const order = shownOrder(phrases) ?? dateOrderOf(moment.locale);
-  const desk: Desk = { source, now, order, formats: formatsFor(moment), known, chatter, queries: [] };
-  for (const span of unread) askAboutUnread(desk, span);
+  const desk: Desk = { source, now, order, formats: formatsFor(moment), known, chatter, unread, queries: [] };
 
   const expansions: Expansion[] = [];
   const reading: Reading = { ...refusing(source, ""), refusal: null };
@@ -119,6 +125,6 @@ export function readSchedule(source: string, moment: Moment, known: Known = NOTH
   }
   reading.games.sort((a, b) => compareText(a.day, b.day) || (a.time ?? 0) - (b.time ?? 0));
   checkGames(desk, expansions, reading.games);
-  reading.queries = distinct(desk.queries);
+  reading.queries = queriesOn(desk);
   return reading;
 }

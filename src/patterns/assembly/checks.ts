@@ -7,7 +7,7 @@ import { firstOf } from "../grammar/phrases";
 import { limitLabel, periodLabel } from "../labels";
 import type { Slot } from "../pattern";
 import { wordsForSkips } from "../words";
-import { askAboutUnread, type Desk, leavingOut } from "./desk";
+import { askAboutUnread, type Desk, ignoring } from "./desk";
 import { checkOpponents } from "./names";
 
 /** "8 games until March 3" must come to the same either way. */
@@ -53,7 +53,7 @@ function checkSkips(desk: Desk, expansions: readonly Expansion[]): void {
       desk.queries.push({
         text: `There's no game ${when} to skip. Did you mean another date?`,
         about: "date",
-        answers: [leavingOut(skip)],
+        answers: [ignoring(skip)],
         picker,
       });
     }
@@ -61,7 +61,7 @@ function checkSkips(desk: Desk, expansions: readonly Expansion[]): void {
       desk.queries.push({
         text: `There's no week ${skip.week} to skip.`,
         about: "date",
-        answers: [leavingOut(skip)],
+        answers: [ignoring(skip)],
         picker,
       });
     }

@@ -15,7 +15,7 @@ import type { When } from "../grammar/phrases";
 import { mondayOf } from "../grammar/whens";
 import type { Period } from "../pattern";
 import { weekdayName, wordsForDay } from "../words";
-import { type Desk, leavingOut, typedAt } from "./desk";
+import { type Desk, ignoring, typedAt } from "./desk";
 
 /** A date without a year that passed this recently is taken as past. Up to `MAYBE_PAST` days, the player is asked. */
 const JUST_PAST = 31;
@@ -57,7 +57,7 @@ function checked(desk: Desk, when: When, period: Period | null): Period | null {
     desk.queries.push({
       text: `There's no such date as ${typedAt(desk, when)}.`,
       about: "date",
-      answers: [leavingOut(when)],
+      answers: [ignoring(when)],
     });
   } else if (when.maybeWeekLater) {
     askWhichDay(desk, when, `Which day is “${typedAt(desk, when)}”?`, [

@@ -59,7 +59,7 @@ export function askForWeekday(desk: Desk, part: Part, start: Day | null): void {
       nths: [],
     }),
   }));
-  desk.queries.push({
+  desk.queries.unshift({
     text: "Which day do you play?",
     about: "date",
     answers,

@@ -26,15 +26,20 @@ export type Desk = {
   formats: Formats;
   known: Known;
   chatter: readonly Span[];
+  /** Asked about last of all, unless another query has offered a use for them. */
+  unread: readonly Span[];
   queries: Query[];
 };
 
 export const typedAt = ({ source }: Desk, { start, end }: Span): string =>
   source.slice(start, end).replace(/\s+/g, " ");
 
-export const leavingOut = (span: Span): Answer => ({ label: "Leave it out", edits: replacing(span, "") });
+export const ignoring = (...spans: Span[]): Answer => ({
+  label: "Ignore that",
+  edits: spans.flatMap((span) => replacing(span, "")),
+});
 
-export function askAboutUnread(desk: Desk, span: Span): void {
+export function askAboutUnread(desk: Desk, span: Span, repeats: Span[] = []): void {
   const typed = typedAt(desk, span);
   const words = typed.length > 60 ? `${typed.slice(0, 59)}…` : typed;
   const time = /\b(?:(?:2[5-9]|[3-9]\d):\d\d|\d\d?:[6-9]\d)\b/.exec(typed)?.[0];
@@ -46,7 +51,7 @@ export function askAboutUnread(desk: Desk, span: Span): void {
     : date
       ? `There's no such date as ${date}.`
       : `What does “${words}” mean for the schedule?`;
-  desk.queries.push({ text, about: "game", answers: [leavingOut(span)] });
+  desk.queries.push({ text, about: "game", answers: [ignoring(span, ...repeats)] });
 }
 
 const meaningOf = (phrase: Phrase): string =>

@@ -3,7 +3,7 @@ import { listOf, nameKey, plural } from "@/lib/text";
 
 import { correcting } from "../corrections";
 import { replacing } from "../edits";
-import { isRemark } from "../grammar/nameEnd";
+import { isRemark } from "../grammar/names";
 import { allOf, firstOf, type Name, type Phrase } from "../grammar/phrases";
 import { GLUE, PASTIMES, PLACES } from "../grammar/vocabulary";
 import type { Part, Slot } from "../pattern";
@@ -30,7 +30,7 @@ function askForOpponent(desk: Desk, part: Part): void {
   const venue = firstOf(part.own, "venue");
   const [from, to] = [part.own[0]?.start ?? 0, part.own.at(-1)?.end ?? 0];
   const typed = [
-    ...desk.chatter
+    ...[...desk.unread, ...desk.chatter]
       .filter(({ start, end }) => end >= from - 3 && start <= to + 3)
       .map((span) => ({ span, label: typedAt(desk, span) })),
     ...(venue ? [{ span: venue, label: venue.name.text }] : []),
@@ -46,6 +46,7 @@ function askForOpponent(desk: Desk, part: Part): void {
     label,
     edits: replacing(span, wordsForOpponents([label])),
   }));
+  desk.unread = desk.unread.filter((unread) => !typed.slice(0, 2).some(({ span }) => span === unread));
   const known = desk.known.opponents
     .slice(0, 2)
     .filter((name) => !typed.some(({ label }) => nameKey(label) === nameKey(name)));

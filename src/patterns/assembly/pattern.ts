@@ -5,7 +5,7 @@ import { allOf, firstOf, type Phrase } from "../grammar/phrases";
 import type { Part, Pattern, Slot } from "../pattern";
 import { wordsForDay } from "../words";
 import { askForWeekday, datesOf, recurrenceOf } from "./days";
-import { askAboutUnread, type Desk, leavingOut, soleOf, typedAt } from "./desk";
+import { askAboutUnread, type Desk, ignoring, soleOf, typedAt } from "./desk";
 import { opponentsOf, venueOf } from "./names";
 import { askHowLong, runOf } from "./run";
 import { timesOf } from "./times";
@@ -58,7 +58,7 @@ function placeDates(desk: Desk, pattern: Pattern, slot: Slot): void {
   desk.queries.push({
     text: `What happens ${/^(on|to|this|next)/i.test(typed) ? "" : "on "}${typed}?`,
     about: "date",
-    answers: [...answers, leavingOut(phrase)],
+    answers: [...answers, ignoring(phrase)],
   });
 }
 

@@ -10,6 +10,7 @@ import {
   DetailPage,
   EmptyState,
   Notice,
+  RoundButton,
   Text,
   TextBox,
   useLeaveGuard,
@@ -50,11 +51,12 @@ export function TypeScheduleScreen({ teamId: givenTeamId = "", text: givenText =
   const [text, setText] = useState(givenText);
   const [teamId, setTeamId] = useState(givenTeamId);
   const [target, setTarget] = useState<Target | null>(null);
-  const [asksForTeam, setAsksForTeam] = useState(false);
+  const [asksForTeam, setAsksForTeam] = useState<"toChange" | "toReview" | null>(null);
   const isEmpty = text.trim() === "";
   const { guard, leave } = useLeaveGuard(!isEmpty && text !== givenText);
 
   const team = tables.team.get(teamId) ?? onlyTeam(tables);
+  const hasSeveralTeams = activeTeams(tables).length > 1;
   const known = knownTo(tables, team, today);
   const reading = readSchedule(text, moment, known);
   const completions = completionsOf(text, known);
@@ -72,7 +74,7 @@ export function TypeScheduleScreen({ teamId: givenTeamId = "", text: givenText =
 
   function review(forTeamId: string | undefined): void {
     Keyboard.dismiss();
-    setAsksForTeam(!forTeamId);
+    setAsksForTeam(forTeamId ? null : "toReview");
     if (!forTeamId) return;
     setTeamId(forTeamId);
     openReview({
@@ -85,9 +87,7 @@ export function TypeScheduleScreen({ teamId: givenTeamId = "", text: givenText =
 
   const entry = (
     <>
-      {!tables.team.has(givenTeamId) && activeTeams(tables).length > 1 && (
-        <TeamField value={teamId || null} onChange={setTeamId} />
-      )}
+      {!team && hasSeveralTeams && <TeamField value={null} onChange={setTeamId} />}
       <View className="gap-3">
         <TextBox
           large
@@ -98,6 +98,7 @@ export function TypeScheduleScreen({ teamId: givenTeamId = "", text: givenText =
           placeholder="Day, time, opponent and how long"
           value={text}
           onChange={setText}
+          className="max-h-64 web:[field-sizing:content]"
         />
         {isEmpty && (
           <Text variant="detail">
@@ -159,6 +160,16 @@ export function TypeScheduleScreen({ teamId: givenTeamId = "", text: givenText =
     <DetailPage
       title="Type a schedule"
       subtitle={team && dotted(team.name, currentSeason(tables, team.id, games[0]?.day ?? today)?.name)}
+      action={
+        team &&
+        hasSeveralTeams && (
+          <RoundButton
+            label="Change team"
+            icon="swap-horizontal"
+            onPress={() => setAsksForTeam("toChange")}
+          />
+        )
+      }
       footer={
         <Button
           label={games.length > 0 ? `Review ${plural(games.length, "game")}` : "Review games"}
@@ -178,7 +189,12 @@ export function TypeScheduleScreen({ teamId: givenTeamId = "", text: givenText =
           onClose={() => setTarget(null)}
         />
       )}
-      {asksForTeam && <TeamQuestion onChosen={review} onClose={() => setAsksForTeam(false)} />}
+      {asksForTeam && (
+        <TeamQuestion
+          onChosen={asksForTeam === "toReview" ? review : setTeamId}
+          onClose={() => setAsksForTeam(null)}
+        />
+      )}
       {guard}
     </DetailPage>
   );

@@ -1,7 +1,7 @@
 import { digitsAt, gluedAt, type Read, readNumber, textAt, type Tokens, wordSet } from "@/lib/reading";
 
 import type { CountUnit, Meaning, Reader } from "./phrases";
-import { type Saying, saying, says } from "./sayings";
+import { phrasebook, saying, says } from "./sayings";
 import { isPluralDay, readWeekday } from "./weekdays";
 
 const unitRows = (unit: CountUnit, size: number, words: string): [string, [CountUnit, number]][] =>
@@ -46,58 +46,38 @@ export const LONGEST_HOURS = 12;
 const EVERY = saying("once? every|each");
 const A_WEEK = saying("a|per|each|every|/ week|wk", "weekly");
 
-const FIXED: [Saying, Meaning][] = [
-  [
-    saying(
-      "every other|second|alternate week|wk",
-      "every 2 nd week",
-      "on? alternate|alternating weeks",
-      "fortnightly|biweekly|eow",
-      "bi -? weekly",
-      "every fortnight",
-      "once a fortnight",
-    ),
-    { kind: "cadence", every: 2 },
-  ],
-  [saying("weekly", "every|each single? week|wk"), { kind: "cadence", every: 1 }],
-  [saying("once a|per|each|every week"), { kind: "perWeek", games: 1 }],
-  [saying("twice a|per|each|every week", "twice weekly"), { kind: "perWeek", games: 2 }],
-  [
-    saying("just|only once", "one -? off", "one time only?", "a? single game|match"),
-    { kind: "count", amount: 1, unit: "days" },
-  ],
-  [saying("for? half a year"), { kind: "count", amount: 26, unit: "weeks" }],
-  [saying("for? half an hour"), { kind: "length", minutes: 30 }],
-  [saying("hour -? long"), { kind: "length", minutes: 60 }],
-  [
-    saying("every|each day"),
-    { kind: "weekdays", weekdays: [1, 2, 3, 4, 5, 6, 0], every: 1, nths: [], maybeEveryNth: false },
-  ],
-  [
-    saying("every|each weekday"),
-    { kind: "weekdays", weekdays: [1, 2, 3, 4, 5], every: 1, nths: [], maybeEveryNth: false },
-  ],
-  [saying("monthly", "once a|per month", "every|each month"), { kind: "monthly" }],
-  [
-    saying(
-      "doubleheader|doubleheaders|dh|tripleheader",
-      "double -? header|headers",
-      "back -? to -? back",
-      "2|two games a|per|each night|day",
-    ),
-    { kind: "doubleheader" },
-  ],
-  [saying("respectively"), { kind: "respectively" }],
-  [saying("in|on rotation|turn|turns|repeat", "and|then repeat"), { kind: "rotation" }],
-];
+const everyWeekOn = (...weekdays: number[]): Meaning => ({
+  kind: "weekdays",
+  weekdays,
+  every: 1,
+  nths: [],
+  maybeEveryNth: false,
+});
+
+const FIXED = phrasebook<Meaning>(
+  [{ kind: "cadence", every: 1 }, "weekly", "every|each single? week|wk"],
+  [{ kind: "cadence", every: 2 }, "every other|second|alternate week|wk", "on? alternate|alternating weeks"],
+  [{ kind: "cadence", every: 2 }, "every 2 nd week", "fortnightly|biweekly|eow", "bi -? weekly"],
+  [{ kind: "cadence", every: 2 }, "every fortnight", "once a fortnight"],
+  [{ kind: "perWeek", games: 1 }, "once a|per|each|every week"],
+  [{ kind: "perWeek", games: 2 }, "twice a|per|each|every week", "twice weekly"],
+  [{ kind: "count", amount: 1, unit: "days" }, "just|only once", "one -? off", "a? single game|match"],
+  [{ kind: "count", amount: 26, unit: "weeks" }, "for? half a year"],
+  [{ kind: "length", minutes: 30 }, "for? half an hour"],
+  [{ kind: "length", minutes: 60 }, "hour -? long"],
+  [everyWeekOn(1, 2, 3, 4, 5, 6, 0), "every|each day"],
+  [everyWeekOn(1, 2, 3, 4, 5), "every|each weekday"],
+  [{ kind: "monthly" }, "monthly", "once a|per month", "every|each month"],
+  [{ kind: "doubleheader" }, "doubleheader|doubleheaders|dh|tripleheader", "double -? header|headers"],
+  [{ kind: "doubleheader" }, "back -? to -? back", "2|two games a|per|each night|day"],
+  [{ kind: "respectively" }, "respectively"],
+  [{ kind: "rotation" }, "in|on rotation|turn|turns|repeat", "and|then repeat"],
+);
 
 /** Wordings that always mean the same. */
 export const readFixed: Reader = ({ tokens }, at) => {
-  for (const [wording, value] of FIXED) {
-    const next = wording(tokens, at);
-    if (next > at) return { value, next };
-  }
-  return null;
+  const read = FIXED(tokens, at);
+  return read?.value.kind === "length" && says(NOT_A_LENGTH, tokens, read.next) ? null : read;
 };
 
 /** 8, eight, a, a dozen. */

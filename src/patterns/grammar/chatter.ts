@@ -1,8 +1,8 @@
 import { digitsAt, readDate, readNumber, textAt, type Token, wordSet } from "@/lib/reading";
 import { offsetAt, partsOf } from "@/lib/time";
 
-import { afterKnownName } from "./nameEnd";
-import { readOpponents } from "./names";
+import { afterKnownName } from "./names";
+import { readOpponents } from "./opponents";
 import { firstOf, type Kind, kindBefore, type Scan } from "./phrases";
 import { saying, says } from "./sayings";
 import { readTiming } from "./timing";
@@ -145,6 +145,7 @@ export function couldMatter(scan: Scan, { at, next, followsPhrase, leadsTo }: Le
   const { tokens } = scan;
   const leadsToPhrase = leadsTo !== null;
   if (leadsTo === "count" && textAt(tokens, next - 1) === "in") return true;
+  if (textAt(tokens, at - 1) === "then" && !leadsToPhrase && tokens[at]?.kind !== "mark") return true;
   const telling: number[] = [];
   for (let index = at; index < next; index++) if (!GLUE.has(textAt(tokens, index))) telling.push(index);
   return telling.some((index, place) => {

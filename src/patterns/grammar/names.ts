@@ -1,198 +1,211 @@
-import { type Read, textAt } from "@/lib/reading";
-import { nameKey } from "@/lib/text";
+import {
+  gluedAt,
+  type Read,
+  readTime,
+  spanOf,
+  textAt,
+  type Token,
+  type Tokens,
+  wordSet,
+} from "@/lib/reading";
+import { LIMITS } from "@/records";
 
-import { afterKnownName, isCapital, isRemark, readName } from "./nameEnd";
-import { firstOf, kindBefore, type Meaning, type Name, type Phrase, type Reader, type Scan } from "./phrases";
-import { AND, type Saying, saying, says } from "./sayings";
+import { firstOf, type Meaning, type Name, type Scan } from "./phrases";
+import { saying, says } from "./sayings";
+import { DAY_PARTS } from "./times";
 import { readTiming } from "./timing";
-import { MODIFIERS, PASTIMES, PLACES, STREETS } from "./vocabulary";
+import { ALARMING, NAME_ENDINGS, PLACES, REMARKS, STREETS } from "./vocabulary";
 
-type Link = Phrase<"opponents">["link"];
-
-const VERSUS = saying(
-  "vs|v|versus|verses|verse|against|agianst|agaisnt|aginst .? :?",
-  "v / s",
-  "v . s .?",
-  "opponent|opponents|opp|opposition :|is|are|-?",
-  "opponent|opponents will be",
-  "at? home to",
-  "away to|at|@",
+const QUOTES = wordSet('" “ ” „ « »');
+const INNER_MARKS = wordSet("& + # = $ * _ '");
+const ABBREVIATIONS = wordSet("st mt dr mr mrs ms ft jr sr no co bros");
+const JOINERS = wordSet("and of the for on in n a to with de del la le du von van");
+const PREPOSITIONS = wordSet("at @ on in for from to every each until through starting except this next x");
+/** These end a name even with a capital. */
+const BOUNDARY = saying(
+  "at|@|vs|v|versus|against|or|then|except|excluding|until|unless|starting|maybe|i|im|ive",
 );
-const PLAYING = saying(
-  "play|plays|playing|face|faces|facing|host|hosts|hosting",
-  "take|takes|taking on",
-  "got|have",
-);
-const ROTATING = saying(
-  "rotating|rotate|rotates|alternating|alternate|cycling|rotation opponents? between|through|among|of|:?",
-);
-const LINKS: [Saying, Link][] = [
-  [saying(",? and? then", ",? followed by", "→|>", "- >"), "then"],
-  [AND, "and"],
-  [saying(",? or"), "or"],
-  [saying(",|/"), "loose"],
-];
-const UNNAMED = saying("tbd|tba|tbc opponent|opponents");
+const MOST_TOKENS = 24;
 
-const AT = saying("at|@", "venue|location|place|where|rink|field|gym :", "venue|location is");
-const IN = saying("in|on");
-const NOT_A_PLACE = saying(
-  "the? moment|latest|earliest|end|start|beginning|same|usual|most|first|last|times|work|a|an",
-);
-const PLACE_LINK = saying(",|-|(", "on|in");
-
-const hasPlaceWord = ({ tokens }: Scan, at: number, next: number): boolean =>
-  tokens.slice(at, next).some(({ text }) => PLACES.has(text));
-
-/** A name where nothing but its look says that it is one. */
-function looksLikeName(scan: Scan, at: number, needsCapital: boolean): boolean {
-  const { tokens, known } = scan;
-  const wordAt = textAt(tokens, at) === "the" ? at + 1 : at;
-  const word = textAt(tokens, wordAt);
-  if (afterKnownName(scan, wordAt, known.opponents) > wordAt || /^(["“]|tb[dac])$/.test(word)) return true;
-  if (tokens[wordAt]?.kind === "digits")
-    return (
-      tokens[wordAt + 1]?.kind === "word" && Boolean(tokens[wordAt + 1]?.glued) && !readTiming(scan, wordAt)
-    );
-  const isTitle = isCapital(scan, wordAt) && isCapital(scan, wordAt + 1) && !readTiming(scan, wordAt + 1);
-  if (PASTIMES.has(word) || PASTIMES.has(textAt(tokens, wordAt + 1)) || textAt(tokens, wordAt + 1) === ":")
-    return false;
-  if (isRemark(word) || MODIFIERS.has(word) || readTiming(scan, wordAt)) return isTitle;
-  return tokens[wordAt]?.kind === "word" && (isCapital(scan, wordAt) || wordAt > at || !needsCapital);
+export function isCapital({ source, tokens }: Scan, at: number): boolean {
+  const letter = tokens[at]?.kind === "word" ? source.charAt(tokens[at].start) : "";
+  return letter !== letter.toLowerCase() && /[a-z]/.test(source);
 }
 
-/** The next name of a list, with the word that links it. */
-function readListed(scan: Scan, at: number, needsCapital: boolean): Read<[Name, Link]> | null {
-  const { tokens, known, phrases } = scan;
-  const [wording, link] = LINKS.find(([words]) => says(words, tokens, at)) ?? [];
-  if (!wording || !link) return null;
-  const leadAt = wording(tokens, at);
-  const nameAt = VERSUS(tokens, leadAt);
-  if (nameAt === leadAt && (!looksLikeName(scan, nameAt, needsCapital) || readVenue(scan, nameAt)))
-    return null;
-  const name = readName(scan, nameAt, known.opponents, link === "loose");
-  if (!name) return null;
-  // In "2 weeks vs Hawks, then Bears for 3 weeks" the second name starts a pattern of its own.
-  const following = readTiming(scan, name.next)?.value.kind;
-  return following && firstOf(phrases, following) ? null : { value: [name.value, link], next: name.next };
-}
+export const isRemark = (word: string): boolean => REMARKS.has(word) || ALARMING.has(word);
 
-function readNames(scan: Scan, at: number, rotates: boolean, hinted: boolean): Read<Meaning> | null {
-  const first = readName(scan, at, scan.known.opponents, rotates);
-  if (!first || (scan.known.team && nameKey(first.value.text) === nameKey(scan.known.team))) return null;
-  const needsCapital = isCapital(scan, at) || isCapital(scan, first.next - 1);
-  const names = [first.value];
-  const links = new Set<Link>(rotates ? ["rotation"] : []);
-  let { next } = first;
-  for (let item; (item = readListed(scan, next, needsCapital)); next = item.next) {
-    names.push(item.value[0]);
-    links.add(item.value[1]);
+/** The token after the longest of these names that the text has here. */
+export function afterKnownName({ source, tokens }: Scan, at: number, names: readonly string[]): number {
+  const start = tokens[at]?.start ?? source.length;
+  let longest = at;
+  for (const name of names) {
+    if (source.slice(start, start + name.length).toLowerCase() !== name.toLowerCase()) continue;
+    let next = at;
+    while ((tokens[next]?.end ?? Infinity) <= start + name.length) next++;
+    if (tokens[next - 1]?.end === start + name.length) longest = Math.max(longest, next);
   }
-  if (rotates && names.length === 1) return null;
-  const link = (["or", "rotation", "then", "and"] as const).find((one) => links.has(one)) ?? "loose";
-  return { value: { kind: "opponents", names, link, hinted }, next };
+  return longest;
 }
 
-/** Vs Otters, we play the Hawks, rotating Otters, Hawks and Bears. */
-export const readOpponents: Reader = (scan, at) => {
+const isNameWord = (scan: Scan, at: number, needsCapital: boolean): boolean =>
+  scan.tokens[at]?.kind === "word" &&
+  (isCapital(scan, at) || (!needsCapital && !isRemark(textAt(scan.tokens, at)))) &&
+  !says(BOUNDARY, scan.tokens, at) &&
+  !readTiming(scan, at);
+
+/** Where a name goes on after words that read as a day, time or count: Sunday Funday, Area 51, Taco Tuesday. */
+function afterLookalike(scan: Scan, { value, next }: Read<Meaning>, at: number, isFirst: boolean): number {
+  const { tokens, phrases } = scan;
+  if (tokens[at]?.kind === "digits") {
+    const isOwnNumber =
+      value.kind === "times"
+        ? readTime(tokens, at)?.next === at + 1 && !tokens[at + 1]?.glued && textAt(tokens, at + 1) === "-"
+        : value.kind === "count" && next === at + 1 && value.unit === "days";
+    if (isOwnNumber) return at + 1;
+  }
+  const hasCapital = isCapital(scan, at);
+  if (PREPOSITIONS.has(textAt(tokens, at)) && !(isFirst && hasCapital)) return at;
+  const after = DAY_PARTS.has(textAt(tokens, next)) ? next + 1 : next;
+  const isDay = value.kind === "weekdays";
+  const isRepeat = Boolean(firstOf(phrases, value.kind) ?? (isDay && firstOf(phrases, "dates")));
+  if (isFirst) return isRepeat || value.kind === "length" || isNameWord(scan, after, hasCapital) ? after : at;
+  if (value.kind === "dayPart") return hasCapital ? next : at;
+  if (isRepeat && hasCapital && isNameWord(scan, after, true) && !PLACES.has(textAt(tokens, after)))
+    return after;
+  if (next !== at + 1 || !(isDay || value.kind === "times")) return at;
+  const following = readTiming(scan, textAt(tokens, after) === "," ? after + 1 : after)?.value.kind;
+  const startsPattern =
+    following === (isDay ? "times" : "weekdays") ||
+    (says(BOUNDARY, tokens, after) && !/^(at|@|until|starting)$/.test(textAt(tokens, after)));
+  return following === value.kind || (isRepeat && !startsPattern) ? after : at;
+}
+
+/** Whether a mark is inside a name, as in St. Mary's, Puck & Run, AC/DC and Ice-Cats. */
+function holdsTogether(scan: Scan, at: number, splitsAtSlash: boolean): boolean {
+  const { tokens } = scan;
+  const { text, glued } = tokens[at] as Token;
+  if (INNER_MARKS.has(text)) return true;
+  const before = textAt(tokens, at - 1);
+  if (
+    text === "." &&
+    glued &&
+    (ABBREVIATIONS.has(before) || (before.length === 1 && textAt(tokens, at - 2) === "."))
+  )
+    return true;
+  const isTight = glued && gluedAt(tokens, at + 1) !== "" && tokens[at + 1]?.kind !== "mark";
+  return isTight && /^[-.(!/]$/.test(text) && !(text === "/" && splitsAtSlash) && !readTiming(scan, at + 1);
+}
+
+/** Otters, Team 7 and Lakeview Arena need no more words. */
+function looksWhole(tokens: Tokens, end: number): boolean {
+  const last = textAt(tokens, end - 1);
+  return /..[^s]s$|^\d|^tb[dac]$/.test(last) || PLACES.has(last);
+}
+
+/** Whether a word in lower case carries on the name before it, ends it, or might do either. */
+function fitOf(scan: Scan, first: number, end: number, at: number): "yes" | "no" | "maybe" {
+  const { tokens } = scan;
+  const word = textAt(tokens, at);
+  const hasCapitals = isCapital(scan, first);
+  const isWhole = looksWhole(tokens, end);
+  const isLastWord =
+    tokens[at + 1]?.kind !== "word" || says(BOUNDARY, tokens, at + 1) || readTiming(scan, at + 1) !== null;
+  if (isRemark(word)) {
+    const mayBeInName = !hasCapitals && !isWhole && at === end && !ALARMING.has(word);
+    return mayBeInName ? "maybe" : "no";
+  }
+  if (at > end && tokens[end]?.kind === "word") {
+    if (/^(and|of|n|the|de)$/.test(textAt(tokens, end)) && isLastWord) return "yes";
+    return hasCapitals ? "no" : "maybe";
+  }
+  if (NAME_ENDINGS.has(word) || PLACES.has(word) || STREETS.has(word)) return "yes";
+  if (isWhole && (hasCapitals || !word.endsWith("s"))) return hasCapitals && !isLastWord ? "no" : "maybe";
+  return (hasCapitals ? word.endsWith("s") : at - first < 3) ? "yes" : "maybe";
+}
+
+function readQuoted({ source, tokens }: Scan, at: number): Read<Name> | null {
+  for (let close = at + 2; close < tokens.length && textAt(tokens, close) !== "\n"; close++) {
+    const { start, end } = spanOf(tokens, at, close + 1);
+    if (end - start > LIMITS.name + 2) break;
+    if (QUOTES.has(textAt(tokens, close))) {
+      return {
+        value: { text: source.slice(start + 1, end - 1).trim(), surely: null, start, end },
+        next: close + 1,
+      };
+    }
+  }
+  return null;
+}
+
+/** The name of a team or a place, as it was typed. In a list, "and" and a slash end it. */
+export function readName(scan: Scan, from: number, role: "opponent" | "listed" | "venue"): Read<Name> | null {
   const { source, tokens } = scan;
-  const afterPlaying = PLAYING(tokens, at);
-  const afterVersus = VERSUS(tokens, afterPlaying);
-  const afterRotating = ROTATING(tokens, afterVersus);
-  if (afterRotating > afterVersus) {
-    const nameAt = VERSUS(tokens, afterRotating);
-    return nameAt > afterRotating || (looksLikeName(scan, nameAt, false) && !readVenue(scan, nameAt))
-      ? readNames(scan, nameAt, true, false)
-      : null;
-  }
-  if (afterVersus > at) {
-    const hinted = afterVersus === afterPlaying;
-    const needsCapital = hinted && (/^(got|have)$/.test(textAt(tokens, at)) || /\s[A-Z][a-z]/.test(source));
-    const isVague =
-      !isCapital(scan, afterVersus) &&
-      /^(a|an|different|various|whoever|whomever|someone|some|them|other|everyone|each|not|unknown|either|rotating)$/.test(
-        textAt(tokens, afterVersus),
-      );
-    if (isVague || (hinted && !looksLikeName(scan, afterVersus, needsCapital))) return null;
-    const read = readNames(scan, afterVersus, false, hinted);
-    // "Vs Otters and Hawks alternating" turns out to be a list only at its end.
-    const cueAt = read && (/^[,(]$/.test(textAt(tokens, read.next)) ? read.next + 1 : read.next);
-    const cue = cueAt ? readTiming(scan, cueAt) : null;
-    const afterCue =
-      cueAt && (cue?.value.kind === "rotation" ? cue.next : cue ? cueAt : ROTATING(tokens, cueAt));
-    const rotation = afterCue && afterCue !== cueAt ? readNames(scan, afterVersus, true, hinted) : null;
-    return rotation && afterCue && rotation.next === read?.next
-      ? { value: rotation.value, next: afterCue }
-      : read;
-  }
-  const token = tokens[at];
-  if (token && says(UNNAMED, tokens, at)) {
-    const name = {
-      text: source.slice(token.start, token.end),
-      surely: null,
-      start: token.start,
-      end: token.end,
-    };
-    return { value: { kind: "opponents", names: [name], link: "loose", hinted: false }, next: at + 2 };
-  }
-  // "Mondays at 8pm: Sharks, Jets, Kings".
-  if (textAt(tokens, at - 1) === ":" && kindBefore(scan, at - 1) && looksLikeName(scan, at, true)) {
-    const list = readNames(scan, at, false, true);
-    return list?.value.kind === "opponents" && list.value.names.length > 2 ? list : null;
-  }
-  // "Then Bears for 2 weeks".
-  if (
-    textAt(tokens, at - 1) !== "then" ||
-    !firstOf(scan.phrases, "opponents") ||
-    !looksLikeName(scan, at, false)
-  )
-    return null;
-  const read = readVenue(scan, at) ? null : readNames(scan, at, false, true);
-  return read && readTiming(scan, read.next) ? read : null;
-};
+  const known = role === "venue" ? scan.known.venues : scan.known.opponents;
+  const isInList = role === "listed";
+  if (QUOTES.has(textAt(tokens, from))) return readQuoted(scan, from);
+  const hasThe = textAt(tokens, from) === "the";
+  const first = hasThe && source[tokens[from]?.start ?? 0] === "t" ? from + 1 : from;
+  const firstWord = hasThe ? from + 1 : from;
+  let end = afterKnownName(scan, first, known);
+  let surely: number | null = null;
 
-/** At Riverside Arena, on Field 3, and a place that shows what it is with no word before it: Rink 2. */
-export const readVenue: Reader = (scan, at) => {
-  const { source, tokens, known, gap } = scan;
-  const afterAt = AT(tokens, at);
-  const nameAt = afterAt > at ? afterAt : IN(tokens, at);
-  const wordAt = textAt(tokens, nameAt) === "the" ? nameAt + 1 : nameAt;
-  const isKnown = afterKnownName(scan, wordAt, known.venues) > wordAt;
-  if (afterAt === at && !isKnown && !hasPlaceWord(scan, wordAt, wordAt + 5)) return null;
-  const word = textAt(tokens, wordAt);
-  const hasCapital = isCapital(scan, wordAt);
-  if ((!hasCapital || nameAt === at) && (isRemark(word) || says(NOT_A_PLACE, tokens, nameAt))) return null;
-  // "At 25:00" is a time gone wrong.
-  if (
-    tokens[wordAt]?.kind === "digits" &&
-    (tokens[wordAt + 1]?.kind !== "word" || /^([ap]m?|ish)$/.test(textAt(tokens, wordAt + 1)))
-  )
-    return null;
-
-  const name = readName(scan, nameAt, known.venues);
-  if (!name || /^\d+$/.test(name.value.text)) return null;
-  const isPlace = isKnown || hasPlaceWord(scan, wordAt, name.next);
-  const standsAlone = !gap.hasChatter && name.value.surely === null && (isKnown || name.next > wordAt + 1);
-  const isVenue =
-    afterAt > at ? isPlace || hasCapital || !gap.hasChatter : isPlace && (nameAt > at || standsAlone);
-  if (!isVenue) return null;
-
-  // Riverside Arena, Rink 2.
-  const moreAt = PLACE_LINK(tokens, name.next);
-  const goesOn =
-    moreAt > name.next &&
-    (PLACES.has(textAt(tokens, moreAt)) ||
-      (tokens[moreAt]?.kind === "digits" && STREETS.has(textAt(tokens, moreAt + 2))));
-  const more = goesOn && !/^["“]$/.test(word) ? readName(scan, moreAt, []) : null;
-  if (!more) return { value: { kind: "venue", name: name.value }, next: name.next };
-  const next =
-    textAt(tokens, name.next) === "(" && textAt(tokens, more.next) === ")" ? more.next + 1 : more.next;
-  const end = tokens[next - 1]?.end ?? more.value.end;
-  return {
-    value: {
-      kind: "venue",
-      name: { ...more.value, text: source.slice(name.value.start, end), start: name.value.start, end },
-    },
-    next,
-  };
-};
+  for (let at = Math.max(end, firstWord); at < tokens.length && at < first + MOST_TOKENS;) {
+    const token = tokens[at] as Token;
+    const isFirst = at === firstWord;
+    if (token.kind === "mark") {
+      const closes =
+        token.glued &&
+        (token.text === "'" ||
+          (token.text === ")" && tokens.slice(first, at).some(({ text }) => text === "(")));
+      if (closes) end = ++at;
+      else if (holdsTogether(scan, at, isInList) && !(isInList && token.text === "&")) at++;
+      else break;
+      continue;
+    }
+    if (token.glued && !isFirst) {
+      end = ++at;
+      continue;
+    }
+    const timing = readTiming(scan, at);
+    if (timing) {
+      const after = at > Math.max(end, firstWord) ? at : afterLookalike(scan, timing, at, isFirst);
+      if (after === at) break;
+      end = at = after;
+      continue;
+    }
+    if (says(BOUNDARY, tokens, at) && !(isFirst && isCapital(scan, at) && isCapital(scan, at + 1))) break;
+    if (isInList && token.text === "and") break;
+    const isPlain = token.kind === "word" && !isFirst && !isCapital(scan, at);
+    if (isPlain && JOINERS.has(token.text) && !(token.text === "a" && PLACES.has(textAt(tokens, at - 1)))) {
+      at++;
+      continue;
+    }
+    const joiner = at > end && !isFirst && tokens[end]?.kind === "word" ? textAt(tokens, end) : "";
+    if (
+      joiner &&
+      ((token.kind === "digits" && tokens[firstWord]?.kind !== "digits") || ALARMING.has(token.text))
+    )
+      break;
+    if (/^(on|in)$/.test(joiner) && [0, 1, 2].some((ahead) => PLACES.has(textAt(tokens, at + ahead)))) break;
+    const isAfterWhole = role !== "venue" && !isFirst && at === end && looksWhole(tokens, end);
+    if (isAfterWhole && PLACES.has(token.text) && /^(\d+|[a-z#])$/.test(textAt(tokens, at + 1))) break;
+    const runsOn =
+      isAfterWhole &&
+      ((isRemark(token.text) && !PLACES.has(textAt(tokens, end - 1))) ||
+        [0, 1, 2].some((ahead) => PLACES.has(textAt(tokens, at + ahead)) && isCapital(scan, at + ahead - 1)));
+    const fit = isPlain
+      ? fitOf(scan, first, end, at)
+      : runsOn || joiner === "in" || (joiner === "with" && !token.text.endsWith("s"))
+        ? "maybe"
+        : "yes";
+    if (fit === "no") break;
+    if (fit === "maybe") surely ??= tokens[end - 1]?.end ?? null;
+    end = ++at;
+  }
+  if (end <= firstWord) return null;
+  const span = spanOf(tokens, first, end);
+  const text = source.slice(span.start, span.end).replace(/\s+/g, " ");
+  return text.length > LIMITS.name
+    ? null
+    : { value: { text, surely, start: span.start, end: span.end }, next: end };
+}

@@ -1,42 +1,56 @@
-import { textAt, type Tokens } from "@/lib/reading";
+import { type Read, textAt, type Tokens } from "@/lib/reading";
 
 /** Gives the index after the longest of its wordings that starts at a token, or the same index if none does. */
 export type Saying = (tokens: Tokens, at: number) => number;
 
-type Branch = { isEnd: boolean; next: Map<string, Branch> };
+type Row<Value> = [meaning: Value, ...wordings: string[]];
+type Branch<Value> = { value: Value | null; next: Map<string, Branch<Value>> };
 
-function grow(branch: Branch, slots: readonly string[]): void {
-  const [slot, ...rest] = slots;
+function grow<Value>(branch: Branch<Value>, [slot, ...rest]: readonly string[], value: Value): void {
   if (slot === undefined) {
-    branch.isEnd = true;
+    branch.value = value;
     return;
   }
   const isOptional = slot.endsWith("?");
-  if (isOptional) grow(branch, rest);
+  if (isOptional) grow(branch, rest, value);
   for (const word of (isOptional ? slot.slice(0, -1) : slot).split("|")) {
-    const child = branch.next.get(word) ?? { isEnd: false, next: new Map() };
+    const child = branch.next.get(word) ?? { value: null, next: new Map() };
     branch.next.set(word, child);
-    grow(child, rest);
+    grow(child, rest, value);
   }
 }
 
-/** Each row is a run of tokens, where `a|b` is either and `a?` is optional: "no game|games on?". */
-export function saying(...rows: string[]): Saying {
-  const root: Branch = { isEnd: false, next: new Map() };
+function treeOf<Value>(rows: readonly Row<Value>[]): Branch<Value> {
+  const root: Branch<Value> = { value: null, next: new Map() };
+  for (const [meaning, ...wordings] of rows)
+    for (const wording of wordings) grow(root, wording.split(" "), meaning);
+  return root;
+}
+
+/**
+ * Reads the longest wording in a table and gives its meaning. A wording is a run of tokens, where `a|b` is either
+ * and `a?` is optional: "no game|games on?".
+ */
+export function phrasebook<Value>(...rows: Row<Value>[]): (tokens: Tokens, at: number) => Read<Value> | null {
+  let root: Branch<Value> | undefined;
   return (tokens, at) => {
-    // Built on first use, to keep it out of the app's launch.
-    if (root.next.size === 0) for (const row of rows) grow(root, row.split(" "));
-    let longest = at;
+    root ??= treeOf(rows);
+    let longest: Read<Value> | null = null;
     for (
       let branch = root.next.get(textAt(tokens, at));
       branch;
       branch = branch.next.get(textAt(tokens, at))
     ) {
       at++;
-      if (branch.isEnd) longest = at;
+      if (branch.value !== null) longest = { value: branch.value, next: at };
     }
     return longest;
   };
+}
+
+export function saying(...wordings: string[]): Saying {
+  const read = phrasebook([true, ...wordings]);
+  return (tokens, at) => read(tokens, at)?.next ?? at;
 }
 
 export const says = (wording: Saying, tokens: Tokens, at: number): boolean => wording(tokens, at) > at;

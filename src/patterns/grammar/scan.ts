@@ -2,7 +2,8 @@ import { type Span, spanOf, textAt, type Token, tokenize } from "@/lib/reading";
 import type { Day, Moment } from "@/lib/time";
 
 import { afterAside, afterOtherEvent, couldMatter, type Leftover } from "./chatter";
-import { readOpponents, readVenue } from "./names";
+import { readOpponents } from "./opponents";
+import { readVenue } from "./venues";
 import type { Gap, Known, Phrase, Scan } from "./phrases";
 import { saying, says } from "./sayings";
 import { readTiming } from "./timing";

@@ -10,7 +10,7 @@ import {
   type Scan,
   type TypedTime,
 } from "./phrases";
-import { AND, saying, says } from "./sayings";
+import { AND, phrasebook, saying, says } from "./sayings";
 import { STREETS } from "./vocabulary";
 import { readWeekday } from "./weekdays";
 
@@ -25,10 +25,7 @@ const LEAD = saying(
   "first pitch :|is? at?",
 );
 const LINK = saying(",? and|&|+ again|then? at?", "or at?", ",|/");
-const EDGES = [
-  [saying("that night"), "end"],
-  [saying("that morning"), "start"],
-] as const;
+const EDGES = phrasebook<TypedTime["edge"]>(["end", "that night"], ["start", "that morning"]);
 
 export const DAY_PARTS = new Map<string, DayPart>([
   ...["morning", "mornings", "morn"].map((word) => [word, "morning"] as const),
@@ -82,8 +79,7 @@ function readOne(scan: Scan, at: number): Read<TypedTime> | null {
     range = { value: { time: first.value, until: null }, next: first.next };
   }
   const { value, next: edgeAt } = range;
-  const [wording, edge = null] = EDGES.find(([words]) => says(words, tokens, edgeAt)) ?? [];
-  const next = wording?.(tokens, edgeAt) ?? edgeAt;
+  const { value: edge, next } = EDGES(tokens, edgeAt) ?? { value: null, next: edgeAt };
   const { start, end } = spanOf(tokens, at, next);
   return { value: { time: value.time, until: value.until, edge, start, end }, next };
 }

@@ -6,7 +6,7 @@ export const STREETS = wordSet(
 
 export const PLACES = wordSet(`
   rink rinks arena park field fields gym gymnasium court courts centre center pitch diamond stadium complex ground
-  grounds oval hall school ymca dome sportsplex iceplex icehouse fieldhouse pavilion sheet pad turf pool lanes beach
+  grounds oval hall school ymca dome sportsplex iceplex icehouse fieldhouse pavilion sheet pad turf pool lanes
   coliseum forum gardens academy college rec`);
 
 /** What a player plays that is not an opponent. */
@@ -34,7 +34,7 @@ export const REMARKS = wordSet(`
   cause since when where which who while as if please pls plz thanks thx thank ty cheers lol lmao haha btw fyi ok okay
   yeah yay woo um uh like bring wear see let lets go come hope good remember need get make check text call dont again
   always too also plus then only just all both each everyone everybody anyone guys folks lads yall home away sharp now
-  still already really right course season game games match matches from starting starts start runs running going
+  still already really right course play plays playing season game games match matches from starting starts start runs running going
   lasting beginning begins ending ends by and or at on in for with to total repeat repeating repeats rotating
   alternating next not no after before around about same what how least once some different various whoever someone`);
 
@@ -61,7 +61,7 @@ export const ALARMING = wordSet(`
 
 /** These turn around a clause that holds part of the schedule. */
 export const NEGATIONS = wordSet(
-  "no not never dont doesnt wont cant cannot isnt arent didnt without neither nor off if was used",
+  "no not never dont doesnt wont cant cannot isnt arent didnt without neither nor off if when once whenever assuming provided pending was used",
 );
 
 /** These bend the phrase that they stand beside. */

@@ -39,6 +39,7 @@ const THIS_OR_NEXT = saying("this coming?", "the? coming", "next");
 const WEEK_OF = saying("the? week|wk of|commencing|beginning", "w / c");
 const MONTH_END = saying("the? end of?");
 const MONTH_START = saying("the? start|beginning of");
+const THE_MONTH = saying("the|this|next month");
 const OF = saying("of|in");
 const NOT_A_DATE = saying(
   "week|weeks|game|games|match|one|two|three|half|time|round|of|place|base|period|inning|floor",
@@ -91,6 +92,10 @@ function readMonth(scan: Scan, at: number): Found {
   const { tokens } = scan;
   const [afterEnd, afterStart] = [MONTH_END(tokens, at), MONTH_START(tokens, at)];
   const monthAt = Math.max(afterEnd, afterStart);
+  if (afterEnd > at && says(THE_MONTH, tokens, monthAt)) {
+    const stated = statedDay(plusMonths(scan.today, textAt(tokens, monthAt) === "next" ? 1 : 0));
+    return { value: { stated, reach: "monthEnd" }, next: monthAt + 2 };
+  }
   const month = ENGLISH.months.get(textAt(tokens, monthAt));
   if (!month) return null;
   const year = /^20\d\d$/.test(textAt(tokens, monthAt + 1)) ? digitsAt(tokens, monthAt + 1, 4) : null;
