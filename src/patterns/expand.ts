@@ -1,3 +1,4 @@
+import { cached } from "@/lib/memo";
 import {
   DAY,
   type Day,
@@ -18,6 +19,8 @@ export type TypedGame = {
   opponent: string | null;
   lengthMin: number | null;
   slot: Slot;
+  /** Grows with the start. */
+  order: number;
 };
 
 export type Expansion = {
@@ -34,8 +37,8 @@ export type Expansion = {
 };
 
 // Days are counted from 1 January 1970, a Thursday, so that walking a year makes no dates but those of games.
-const numberOf = (day: Day): number => utcMidnight(day) / DAY;
-const dayNumbered = (number: number): Day => utcDay(number * DAY);
+const numberOf = cached((day: Day): number => (utcMidnight(day) / DAY) | 0);
+const dayNumbered = cached((number: number): Day => utcDay(number * DAY));
 const weekdayNumbered = (number: number): number => ((number % 7) + 11) % 7;
 
 /** A fifth Monday can be this many days off. */
@@ -67,6 +70,10 @@ function lastDayOf(limit: Limit, first: number): number {
   return limit.unit === "weeks" ? first + limit.amount * 7 - 1 : Infinity;
 }
 
+/** Slots with the same opponents share one rotation. */
+export const listKey = ({ opponents }: Slot): string =>
+  (opponents.length === 1 && opponents[0]) || opponents.join();
+
 /** Adds a slot's games on a day, unless the day is skipped. */
 function play(run: Expansion, slot: Slot, number: number, week: number, most: number): boolean {
   const { pattern, games, turns } = run;
@@ -80,7 +87,7 @@ function play(run: Expansion, slot: Slot, number: number, week: number, most: nu
     return false;
   }
   run.played.push(day);
-  const list = slot.opponents.join();
+  const list = listKey(slot);
   for (const { minutes, lengthMin } of slot.times) {
     if (games.length >= most) break;
     const turn = turns.get(list) ?? 0;
@@ -91,6 +98,7 @@ function play(run: Expansion, slot: Slot, number: number, week: number, most: nu
       opponent: slot.opponents[turn % slot.opponents.length] ?? null,
       lengthMin: lengthMin ?? slot.lengthMin,
       slot,
+      order: number * DAY_MINUTES + (minutes ?? 0),
     });
   }
   return true;

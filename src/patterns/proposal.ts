@@ -12,9 +12,13 @@ const MOST_DOUBTS = 3;
 function readAnswered(source: string, moment: Moment, known: Known, answers: Answers): Reading {
   const reading = readSchedule(source, moment, known);
   for (const query of reading.queries) {
-    const chosen = query.answers.find(({ label }) => label === answers[query.text]);
-    if (chosen)
-      return readAnswered(applyEdits(source, chosen.edits), moment, known, { ...answers, [query.text]: "" });
+    const given = answers[query.text];
+    const chosen = given && query.answers.find(({ label }) => label === given);
+    if (!chosen) continue;
+    // An answer that only removes words may be needed again. Any other is used once, so that this ends.
+    const left = chosen.edits.every(({ text }) => text === "") ? answers : { ...answers, [query.text]: "" };
+    const answered = applyEdits(source, chosen.edits);
+    if (answered !== source) return readAnswered(answered, moment, known, left);
   }
   return reading;
 }

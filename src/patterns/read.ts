@@ -1,4 +1,5 @@
-import { compareText, groupBy } from "@/lib/lists";
+import { groupBy } from "@/lib/lists";
+import { cached, cachedPer } from "@/lib/memo";
 import { type DateOrder, dateOrderOf } from "@/lib/reading";
 import {
   type Day,
@@ -37,7 +38,7 @@ export type Reading = {
   notices: string[];
 };
 
-const refusing = (source: string, refusal: string): Reading => ({
+const blank = (source: string, refusal: string | null): Reading => ({
   source,
   refusal,
   patterns: [],
@@ -46,6 +47,15 @@ const refusing = (source: string, refusal: string): Reading => ({
   queries: [],
   notices: [],
 });
+
+/** The same few times label the answers at every keystroke, and `Intl` is slow to write them. */
+const settingOf = cachedPer((moment: Moment) => {
+  const formats = formatsFor(moment);
+  return { now: wallTimeAt(moment.now, moment.zone), formats: { ...formats, time: cached(formats.time) } };
+});
+
+const isInOrder = (game: TypedGame, index: number, games: TypedGame[]): boolean =>
+  index === 0 || (games[index - 1] as TypedGame).order <= game.order;
 
 const isAboutGames = (phrase: Phrase): boolean =>
   phrase.kind === "opponents"
@@ -95,16 +105,16 @@ function queriesOn(desk: Desk): Query[] {
 /** Reads a schedule that was typed or dictated. It never throws. */
 export function readSchedule(source: string, moment: Moment, known: Known = NOTHING_KNOWN): Reading {
   if (source.length > MOST_CHARACTERS)
-    return refusing(source, "That's more than the 5,000 characters that can be read at once.");
-  const now = wallTimeAt(moment.now, moment.zone);
+    return blank(source, "That's more than the 5,000 characters that can be read at once.");
+  const { now, formats } = settingOf(moment);
   const { phrases, unread, chatter } = scanText(source, moment, now.day, known);
-  if (!phrases.some(isAboutGames)) return refusing(source, UNREADABLE);
+  if (!phrases.some(isAboutGames)) return blank(source, UNREADABLE);
 
   const order = shownOrder(phrases) ?? dateOrderOf(moment.locale);
-  const desk: Desk = { source, now, order, formats: formatsFor(moment), known, chatter, unread, queries: [] };
+  const desk: Desk = { source, now, order, formats, known, chatter, unread, queries: [] };
 
   const expansions: Expansion[] = [];
-  const reading: Reading = { ...refusing(source, ""), refusal: null };
+  const reading = blank(source, null);
   let lastAllowed: Day | undefined;
   for (const parts of partsByPattern(phrases)) {
     const before = parts[0]?.follows ? expansions.at(-1) : undefined;
@@ -119,11 +129,11 @@ export function readSchedule(source: string, moment: Moment, known: Known = NOTH
     expansions.push(expansion);
     reading.patterns.push(pattern);
     if (reading.games.length + kept.length + expansion.skipped.length > MOST_GAMES)
-      return refusing(source, "That's more than the 1,000 games that can be added at once.");
+      return blank(source, "That's more than the 1,000 games that can be added at once.");
     reading.games.push(...kept);
     reading.days.set(pattern, expansion);
   }
-  reading.games.sort((a, b) => compareText(a.day, b.day) || (a.time ?? 0) - (b.time ?? 0));
+  if (!reading.games.every(isInOrder)) reading.games.sort((a, b) => a.order - b.order);
   checkGames(desk, expansions, reading.games);
   reading.queries = queriesOn(desk);
   return reading;

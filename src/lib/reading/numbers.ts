@@ -16,6 +16,8 @@ const ORDINALS = new Map([
 ]);
 const ORDINAL_ENDINGS = wordSet("st nd rd th er");
 
+export const NUMBER_WORDS: readonly string[] = [...CARDINALS.keys(), ...ORDINALS.keys()];
+
 function readInWords(tokens: Tokens, at: number, words: Map<string, number>): Read<number> | null {
   const word = textAt(tokens, at);
   const tens = TENS.get(word);

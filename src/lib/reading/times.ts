@@ -35,6 +35,9 @@ const BEFORE = wordSet("to till til of before");
 const CLOCK_WORDS = wordSet("h hrs uhr");
 const RANGE_WORDS = wordSet("- to till til until bis");
 
+/** The words other than numbers that a time can start with. */
+export const TIME_WORDS: readonly string[] = [...NAMED_TIMES.keys(), ...FRACTIONS.keys()];
+
 export const inHalf = (minutes: TimeOfDay, half: Half): TimeOfDay =>
   (minutes % NOON) + (half === "pm" ? NOON : 0);
 

@@ -3,7 +3,7 @@ import { join } from "node:path";
 
 import { formatsFor } from "@/lib/time";
 
-import { applyEdits } from "../edits";
+import { NOTHING_KNOWN, proposeSchedule } from "..";
 import { EXAMPLES } from "../examples";
 import { periodLabel } from "../labels";
 import { readSchedule } from "../read";
@@ -25,8 +25,10 @@ test.each(phrases.filter(({ rows }) => !rows))(
     expect(queries).not.toEqual([]);
     for (const query of queries) {
       expect(query.answers.length > 0 || query.picker).toBeTruthy();
-      for (const { edits } of query.answers)
-        expect(questionsIn(applyEdits(text, edits))).not.toContain(query.text);
+      for (const { label } of query.answers) {
+        const { questions } = proposeSchedule(text, FRIDAY, NOTHING_KNOWN, { [query.text]: label });
+        expect(questions.map(({ id }) => id)).not.toContain(query.text);
+      }
     }
   },
 );

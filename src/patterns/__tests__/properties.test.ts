@@ -16,7 +16,7 @@ import {
 } from "../words";
 import { FRIDAY, labelledPhrases, momentAt } from "./support";
 
-fc.configureGlobal({ seed: 2027, numRuns: Number(process.env.RUNS ?? 400) });
+fc.configureGlobal({ seed: 2027, numRuns: 400 });
 
 const NAMES = [
   "Otters",

@@ -75,8 +75,10 @@ describe("what the app already knows", () => {
   });
 
   test("keeps the player's team from being its own opponent", () => {
-    const { queries } = readSchedule("Hawks vs Monday Knights tomorrow 7pm", FRIDAY, known);
-    expect(queries).toMatchObject([{ text: "Who do you play?", answers: [{ label: "Hawks" }, {}, {}] }]);
+    expect(
+      rows("1/13 7pm Hawks vs Monday Knights\n1/20 8pm Ice Cats @ Monday Knights", FRIDAY, known),
+    ).toEqual(["2027-01-13 19:00 Hawks", "2027-01-20 20:00 Ice Cats"]);
+    expect(rows("tomorrow 7pm vs the Monday Knights", FRIDAY, known)).toEqual(["2027-01-09 19:00"]);
   });
 
   test("completes the name being typed", () => {

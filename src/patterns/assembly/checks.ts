@@ -1,13 +1,13 @@
 import { listOf } from "@/lib/text";
 
 import { correcting } from "../corrections";
-import { adding } from "../edits";
-import { expand, type Expansion, type TypedGame } from "../expand";
+import { adding, replacing } from "../edits";
+import { expand, type Expansion, listKey, type TypedGame } from "../expand";
 import { firstOf } from "../grammar/phrases";
 import { limitLabel, periodLabel } from "../labels";
 import type { Slot } from "../pattern";
-import { wordsForSkips } from "../words";
-import { askAboutUnread, type Desk, ignoring } from "./desk";
+import { wordsForDay, wordsForSkips } from "../words";
+import { askAboutUnread, type Desk, ignoring, typedAt } from "./desk";
 import { checkOpponents } from "./names";
 
 /** "8 games until March 3" must come to the same either way. */
@@ -68,6 +68,23 @@ function checkSkips(desk: Desk, expansions: readonly Expansion[]): void {
   }
 }
 
+/** "For 6 weeks, but not this week" may be five games or a later start. */
+function checkLateStart(desk: Desk, { pattern, played: [first], skipped }: Expansion): void {
+  const skip =
+    first && pattern.skips.find((one) => one.to < first && /\b(this|next)\b/i.test(typedAt(desk, one)));
+  if (!skip || pattern.start || pattern.limits[0]?.unit !== "weeks" || !skipped.some((day) => day < first))
+    return;
+  const answers = [
+    { label: "Yes", edits: replacing(skip, `starting ${wordsForDay(first)}`) },
+    { label: "No, one is lost", edits: replacing(skip, wordsForSkips([skip])) },
+  ];
+  desk.queries.push({
+    text: `Are the weeks counted from ${desk.formats.day(first, "short")}?`,
+    about: "date",
+    answers,
+  });
+}
+
 /** A single date on one of a pattern's days may be an extra game or a change to the usual one. */
 function checkOverlaps(desk: Desk, games: readonly TypedGame[]): void {
   games.forEach((game, index) => {
@@ -100,8 +117,9 @@ function checkOverlaps(desk: Desk, games: readonly TypedGame[]): void {
 export function checkGames(desk: Desk, expansions: readonly Expansion[], games: readonly TypedGame[]): void {
   for (const expansion of expansions) {
     checkLimits(desk, expansion);
+    if (expansion.skipped.length > 0) checkLateStart(desk, expansion);
     for (const slot of expansion.pattern.slots)
-      checkOpponents(desk, slot, expansion.turns.get(slot.opponents.join()) ?? 0);
+      checkOpponents(desk, slot, expansion.turns.get(listKey(slot)) ?? 0);
   }
   checkSkips(desk, expansions);
   checkOverlaps(desk, games);

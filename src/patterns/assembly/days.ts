@@ -2,31 +2,39 @@ import { capitalize } from "@/lib/text";
 import { type Day, weekdayOf } from "@/lib/time";
 
 import { correcting } from "../corrections";
-import { allOf, firstOf } from "../grammar/phrases";
-import type { Part, Recurrence } from "../pattern";
+import { firstOf } from "../grammar/phrases";
+import type { Part, Recurrence, Slot } from "../pattern";
 import { weekdayName, wordsForRecurrence } from "../words";
 import { periodNearNow } from "./dates";
 import { type Desk, soleOf, typedAt } from "./desk";
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
+function askHowOften(desk: Desk, part: Part, text: string, choices: Recurrence[]): void {
+  const answers = choices.map((chosen) => ({
+    label: capitalize(wordsForRecurrence(chosen)),
+    edits: correcting([part], "weekdays", chosen),
+  }));
+  desk.queries.push({ text, about: "date", answers, picker: { topic: "weekdays", part } });
+}
+
+/** In "every other Monday at 7 and Thursday at 9", "every other" may or may not reach Thursday. */
+export function checkRhythms(desk: Desk, slots: readonly Slot[]): void {
+  const every = slots[0]?.every ?? 1;
+  for (const slot of slots) {
+    const phrase = firstOf(slot.part.own, "weekdays");
+    if (slot.every >= every || phrase?.every !== null) continue;
+    askHowOften(desk, slot.part, `How often is “${typedAt(desk, phrase)}”?`, [slot, { ...slot, every }]);
+  }
+}
+
 export function recurrenceOf(desk: Desk, part: Part): Recurrence {
   const phrase = soleOf(desk, part.phrases, "weekdays");
   const cadence = soleOf(desk, part.phrases, "cadence");
   const { weekdays = [], nths = [] } = phrase ?? {};
   const recurrence = { weekdays, nths, every: Math.max(phrase?.every ?? 1, cadence?.every ?? 1) };
-  const ask = (text: string, choices: Partial<Recurrence>[]): void => {
-    const answers = choices.map((choice) => {
-      const chosen = { ...recurrence, ...choice };
-      return { label: capitalize(wordsForRecurrence(chosen)), edits: correcting([part], "weekdays", chosen) };
-    });
-    desk.queries.push({
-      text,
-      about: "date",
-      answers: phrase ? answers : [],
-      picker: { topic: "weekdays", part },
-    });
-  };
+  const ask = (text: string, choices: Partial<Recurrence>[]): void =>
+    askHowOften(desk, part, text, phrase ? choices.map((choice) => ({ ...recurrence, ...choice })) : []);
 
   const isMonthly = firstOf(part.phrases, "monthly") !== undefined;
   const [nth = 0] = nths;
@@ -44,11 +52,9 @@ export function recurrenceOf(desk: Desk, part: Part): Recurrence {
 }
 
 export const datesOf = (desk: Desk, part: Part, weekdays: readonly number[]): Day[] =>
-  allOf(part.phrases, "dates").length === 0
-    ? []
-    : (soleOf(desk, part.phrases, "dates")?.whens ?? []).flatMap(
-        (when) => periodNearNow(desk, when, weekdays)?.from ?? [],
-      );
+  soleOf(desk, part.phrases, "dates")
+    ?.whens.map((when) => periodNearNow(desk, when, weekdays)?.from)
+    .filter((day) => day !== undefined) ?? [];
 
 export function askForWeekday(desk: Desk, part: Part, start: Day | null): void {
   const answers = (start ? [weekdayOf(start)] : MONDAY_FIRST).map((weekday) => ({

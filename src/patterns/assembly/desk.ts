@@ -68,7 +68,8 @@ export function soleOf<K extends Kind>(
   kind: K,
 ): Phrase<K> | undefined {
   const found = allOf(phrases, kind);
-  if (found.length > 1 && new Set(found.map(meaningOf)).size > 1) {
+  if (found.length < 2) return found.pop();
+  if (new Set(found.map(meaningOf)).size > 1) {
     const choices = found.slice(0, 4).map((phrase) => typedAt(desk, phrase));
     desk.queries.push({
       text: `Which is it: ${choices.map((choice) => `“${choice}”`).join(" or ")}?`,

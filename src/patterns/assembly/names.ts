@@ -10,6 +10,7 @@ import type { Part, Slot } from "../pattern";
 import { quoted, wordsForOpponents } from "../words";
 import { type Answer, askAboutUnread, type Desk, soleOf, typedAt } from "./desk";
 
+const SEVERAL = / (?:and|&) (?:the )?|\//;
 const NAMELIKE = /^(?!h(?:i|ey|ello)\b)[\p{L}\d][\p{L}\d'’ ]{2,30}$/iu;
 
 function checkEnd(desk: Desk, name: Name, about: "opponent" | "venue"): void {
@@ -97,14 +98,12 @@ export function checkOpponents(desk: Desk, { part, opponents, times }: Slot, gam
 
   if (!second) {
     if (cue) askAboutUnread(desk, cue);
-    if (!first.text.includes(" and ") || typedAt(desk, first) !== first.text) return;
-    const pair = first.text.split(/ and (?:the )?/);
+    if (!SEVERAL.test(first.text) || typedAt(desk, first) !== first.text) return;
+    const pair = first.text.split(SEVERAL);
     const isKnown = (name: string): boolean =>
       desk.known.opponents.some((other) => nameKey(other) === nameKey(name));
     const looksLikeTwo =
-      pair.some(isKnown) ||
-      /s and the .*s$/.test(first.text) ||
-      ((games === 2 || times.length === 2) && pair.every((name) => name.endsWith("s")));
+      pair.some(isKnown) || pair.every((name) => name.endsWith("s")) || /\w{3}\/\w{3}/.test(first.text);
     if (looksLikeTwo && !isKnown(first.text)) {
       ask(`Is “${first.text}” one team?`, [
         { label: "One team", edits: replacing(first, quoted(first.text)) },
@@ -119,6 +118,12 @@ export function checkOpponents(desk: Desk, { part, opponents, times }: Slot, gam
       typedAt(desk, { start: first.start, end: phrase.names.at(-1)?.end ?? first.end }),
     ]);
   const rotates = phrase.link === "rotation" || cue !== undefined;
+  const mayBeRemark = phrase.link !== "then" && opponents.slice(1).some((name) => /^[a-z]+ /.test(name));
+  const isUnclear =
+    mayBeRemark ||
+    games % opponents.length > 0 ||
+    (opponents.length === 2 && phrase.link === "loose") ||
+    (games > opponents.length && (opponents.length === 2 || times.length > 1));
   if (phrase.link === "or") {
     ask(`Do you play ${listOf(opponents, "or")}?`, [
       ...opponents.slice(0, 3).map((name) => naming(name, [name])),
@@ -135,7 +140,7 @@ export function checkOpponents(desk: Desk, { part, opponents, times }: Slot, gam
       `That's ${opponents.length} opponents for ${plural(games, "game")}. Which is right?`,
       rotates || answers[0]?.edits.length === 0 ? [] : answers,
     );
-  } else if (games > opponents.length && !rotates && (opponents.length === 2 || times.length > 1)) {
+  } else if (games > 0 && !rotates && isUnclear) {
     const asVenue = {
       label: `${second.text} is the venue`,
       edits: replacing({ start: first.end, end: second.start }, " at "),

@@ -4,7 +4,7 @@ import { replacing } from "../edits";
 import { allOf, firstOf, type Phrase } from "../grammar/phrases";
 import type { Part, Pattern, Slot } from "../pattern";
 import { wordsForDay } from "../words";
-import { askForWeekday, datesOf, recurrenceOf } from "./days";
+import { askForWeekday, checkRhythms, datesOf, recurrenceOf } from "./days";
 import { askAboutUnread, type Desk, ignoring, soleOf, typedAt } from "./desk";
 import { opponentsOf, venueOf } from "./names";
 import { askHowLong, runOf } from "./run";
@@ -79,16 +79,20 @@ function repeatDates(pattern: Pattern): void {
 }
 
 /** Mondays and Thursdays at 7pm and 9pm respectively. */
-const paired = (slot: Slot): Slot[] =>
-  slot.times.length > 1 &&
-  slot.times.length === slot.weekdays.length &&
-  firstOf(slot.part.phrases, "respectively")
-    ? slot.times.map((time, index) => ({
-        ...slot,
-        times: [time],
-        weekdays: slot.weekdays.slice(index, index + 1),
-      }))
-    : [slot];
+function paired(desk: Desk, slot: Slot): Slot[] {
+  const { weekdays, dates, times, part } = slot;
+  const cue = firstOf(part.phrases, "respectively");
+  if (!cue) return [slot];
+  if (times.length !== weekdays.length + dates.length) askAboutUnread(desk, cue);
+  else
+    return times.map((time, at) => ({
+      ...slot,
+      times: [time],
+      weekdays: weekdays.slice(at, at + 1),
+      dates: dates.slice(at, at + 1),
+    }));
+  return [slot];
+}
 
 /** Makes one pattern of its parts, and leaves a query on the desk for all that is missing or in doubt. */
 export function patternOf(desk: Desk, parts: readonly Part[], earliest: Day): Pattern {
@@ -112,7 +116,9 @@ export function patternOf(desk: Desk, parts: readonly Part[], earliest: Day): Pa
     }
     gamesInWeek += slot.weekdays.length * slot.times.length;
   }
-  if (slots.some(({ times }) => times.length > 1)) pattern.slots = slots.flatMap(paired);
+  if (slots.length > 1) checkRhythms(desk, slots);
+  if (parts.some(({ phrases }) => firstOf(phrases, "respectively")))
+    pattern.slots = slots.flatMap((slot) => paired(desk, slot));
 
   const [{ part, opponents, dates }] = slots as [Slot];
   const perWeek = firstOf(parts.at(-1)?.phrases ?? [], "perWeek") ?? firstOf(part.phrases, "perWeek");

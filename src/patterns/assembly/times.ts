@@ -54,8 +54,12 @@ function minutesOf(
     return null;
   }
   const implied = dayPart && inHalf(minutes, dayPart === "morning" ? "am" : "pm");
+  const isOdd =
+    !typed.edge && (dayPart === "morning" ? early < 60 : dayPart === "afternoon" && early > 8 * 60);
   const settled = isOpen
-    ? (implied ?? borrowedMinutes(typed, times))
+    ? isOdd
+      ? null
+      : (implied ?? borrowedMinutes(typed, times))
     : times.length > 1 || (implied ?? minutes) === minutes
       ? minutes
       : null;
@@ -138,7 +142,7 @@ export function timesOf(desk: Desk, part: Part): SlotTime[] {
     desk.queries.push({ text: "When does the second game start?", about: "time", answers, picker });
   } else if (
     sure.length > 1 &&
-    sure.length === firstOf(phrases, "weekdays")?.weekdays.length &&
+    sure.length === (firstOf(phrases, "weekdays")?.weekdays ?? firstOf(phrases, "dates")?.whens)?.length &&
     !doubleheader &&
     !firstOf(phrases, "respectively")
   ) {

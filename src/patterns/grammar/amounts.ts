@@ -1,6 +1,6 @@
 import { digitsAt, gluedAt, type Read, readNumber, textAt, type Tokens, wordSet } from "@/lib/reading";
 
-import type { CountUnit, Meaning, Reader } from "./phrases";
+import { type CountUnit, type Meaning, NUMBERS, type Reader, type Rule } from "./phrases";
 import { phrasebook, saying, says } from "./sayings";
 import { isPluralDay, readWeekday } from "./weekdays";
 
@@ -75,7 +75,7 @@ const FIXED = phrasebook<Meaning>(
 );
 
 /** Wordings that always mean the same. */
-export const readFixed: Reader = ({ tokens }, at) => {
+const readFixed: Reader = ({ tokens }, at) => {
   const read = FIXED(tokens, at);
   return read?.value.kind === "length" && says(NOT_A_LENGTH, tokens, read.next) ? null : read;
 };
@@ -141,7 +141,7 @@ export const readCount: Reader = ({ tokens }, at) => {
 };
 
 /** Every 3 weeks. */
-export const readCadence: Reader = ({ tokens }, at) => {
+const readCadence: Reader = ({ tokens }, at) => {
   const numberAt = EVERY(tokens, at);
   const number = numberAt > at ? readNumber(tokens, numberAt) : null;
   const unit = number && UNITS.get(textAt(tokens, number.next));
@@ -178,3 +178,13 @@ export const readLength: Reader = ({ tokens }, at) => {
   const isLength = value >= 1 && value <= LONGEST_HOURS * 60 && !says(NOT_A_LENGTH, tokens, next);
   return isLength ? { value: { kind: "length", minutes: Math.round(value) }, next } : null;
 };
+
+export const FIXED_RULES: Rule[] = [
+  [readFixed, FIXED],
+  [readCadence, EVERY],
+];
+
+export const AMOUNT_RULES: Rule[] = [
+  [readLength, LENGTH_LEAD, NUMBERS, ["a", "an"]],
+  [readCount, COUNT_LEAD, NUMBERS, ["a", ...UNITS.keys()]],
+];

@@ -6,12 +6,21 @@ import { readOpponents } from "./opponents";
 import { firstOf, type Kind, kindBefore, type Scan } from "./phrases";
 import { saying, says } from "./sayings";
 import { readTiming } from "./timing";
-import { ALARMING, BEFORE_A_RUN, GLUE, MODIFIERS, NEGATIONS, PASTIMES } from "./vocabulary";
+import {
+  ALARMING,
+  BEFORE_A_RUN,
+  GLUE,
+  HOLIDAYS,
+  MODIFIERS,
+  NEGATIONS,
+  PASTIMES,
+  SPECIAL_GAMES,
+} from "./vocabulary";
 
 const PLEASANTRY = saying(
   "good morning|afternoon|evening|night",
   "happy monday|tuesday|wednesday|thursday|friday|saturday|sunday|holidays",
-  "happy? new year",
+  "happy new year",
   "dont forget|miss",
   "do not forget",
   "dont be late",
@@ -139,11 +148,20 @@ function isOtherSeason({ tokens, today, moment, phrases }: Scan, at: number): bo
 }
 
 /** Tokens that no reader took, between two phrases or pauses. */
-export type Leftover = { at: number; next: number; followsPhrase: boolean; leadsTo: Kind | null };
+export type Leftover = {
+  at: number;
+  next: number;
+  follows: Kind | null;
+  /** Part of the schedule came before them in their sentence. */
+  trails: boolean;
+  leadsTo: Kind | null;
+};
 
-export function couldMatter(scan: Scan, { at, next, followsPhrase, leadsTo }: Leftover): boolean {
+export function couldMatter(scan: Scan, { at, next, follows, trails, leadsTo }: Leftover): boolean {
   const { tokens } = scan;
-  const leadsToPhrase = leadsTo !== null;
+  const [followsPhrase, leadsToPhrase] = [follows !== null, leadsTo !== null];
+  const isReason =
+    follows === "skip" && (textAt(tokens, at - 1) === "(" || /^(for|because|due)$/.test(textAt(tokens, at)));
   if (leadsTo === "count" && textAt(tokens, next - 1) === "in") return true;
   if (textAt(tokens, at - 1) === "then" && !leadsToPhrase && tokens[at]?.kind !== "mark") return true;
   const telling: number[] = [];
@@ -152,13 +170,16 @@ export function couldMatter(scan: Scan, { at, next, followsPhrase, leadsTo }: Le
     const { text } = tokens[index] as Token;
     const isLast = place === telling.length - 1;
     const isBeside = (followsPhrase && place === 0) || (leadsToPhrase && isLast);
+    if (isReason && (HOLIDAYS.has(text) || SEASONS.has(text))) return false;
+    if (SPECIAL_GAMES.has(text) && !firstOf(scan.phrases, "weekdays") && !firstOf(scan.phrases, "count"))
+      return false;
     if (ALARMING.has(text) || isOtherSeason(scan, index)) return true;
     if (text === "played" && !/^(be|are|is|games|matches)$/.test(textAt(tokens, index - 1))) return true;
     const isHarmless = tokens[index]?.kind !== "word" || BEFORE_A_RUN.has(text) || PASTIMES.has(text);
     if (isLast && RUN_KINDS.has(leadsTo ?? "") && !isHarmless) return true;
     if (NEGATIONS.has(text))
       return (
-        followsPhrase ||
+        trails ||
         leadsToPhrase ||
         /^(games?|play|playing|sure|the|on|in|during|when|if|confirmed)$/.test(textAt(tokens, index + 1))
       );
@@ -168,7 +189,7 @@ export function couldMatter(scan: Scan, { at, next, followsPhrase, leadsTo }: Le
     )
       return true;
     if (/^(starts?|starting|begins?|beginning|ends|ending)$/.test(text) && !isLast) return true;
-    if (MODIFIERS.has(text)) return isBeside || telling.length === 1;
+    if (MODIFIERS.has(text)) return trails || isBeside || telling.length === 1;
     if (
       !readNumber(tokens, index) ||
       /^(div|division|tier|level|u|season|session|group|over|#)$/.test(textAt(tokens, index - 1))

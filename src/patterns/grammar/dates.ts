@@ -1,10 +1,10 @@
 import { gluedAt, type Read, readDayOfMonth, readNumber, readOrdinal, spanOf, textAt } from "@/lib/reading";
 
 import { readCount, readLength } from "./amounts";
-import { firstOf, kindBefore, type Meaning, type Reader, type Scan, type When } from "./phrases";
+import { firstOf, kindBefore, type Meaning, type Reader, type Rule, type Scan, type When } from "./phrases";
 import { AND, LIST_LINK, RANGE_LINK, saying, says } from "./sayings";
 import { readTimes } from "./times";
-import { readDayNumber, readStartingPoint, readWhen } from "./whens";
+import { ANY_WHEN, readDayNumber, readStartingPoint, readWhen } from "./whens";
 
 const START = saying(
   "starting|starts|start|started|beginning|begins|begin|began|commencing|commences|opens|effective|startin|staring|begining on|from|in|at|with|:?",
@@ -102,7 +102,7 @@ function readWeekNumbers(scan: Scan, at: number): Read<number[]> | null {
 }
 
 /** Except Feb 17, no games Dec 20 to Jan 3, bye in week 4. */
-export const readSkip: Reader = (scan, at) => {
+const readSkip: Reader = (scan, at) => {
   const { tokens } = scan;
   let listAt = SKIP(tokens, at);
   if (listAt === at) return null;
@@ -122,7 +122,7 @@ const starting = (when: When, until: When | null, next: number): Read<Meaning> =
 });
 
 /** Starting Feb 3, from Feb 3 to Mar 24, between March and May. */
-export const readStart: Reader = (scan, at) => {
+const readStart: Reader = (scan, at) => {
   const { tokens } = scan;
   const whenAt = START(tokens, at);
   const from = whenAt > at ? readWhen(scan, whenAt, readStartingPoint) : null;
@@ -138,7 +138,7 @@ export const readStart: Reader = (scan, at) => {
 };
 
 /** Until Feb 10, through March, last game on 3/24. */
-export const readEnd: Reader = (scan, at) => {
+const readEnd: Reader = (scan, at) => {
   const [afterUntil, afterThrough] = [UNTIL(scan.tokens, at), THROUGH(scan.tokens, at)];
   const whenAt = Math.max(afterUntil, afterThrough);
   const when = whenAt > at ? readWhen(scan, whenAt) : null;
@@ -150,7 +150,7 @@ export const readEnd: Reader = (scan, at) => {
 };
 
 /** Dates with no word that gives them a role: Jan 20, Jan 13 and 20, Jan 20 - Feb 24, in April, Feb 17 off. */
-export const readDates: Reader = (scan, at) => {
+const readDates: Reader = (scan, at) => {
   const { tokens } = scan;
   const afterDuring = DURING(tokens, at);
   const first = readWhen(scan, afterDuring > at ? afterDuring : ON(tokens, at), readDayNumber);
@@ -162,8 +162,8 @@ export const readDates: Reader = (scan, at) => {
   if (says(START_AFTER, tokens, first.next) && !readTimes(scan, first.next))
     return starting(first.value, null, first.next + 1);
 
-  const days = ranges.flatMap(([from, to]) => (from === to && from.reach === "day" ? [from] : []));
-  if (days.length === ranges.length) return { value: { kind: "dates", whens: days }, next };
+  const areDays = ranges.every(([from, to]) => from === to && from.reach === "day");
+  if (areDays) return { value: { kind: "dates", whens: ranges.map(([day]) => day) }, next };
   // A month's name alone may be a word or a person: we may, ask April.
   if (next === at + 1 && (!kindBefore(scan, at) || textAt(tokens, at) === "may")) return null;
   const isRunOfMonths = ranges.every(
@@ -176,3 +176,10 @@ export const readDates: Reader = (scan, at) => {
     ? { value: { kind: "dates", whens: [first.value] }, next: first.next }
     : starting(first.value, until.value, until.next);
 };
+
+export const DATE_RULES: Rule[] = [
+  [readSkip, SKIP],
+  [readStart, START],
+  [readEnd, UNTIL, THROUGH],
+  [readDates, DURING, ON, ANY_WHEN],
+];

@@ -15,16 +15,19 @@ import { saying, says } from "./sayings";
 import { DAY_PARTS } from "./times";
 import { readTiming } from "./timing";
 import { ALARMING, NAME_ENDINGS, PLACES, REMARKS, STREETS } from "./vocabulary";
+import { readWeekday } from "./weekdays";
 
 const QUOTES = wordSet('" “ ” „ « »');
-const INNER_MARKS = wordSet("& + # = $ * _ '");
+const EMPHASIS = wordSet("* _");
+const INNER_MARKS = wordSet("& + # = $ '");
 const ABBREVIATIONS = wordSet("st mt dr mr mrs ms ft jr sr no co bros");
-const JOINERS = wordSet("and of the for on in n a to with de del la le du von van");
+const JOINERS = wordSet("and of the for on in is by n a to with de del la le du von van");
 const PREPOSITIONS = wordSet("at @ on in for from to every each until through starting except this next x");
 /** These end a name even with a capital. */
 const BOUNDARY = saying(
   "at|@|vs|v|versus|against|or|then|except|excluding|until|unless|starting|maybe|i|im|ive",
 );
+const IDIOM = saying("at work|large|play|heart|sea|arms|law");
 const MOST_TOKENS = 24;
 
 export function isCapital({ source, tokens }: Scan, at: number): boolean {
@@ -67,6 +70,7 @@ function afterLookalike(scan: Scan, { value, next }: Read<Meaning>, at: number, 
   if (PREPOSITIONS.has(textAt(tokens, at)) && !(isFirst && hasCapital)) return at;
   const after = DAY_PARTS.has(textAt(tokens, next)) ? next + 1 : next;
   const isDay = value.kind === "weekdays";
+  if (textAt(tokens, at) === "sun" && !looksWhole(tokens, at) && readWeekday(tokens, at + 1)) return at + 1;
   const isRepeat = Boolean(firstOf(phrases, value.kind) ?? (isDay && firstOf(phrases, "dates")));
   if (isFirst) return isRepeat || value.kind === "length" || isNameWord(scan, after, hasCapital) ? after : at;
   if (value.kind === "dayPart") return hasCapital ? next : at;
@@ -81,7 +85,7 @@ function afterLookalike(scan: Scan, { value, next }: Read<Meaning>, at: number, 
 }
 
 /** Whether a mark is inside a name, as in St. Mary's, Puck & Run, AC/DC and Ice-Cats. */
-function holdsTogether(scan: Scan, at: number, splitsAtSlash: boolean): boolean {
+function holdsTogether(scan: Scan, first: number, at: number, splitsAtSlash: boolean): boolean {
   const { tokens } = scan;
   const { text, glued } = tokens[at] as Token;
   if (INNER_MARKS.has(text)) return true;
@@ -89,11 +93,12 @@ function holdsTogether(scan: Scan, at: number, splitsAtSlash: boolean): boolean 
   if (
     text === "." &&
     glued &&
-    (ABBREVIATIONS.has(before) || (before.length === 1 && textAt(tokens, at - 2) === "."))
+    (ABBREVIATIONS.has(before) ||
+      (before.length === 1 && (at === first + 1 || textAt(tokens, at - 2) === ".")))
   )
     return true;
   const isTight = glued && gluedAt(tokens, at + 1) !== "" && tokens[at + 1]?.kind !== "mark";
-  return isTight && /^[-.(!/]$/.test(text) && !(text === "/" && splitsAtSlash) && !readTiming(scan, at + 1);
+  return isTight && /^[-.(!/*_]$/.test(text) && !(text === "/" && splitsAtSlash) && !readTiming(scan, at + 1);
 }
 
 /** Otters, Team 7 and Lakeview Arena need no more words. */
@@ -143,6 +148,7 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
   const known = role === "venue" ? scan.known.venues : scan.known.opponents;
   const isInList = role === "listed";
   if (QUOTES.has(textAt(tokens, from))) return readQuoted(scan, from);
+  if (EMPHASIS.has(textAt(tokens, from))) from += textAt(tokens, from + 1) === "*" ? 2 : 1;
   const hasThe = textAt(tokens, from) === "the";
   const first = hasThe && source[tokens[from]?.start ?? 0] === "t" ? from + 1 : from;
   const firstWord = hasThe ? from + 1 : from;
@@ -158,7 +164,7 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
         (token.text === "'" ||
           (token.text === ")" && tokens.slice(first, at).some(({ text }) => text === "(")));
       if (closes) end = ++at;
-      else if (holdsTogether(scan, at, isInList) && !(isInList && token.text === "&")) at++;
+      else if (holdsTogether(scan, first, at, isInList) && !(isInList && token.text === "&")) at++;
       else break;
       continue;
     }
@@ -171,6 +177,11 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
       const after = at > Math.max(end, firstWord) ? at : afterLookalike(scan, timing, at, isFirst);
       if (after === at) break;
       end = at = after;
+      continue;
+    }
+    if (!isFirst && says(IDIOM, tokens, at) && isCapital(scan, at + 1)) {
+      surely ??= tokens[end - 1]?.end ?? null;
+      end = at += 2;
       continue;
     }
     if (says(BOUNDARY, tokens, at) && !(isFirst && isCapital(scan, at) && isCapital(scan, at + 1))) break;

@@ -28,7 +28,7 @@ const ROTATING = saying(
   "rotating|rotate|rotates|alternating|alternate|cycling|rotation opponents? between|through|among|of|:?",
 );
 const LINKS = phrasebook<Link>(
-  ["then", ",? and? then", ",? followed by", "→|>", "- >"],
+  ["then", "first? ,? and? then", ",? followed by", "→|>", "- >"],
   ["and", ",? and|&|+"],
   ["or", ",? or"],
   ["loose", ",|/"],
@@ -117,7 +117,11 @@ const readIntroduced: Reader = (scan, at) => {
   const afterVague = VAGUE(tokens, afterVersus);
   if (afterVague > afterVersus && !isCapital(scan, afterVague - 1)) return null;
   if (afterVersus > afterPlaying) return readNamesOrRotation(scan, afterVersus, false);
-  const needsCapital = /^(got|have)$/.test(textAt(tokens, at)) || /\s[A-Z][a-z]/.test(source);
+  const isHaving = /^(got|have)$/.test(textAt(tokens, at));
+  // "We have the Flyers", but not "I have Zumba".
+  const isOneWord = !isCapital(scan, afterVersus + 1) || readTiming(scan, afterVersus + 1);
+  if (isHaving && isOneWord && !/^the$|s$/.test(textAt(tokens, afterVersus))) return null;
+  const needsCapital = isHaving || /\s[A-Z][a-z]/.test(source);
   return looksLikeName(scan, afterVersus, needsCapital) ? readNamesOrRotation(scan, afterVersus, true) : null;
 };
 

@@ -1,5 +1,14 @@
-import type { Read, Span, StatedDate, TimeRange, Tokens } from "@/lib/reading";
+import {
+  NUMBER_WORDS,
+  type Read,
+  type Span,
+  type StatedDate,
+  type TimeRange,
+  type Tokens,
+} from "@/lib/reading";
 import type { Day, Moment, TimeOfDay } from "@/lib/time";
+
+import type { Worded } from "./sayings";
 
 /** What the app already knows. It settles where a name ends and supplies one-tap answers. */
 export type Known = {
@@ -66,17 +75,30 @@ export type Scan = {
   phrases: Phrase[];
   /** The index of the token after the latest phrase. */
   settled: number;
+  /** The phrase last found, which is often wanted again after it has shown where a name ends. */
+  latest: { at: number; read: Read<Meaning> | null };
   gap: Gap;
 };
 
 export type Reader = (scan: Scan, at: number) => Read<Meaning> | null;
 
+/** A reader, and all that its phrases can start with. It is tried only there. */
+export type Rule = [read: Reader, ...openers: (Worded | readonly string[])[]];
+
+export const ANY_DIGITS = "0";
+export const NUMBERS = [ANY_DIGITS, ...NUMBER_WORDS];
+
 /** The kind of the phrase that ends just before this token. */
 export const kindBefore = (scan: Scan, at: number): Kind | undefined =>
   scan.settled === at ? scan.phrases.at(-1)?.kind : undefined;
 
-export const firstOf = <K extends Kind>(phrases: readonly Phrase[], kind: K): Phrase<K> | undefined =>
-  phrases.find((phrase): phrase is Phrase<K> => phrase.kind === kind);
+export function firstOf<K extends Kind>(phrases: readonly Phrase[], kind: K): Phrase<K> | undefined {
+  for (const phrase of phrases) if (phrase.kind === kind) return phrase as Phrase<K>;
+  return undefined;
+}
 
-export const allOf = <K extends Kind>(phrases: readonly Phrase[], kind: K): Phrase<K>[] =>
-  phrases.filter((phrase): phrase is Phrase<K> => phrase.kind === kind);
+export function allOf<K extends Kind>(phrases: readonly Phrase[], kind: K): Phrase<K>[] {
+  const found: Phrase<K>[] = [];
+  for (const phrase of phrases) if (phrase.kind === kind) found.push(phrase as Phrase<K>);
+  return found;
+}

@@ -1,7 +1,8 @@
 import { type Read, textAt, type Tokens } from "@/lib/reading";
 
 /** Gives the index after the longest of its wordings that starts at a token, or the same index if none does. */
-export type Saying = (tokens: Tokens, at: number) => number;
+export type Saying = Worded & ((tokens: Tokens, at: number) => number);
+export type Worded = { firstWords: () => Iterable<string> };
 
 type Row<Value> = [meaning: Value, ...wordings: string[]];
 type Branch<Value> = { value: Value | null; next: Map<string, Branch<Value>> };
@@ -31,26 +32,34 @@ function treeOf<Value>(rows: readonly Row<Value>[]): Branch<Value> {
  * Reads the longest wording in a table and gives its meaning. A wording is a run of tokens, where `a|b` is either
  * and `a?` is optional: "no game|games on?".
  */
-export function phrasebook<Value>(...rows: Row<Value>[]): (tokens: Tokens, at: number) => Read<Value> | null {
+export function phrasebook<Value>(
+  ...rows: Row<Value>[]
+): Worded & ((tokens: Tokens, at: number) => Read<Value> | null) {
   let root: Branch<Value> | undefined;
-  return (tokens, at) => {
-    root ??= treeOf(rows);
+  const read = (tokens: Tokens, at: number): Read<Value> | null => {
     let longest: Read<Value> | null = null;
-    for (
-      let branch = root.next.get(textAt(tokens, at));
-      branch;
-      branch = branch.next.get(textAt(tokens, at))
-    ) {
+    let branch = (root ??= treeOf(rows)).next.get(textAt(tokens, at));
+    while (branch) {
       at++;
       if (branch.value !== null) longest = { value: branch.value, next: at };
+      branch = branch.next.get(textAt(tokens, at));
     }
     return longest;
   };
+  return Object.assign(read, { firstWords: () => (root ??= treeOf(rows)).next.keys() });
 }
+
+/** One of 32 bits for a word. Most words are turned away by it without a lookup. */
+const bitOf = (word: string): number => (word === "" ? 0 : 1 << (word.charCodeAt(0) + 7 * word.length));
 
 export function saying(...wordings: string[]): Saying {
   const read = phrasebook([true, ...wordings]);
-  return (tokens, at) => read(tokens, at)?.next ?? at;
+  let bits = 0;
+  const after = (tokens: Tokens, at: number): number => {
+    if (bits === 0) for (const word of read.firstWords()) bits |= bitOf(word);
+    return bits & bitOf(textAt(tokens, at)) ? (read(tokens, at)?.next ?? at) : at;
+  };
+  return Object.assign(after, { firstWords: read.firstWords });
 }
 
 export const says = (wording: Saying, tokens: Tokens, at: number): boolean => wording(tokens, at) > at;

@@ -3,10 +3,10 @@ import type { Day, Moment } from "@/lib/time";
 
 import { afterAside, afterOtherEvent, couldMatter, type Leftover } from "./chatter";
 import { readOpponents } from "./opponents";
-import { readVenue } from "./venues";
-import type { Gap, Known, Phrase, Scan } from "./phrases";
+import { type Gap, kindBefore, type Known, type Phrase, type Scan } from "./phrases";
 import { saying, says } from "./sayings";
 import { readTiming } from "./timing";
+import { readVenue } from "./venues";
 import { GLUE } from "./vocabulary";
 
 export type Scanned = {
@@ -29,7 +29,17 @@ const noGap = (): Gap => ({ pause: 0, word: null, hasChatter: false });
 /** Finds the phrases of a text, and sorts the words between them into chatter and those to ask about. */
 export function scanText(source: string, moment: Moment, today: Day, known: Known): Scanned {
   const tokens = tokenize(source);
-  const scan: Scan = { source, tokens, moment, today, known, phrases: [], settled: -1, gap: noGap() };
+  const scan: Scan = {
+    source,
+    tokens,
+    moment,
+    today,
+    known,
+    phrases: [],
+    settled: -1,
+    latest: { at: -1, read: null },
+    gap: noGap(),
+  };
   const leftovers: Leftover[] = [];
   const [unread, chatter]: [Span[], Span[]] = [[], []];
   let sentence = 0;
@@ -41,7 +51,7 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
     const isTail =
       open && token.glued && token.kind !== "mark" && (tokens[at - 1]?.kind !== "mark" || open.at < at - 1);
     if (!isTail && (next = afterAside(scan, at)) > at) continue;
-    if ((next = afterOtherEvent(scan, at)) > at) {
+    if ((next = afterOtherEvent(scan, at)) > at + 1) {
       unread.push(spanOf(tokens, at, next));
       continue;
     }
@@ -49,7 +59,7 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
     const read = isTail ? null : (readTiming(scan, at) ?? readOpponents(scan, at) ?? readVenue(scan, at));
     if (read) {
       if (open) open.leadsTo = read.value.kind;
-      const isChoice = open?.at === at - 1 && open.followsPhrase && /^(or|to)$/.test(textAt(tokens, open.at));
+      const isChoice = open?.at === at - 1 && open.follows && /^(or|to)$/.test(textAt(tokens, open.at));
       if (isChoice && scan.phrases.at(-1)?.kind === read.value.kind) {
         scan.gap.word = "or";
         leftovers.pop();
@@ -78,7 +88,14 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
     }
     scan.gap.hasChatter ||= token.kind !== "mark" && !GLUE.has(token.text);
     if (open) open.next = next;
-    else leftovers.push({ at, next, followsPhrase: scan.settled === at, leadsTo: null });
+    else
+      leftovers.push({
+        at,
+        next,
+        follows: kindBefore(scan, textAt(tokens, at - 1) === "(" ? at - 1 : at) ?? null,
+        trails: scan.phrases.length > 0 && scan.gap.pause < FULL_STOP,
+        leadsTo: null,
+      });
   }
 
   for (const leftover of leftovers) {

@@ -1,12 +1,23 @@
-import { gluedAt, type Read, readDate, readTime, readTimeRange, spanOf, textAt } from "@/lib/reading";
+import {
+  gluedAt,
+  type Read,
+  readDate,
+  readTime,
+  readTimeRange,
+  spanOf,
+  textAt,
+  TIME_WORDS,
+} from "@/lib/reading";
 
 import { readCount, readLength } from "./amounts";
 import {
   type DayPart,
   firstOf,
   kindBefore,
+  NUMBERS,
   type Phrase,
   type Reader,
+  type Rule,
   type Scan,
   type TypedTime,
 } from "./phrases";
@@ -39,7 +50,7 @@ export const DAY_PARTS = new Map<string, DayPart>([
 const DAY_PART_LEAD = saying("in the", "at");
 
 /** Nights, in the morning. A lone "morning" counts only beside a day or time, since it may be a greeting. */
-export const readDayPart: Reader = (scan, at) => {
+const readDayPart: Reader = (scan, at) => {
   const wordAt = DAY_PART_LEAD(scan.tokens, at);
   const word = textAt(scan.tokens, wordAt);
   const part = DAY_PARTS.get(word);
@@ -114,3 +125,8 @@ export const readTimes: Reader = (scan, at) => {
     (says(DAY_PART_LEAD, tokens, last.next) && readDayPart(scan, last.next));
   return isTime ? { value: { kind: "times", times, link }, next: last.next } : null;
 };
+
+export const TIME_RULES: Rule[] = [
+  [readDayPart, DAY_PART_LEAD, [...DAY_PARTS.keys()]],
+  [readTimes, LEAD, NUMBERS, TIME_WORDS, ["a"]],
+];

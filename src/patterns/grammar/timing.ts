@@ -1,29 +1,37 @@
-import { readCadence, readCount, readFixed, readLength } from "./amounts";
-import { readDates, readEnd, readSkip, readStart } from "./dates";
-import type { Reader } from "./phrases";
-import { readDayPart, readTimes } from "./times";
-import { readWeekdays } from "./weekdays";
+import { misspeltWeekday } from "@/lib/reading";
+
+import { AMOUNT_RULES, FIXED_RULES } from "./amounts";
+import { DATE_RULES } from "./dates";
+import { ANY_DIGITS, type Reader } from "./phrases";
+import { TIME_RULES } from "./times";
+import { WEEKDAY_RULE } from "./weekdays";
 
 /** Where two could read the same words, the earlier one does. */
-const READERS = [
-  readFixed,
-  readCadence,
-  readSkip,
-  readStart,
-  readEnd,
-  readDates,
-  readWeekdays,
-  readLength,
-  readCount,
-  readDayPart,
-  readTimes,
-];
+const RULES = [...FIXED_RULES, ...DATE_RULES, WEEKDAY_RULE, ...AMOUNT_RULES, ...TIME_RULES];
+
+function readersByFirstWord(): Map<string, Reader[]> {
+  const readers = new Map<string, Reader[]>();
+  for (const [read, ...openers] of RULES) {
+    const words = openers.flatMap((opener) => [...("firstWords" in opener ? opener.firstWords() : opener)]);
+    for (const word of new Set(words)) readers.set(word, [...(readers.get(word) ?? []), read]);
+  }
+  return readers;
+}
+
+let index: Map<string, Reader[]> | undefined;
 
 /** Any phrase about when the games are. */
 export const readTiming: Reader = (scan, at) => {
-  for (const reader of READERS) {
+  if (scan.latest.at === at) return scan.latest.read;
+  const token = scan.tokens[at];
+  if (!token) return null;
+  const readers = (index ??= readersByFirstWord()).get(token.kind === "digits" ? ANY_DIGITS : token.text);
+  if (!readers) return misspeltWeekday(token.text) === null ? null : WEEKDAY_RULE[0](scan, at);
+  for (const reader of readers) {
     const read = reader(scan, at);
-    if (read) return read;
+    if (!read) continue;
+    scan.latest = { at, read };
+    return read;
   }
   return null;
 };

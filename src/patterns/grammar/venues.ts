@@ -12,13 +12,17 @@ const NOT_A_PLACE = saying(
 );
 const PLACE_LINK = saying(",|-|(", "on|in");
 
-const hasPlaceWord = ({ tokens }: Scan, at: number, next: number): boolean =>
-  tokens.slice(at, next).some(({ text }) => PLACES.has(text));
+function hasPlaceWord({ tokens }: Scan, at: number, next: number): boolean {
+  while (at < next) if (PLACES.has(textAt(tokens, at++))) return true;
+  return false;
+}
 
 /** At Riverside Arena, on Field 3, and a place that shows what it is with no word before it: Rink 2. */
 export const readVenue: Reader = (scan, at) => {
   const { source, tokens, known, gap } = scan;
   const afterAt = AT(tokens, at);
+  const isMention =
+    textAt(tokens, at) === "@" && tokens[afterAt]?.glued && (gap.pause > 2 || scan.phrases.length === 0);
   const nameAt = afterAt > at ? afterAt : IN(tokens, at);
   const wordAt = textAt(tokens, nameAt) === "the" ? nameAt + 1 : nameAt;
   const isKnown =
@@ -40,7 +44,9 @@ export const readVenue: Reader = (scan, at) => {
   const isPlace = isKnown || hasPlaceWord(scan, wordAt, name.next);
   const standsAlone = !gap.hasChatter && name.value.surely === null && (isKnown || name.next > wordAt + 1);
   const isVenue =
-    afterAt > at ? isPlace || hasCapital || !gap.hasChatter : isPlace && (nameAt > at || standsAlone);
+    afterAt > at && !isMention
+      ? isPlace || hasCapital || !gap.hasChatter
+      : isPlace && (nameAt > at || standsAlone);
   if (!isVenue) return null;
 
   // Riverside Arena, Rink 2.

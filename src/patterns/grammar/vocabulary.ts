@@ -13,7 +13,7 @@ export const PLACES = wordSet(`
 export const PASTIMES = wordSet(`
   hockey soccer football footy softball baseball basketball volleyball pickleball tennis padel squash badminton rugby
   cricket netball lacrosse ultimate frisbee kickball dodgeball futsal curling bowling golf darts handball hoops ball
-  pickup shinny doubles singles coed league goalie goal keeper defense defence forward shortstop game games match
+  pickup shinny doubles singles coed league goalie goal keeper defense defence forward wing shortstop game games match
   matches season schedule session playoffs`);
 
 /** Words that only hold a sentence together. */
@@ -36,23 +36,28 @@ export const REMARKS = wordSet(`
   always too also plus then only just all both each everyone everybody anyone guys folks lads yall home away sharp now
   still already really right course play plays playing season game games match matches from starting starts start runs running going
   lasting beginning begins ending ends by and or at on in for with to total repeat repeating repeats rotating
-  alternating next not no after before around about same what how least once some different various whoever someone`);
+  alternating first next not no after before around about same what how least once some different various whoever someone`);
 
 /** After a name that looks whole, these still belong to it. */
 export const NAME_ENDINGS = wordSet(`
   united city town fc afc sc hc cc rfc club team pub bar grill crew squad gang army athletic a b c ii iii iv xi jr sr
   red blue green gold black white orange yellow purple grey gray silver north south east west`);
 
+export const HOLIDAYS = wordSet(`
+  holiday holidays vacation break christmas xmas easter thanksgiving halloween valentines superbowl passover ramadan
+  presidents memorial labor labour mlk patricks term`);
+
+export const SPECIAL_GAMES = wordSet(`
+  playoff playoffs finals semis semifinal semifinals championship tournament scrimmage makeup`);
+
 /** Wherever they are left unread, these could change the schedule. */
 export const ALARMING = wordSet(`
   week weeks wk wks weekend weekends weekday weeknight weeknights month months fortnight biweekly bimonthly
   every alternate alternating alternates rotate rotates rotating twice thrice until untill till til thru
-  except excepting excluding exception skip skips skipping skipped bye byes break unless hiatus pause resume resumes
-  holiday holidays vacation christmas xmas easter thanksgiving halloween valentines superbowl passover ramadan
-  presidents memorial labor labour mlk patricks term
+  except excepting excluding exception skip skips skipping skipped bye byes unless hiatus pause resume resumes
+  ${[...HOLIDAYS, ...SPECIAL_GAMES].join(" ")} practice practices training
   cancel cancels cancelled canceled postponed postpone rescheduled reschedule moved moves moving move switch switches
-  switching switched shifts shifted pushed changes changing instead makeup rainout rainouts
-  playoff playoffs finals semis semifinal semifinals championship tournament practice practices training scrimmage
+  switching switched shifts shifted pushed change changes changed changing instead rainout rainouts
   maybe perhaps probably possibly might tentative tentatively unconfirmed unsure sometimes usually mostly typically
   normally generally occasionally varies vary varying depending depends either ish tbd tba tbc earlier yesterday
   january february march april june july august september october november december
@@ -68,5 +73,5 @@ export const NEGATIONS = wordSet(
 export const MODIFIERS = wordSet(`
   or next last first second third fourth final other odd even some most few several couple many certain select half
   about around approx approximately roughly circa ~ least before after from through past between early late later mid
-  ago minus extra starting beginning ending sorry actually oops mean wait think guess
+  ago minus extra more apart aside middle end starting beginning ending sorry actually oops mean wait think guess
   et ct mt pt eastern central mountain pacific am pm hour hours minutes days year years`);

@@ -8,7 +8,7 @@ import {
   type Tokens,
 } from "@/lib/reading";
 
-import type { Reader } from "./phrases";
+import { NUMBERS, type Reader, type Rule } from "./phrases";
 import { AND, LIST_LINK, RANGE_LINK, saying, says } from "./sayings";
 
 export const LAST = -1;
@@ -22,7 +22,7 @@ const GROUPS = new Map([
   ["tth", [2, 4]],
   ["tuth", [2, 4]],
 ]);
-const SHORT_PLURALS = new Map(Object.entries({ suns: 0, mons: 1, fris: 5, sats: 6 }));
+const SHORT_PLURALS = new Map(Object.entries({ mons: 1, fris: 5, sats: 6 }));
 /** These are weekdays only beside a slash, as in M/W. */
 const INITIALS = new Map(Object.entries({ su: 0, m: 1, t: 2, tu: 2, w: 3, th: 4, f: 5, sa: 6 }));
 
@@ -79,7 +79,7 @@ export function readNth(tokens: Tokens, at: number): Read<number> | null {
 }
 
 /** Wednesdays, every other Tuesday, the first and third Monday of the month. */
-export const readWeekdays: Reader = ({ tokens }, at) => {
+const readWeekdays: Reader = ({ tokens }, at) => {
   const afterOther = EVERY_OTHER(tokens, at);
   let listAt = afterOther > at ? afterOther : LEAD(tokens, at);
   const saysEvery = listAt > at && /^(every|each|single)$/.test(textAt(tokens, listAt - 1));
@@ -100,3 +100,11 @@ export const readWeekdays: Reader = ({ tokens }, at) => {
   const maybeEveryNth = nths.length === 1 && next === list.next;
   return { value: { kind: "weekdays", weekdays: list.value, every, nths, maybeEveryNth }, next };
 };
+
+export const WEEKDAY_RULE: Rule = [
+  readWeekdays,
+  LEAD,
+  EVERY_OTHER,
+  NUMBERS,
+  ["last", ...ENGLISH.weekdays.keys(), ...GROUPS.keys(), ...SHORT_PLURALS.keys(), ...INITIALS.keys()],
+];

@@ -1,3 +1,4 @@
+import { cached } from "@/lib/memo";
 import {
   digitsAt,
   ENGLISH,
@@ -13,11 +14,11 @@ import {
 import { type Day, dayFrom, daysInMonth, nextWeekday, partsOf, plusDays, plusMonths } from "@/lib/time";
 
 import { readCount } from "./amounts";
-import type { Scan, When } from "./phrases";
-import { saying, says } from "./sayings";
+import { NUMBERS, type Scan, type When } from "./phrases";
+import { saying, says, type Worded } from "./sayings";
 import { DAY_PARTS } from "./times";
 import { STREETS } from "./vocabulary";
-import { LAST, readNth, readWeekday } from "./weekdays";
+import { isPluralDay, LAST, readNth, readWeekday } from "./weekdays";
 
 type Found = Read<Omit<When, "start" | "end">> | null;
 
@@ -45,11 +46,21 @@ const NOT_A_DATE = saying(
   "week|weeks|game|games|match|one|two|three|half|time|round|of|place|base|period|inning|floor",
 );
 
-const statedDay = (day: Day, weekday: number | null = null): StatedDate => ({
-  ...partsOf(day),
-  order: null,
-  weekday,
-});
+const firstWords = cached<void, Set<string>>(
+  () =>
+    new Set([
+      ...[THIS_OR_NEXT, WEEK_OF, MONTH_END, MONTH_START].flatMap((wording) => [...wording.firstWords()]),
+      ...[...ENGLISH.weekdays.keys()].filter((word) => !isPluralDay(word)),
+      ...["last", ...NUMBERS, ...DAYS_AWAY.keys(), ...ENGLISH.months.keys()],
+    ]),
+);
+export const ANY_WHEN: Worded = { firstWords };
+
+function statedDay(day: Day, weekday: number | null = null): StatedDate {
+  const { year, month, date } = partsOf(day);
+  return { year, month, date, order: null, weekday };
+}
+
 const onDay = (day: Day, next: number, weekday?: number): Found => ({
   value: { stated: statedDay(day, weekday), reach: "day" },
   next,
@@ -160,21 +171,22 @@ export function readStartingPoint(scan: Scan, at: number): Found {
   );
 }
 
-/** A day, a week or a month. `otherwise` reads the forms that only some places allow. */
-export function readWhen(
-  scan: Scan,
-  at: number,
-  otherwise?: (scan: Scan, at: number) => Found,
-): Read<When> | null {
+function readAnywhere(scan: Scan, at: number): Found {
   const { tokens } = scan;
+  if (tokens[at]?.kind !== "digits" && !firstWords().has(textAt(tokens, at))) return null;
   const afterWeek = WEEK_OF(tokens, at);
   const dateAt = textAt(tokens, afterWeek) === "the" ? afterWeek + 1 : afterWeek;
   const date = readDate(tokens, dateAt);
-  const found: Found | undefined = date
+  return date
     ? { value: { stated: date.value, reach: afterWeek > at ? "week" : "day" }, next: date.next }
-    : (readRelative(scan, at) ??
-      readMonth(scan, at) ??
-      readNthOfMonth(scan, dateAt) ??
-      otherwise?.(scan, at));
-  return found ? { value: { ...found.value, ...spanOf(tokens, at, found.next) }, next: found.next } : null;
+    : (readRelative(scan, at) ?? readMonth(scan, at) ?? readNthOfMonth(scan, dateAt));
+}
+
+/** A day, a week or a month. `otherwise` reads the forms that only some places allow. */
+export function readWhen(scan: Scan, at: number, otherwise?: typeof readAnywhere): Read<When> | null {
+  const found = readAnywhere(scan, at) ?? otherwise?.(scan, at);
+  if (!found) return null;
+  const { stated, reach, maybeWeekLater, dayPart } = found.value;
+  const { start, end } = spanOf(scan.tokens, at, found.next);
+  return { value: { stated, reach, maybeWeekLater, dayPart, start, end }, next: found.next };
 }
