@@ -126,7 +126,7 @@ export function afterAside(scan: Scan, at: number): number {
     PLEASANTRY(tokens, at),
     afterRowLabel(scan, at),
     kindBefore(scan, at) ? at : afterContact(scan, at),
-    known.team ? afterKnownName(scan, at, [known.team]) : at,
+    known.team ? afterKnownName(scan, at, [known.team, `the ${known.team}`]) : at,
   );
 }
 
