@@ -28,13 +28,15 @@ const isLength = (minutes: number | null): boolean =>
 /** Calendars run the address on from the name: "Bridgeport #2, 51 Bridge St E, Kitchener". */
 const NAME_AND_ADDRESS = /^(.{2,120}?)(?:,| -|\n) ?(\d+[a-z]? \S+ .{2,300})$/is;
 
-function placeOf({ venue }: ProposedGame): Pick<ProposedGame, "venue" | "address"> {
-  const [, name = venue, address] = NAME_AND_ADDRESS.exec(venue?.slice(0, 400) ?? "") ?? [];
-  return { venue: name?.trim().slice(0, LIMITS.name) || null, ...(address && { address }) };
+function placeOf({ venue, address: given }: ProposedGame): Pick<ProposedGame, "venue" | "address"> {
+  const [, name = venue, address = given] = NAME_AND_ADDRESS.exec(venue?.slice(0, 400) ?? "") ?? [];
+  return { venue: name?.trim().slice(0, LIMITS.name) || null, address };
 }
 
 /** A row without any value that a game can't hold, so that one odd cell never stops a whole import. */
 export function vetted(game: ProposedGame): ProposedGame {
+  const { time, zone, cancelled, sourceKey, sourceText, extras } = game;
+  const { venue, address } = placeOf(game);
   const doubts: Doubt[] = [];
   let { day } = game;
   let opponent = game.opponent?.trim() || null;
@@ -42,17 +44,23 @@ export function vetted(game: ProposedGame): ProposedGame {
     doubts.push({ about: "date", reason: "That year can't be right." });
     day = null;
   }
-  if (day !== null && game.time !== null && resolveWallTime(day, game.time, game.zone).skipped)
+  if (day !== null && time !== null && resolveWallTime(day, time, zone).skipped)
     doubts.push({ about: "time", reason: "The clocks skip that time, so it was moved forward." });
   if (opponent !== null && opponent.length > LIMITS.name) {
     doubts.push({ about: "opponent", reason: "The opponent is too long to be a team's name." });
     opponent = null;
   }
   return {
-    ...game,
     day,
+    time,
+    zone,
     opponent,
-    ...placeOf(game),
+    venue,
+    address,
+    cancelled,
+    sourceKey,
+    sourceText,
+    extras,
     durationMin: isLength(game.durationMin) ? game.durationMin : null,
     doubts: withDoubts(game.doubts, doubts),
   };

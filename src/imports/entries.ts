@@ -61,14 +61,14 @@ export function entriesOf(
   edits: ReadonlyMap<string, Edit> = new Map(),
 ): Entry[] {
   const keyOfName = cached(nameKey);
-  const entryOf = (game: ProposedGame, key: string, unedited: Entry | null): Entry => ({
-    ...vetted(game),
-    key,
-    opponentKey: keyOfName(game.opponent ?? ""),
-    startAt: null,
-    repeat: 0,
-    unedited,
-  });
+  const entryOf = (game: ProposedGame, key: string, unedited: Entry | null): Entry =>
+    Object.assign(vetted(game), {
+      key,
+      opponentKey: keyOfName(game.opponent ?? ""),
+      startAt: null,
+      repeat: 0,
+      unedited,
+    });
 
   const [sameText, sameSlot, sameGame] = [createTally(), createTally(), createTally()];
   const read = setStarts(

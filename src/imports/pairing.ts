@@ -33,7 +33,7 @@ export const slotOf = ({ day, opponentKey }: Pick<Place, "day" | "opponentKey">)
 export const inTimeOrder = <Item extends Place>(items: readonly Item[]): Item[] =>
   [...items].sort((a, b) => a.startAt - b.startAt);
 
-export type Sides = { entries: readonly DatedEntry[]; games: readonly Placed[] };
+type Sides = { entries: readonly DatedEntry[]; games: readonly Placed[] };
 type Join = (entry: DatedEntry, game: Game) => void;
 
 /** Joins rows and games that have the same key, one to one and in order, and returns the rest. */
@@ -108,7 +108,9 @@ export function pairUp(entries: readonly DatedEntry[], teamGames: readonly Game[
     );
     for (const [slot, ofSlot] of groupBy(unpaired(), slotOf)) {
       const games = gamesIn.get(slot);
-      if (games) joinSlot({ entries: ofSlot, games });
+      if (games?.length === 1 && ofSlot.length === 1)
+        join(ofSlot[0] as DatedEntry, (games[0] as Placed).game);
+      else if (games) joinSlot({ entries: ofSlot, games });
     }
   }
   for (const place of [asImported, asSaved])

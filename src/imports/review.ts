@@ -64,7 +64,7 @@ export function reviewOf(
     const { log, doubts: unread } = logIn(entry);
     const doubts = [...withDoubts(entry.doubts, gaps), ...unread];
     const [ticked, tickable] = [doubts.length === 0 || entry.unedited !== null, gaps.length === 0];
-    return { ...readingOf(entry), kind: "added", log, doubts, move, ticked, tickable };
+    return { kind: "added", log, doubts, move, ticked, tickable, ...readingOf(entry) };
   }
 
   function matchedRows(entry: Entry, { game, guessed }: Pair, move: Move | null): MatchedRow[] {
@@ -74,9 +74,20 @@ export function reviewOf(
     const chosen = entry.unedited !== null || move !== null;
     const { log, doubts: unread } = logIn(entry, game);
     const doubts = [...entry.doubts, ...(guessed && !chosen ? [GUESSED] : []), ...unread];
-    const row = { ...reading, game, guessed, log, doubts, move, held: null, ticked: false };
-    if (news.length + byHand.length === 0 && !log)
-      return [{ ...row, kind: "unchanged", fields: [], tickable: false }];
+    const row: MatchedRow = {
+      kind: "unchanged",
+      fields: [],
+      held: null,
+      ticked: false,
+      tickable: false,
+      game,
+      guessed,
+      log,
+      doubts,
+      move,
+      ...reading,
+    };
+    if (news.length + byHand.length === 0 && !log) return [row];
 
     // What the player has just entered or confirmed is not something to protect them from.
     const kept = byHand.filter(

@@ -10,6 +10,7 @@ import type { Applied } from "./apply";
 import type { Field } from "./differences";
 import type { Entry } from "./entries";
 import type { ImportedLog } from "./gameLogs/cells";
+import type { Review } from "./review";
 import { type MatchedRow, type ReviewRow, usualVenueId } from "./rows";
 
 /** A row in words. */
@@ -116,6 +117,10 @@ export function textOf(row: ReviewRow, tables: Tables, team: Team, formats: Form
       .join(", "),
   };
 }
+
+/** "Jan 13 to Mar 3". */
+export const spanText = (span: Review["span"], formats: Formats): string | null =>
+  span && [...new Set([span.first, span.last])].map((day) => formats.day(day, "short")).join(" to ");
 
 export const clashText = (tables: Tables, game: Game, formats: Formats): string =>
   `Clashes with ${teamOf(tables, game).name} vs ${game.opponent} at ${formats.timeAt(game.startAt, game.zone)}`;

@@ -7,7 +7,12 @@ import { groupBy } from "@/lib/lists";
 import { type ReviewRow, sectionOf } from "../rows";
 import { Remark } from "./Remark";
 
-type Props = { rows: readonly ReviewRow[]; notices: readonly string[]; children: ReactNode };
+type Props = {
+  rows: readonly ReviewRow[];
+  notices: readonly string[];
+  headline: ReactNode;
+  children: ReactNode;
+};
 
 const TINTS = { added: "win", changed: "gold", moved: "brand", removed: "loss" } as const;
 
@@ -18,12 +23,13 @@ function countedAs(row: ReviewRow): string | null {
 }
 
 /** What the import comes to, above whatever it asks of the player. */
-export function Overview({ rows, notices, children }: Props): ReactElement {
+export function Overview({ rows, notices, headline, children }: Props): ReactElement {
   const counted = groupBy(rows, countedAs);
   const toCheck = rows.filter(({ kind, doubts }) => kind !== "unchanged" && doubts.length > 0).length;
   const counts = Object.entries(TINTS).filter(([what]) => counted.has(what));
   return (
     <View className="gap-3">
+      {headline}
       {counts.length === 0 && counted.has("unchanged") ? (
         <Notice
           tint="win"

@@ -11,13 +11,9 @@ import type { Answered, ReviewActions } from "./useReview";
 const FEW = 12;
 const MOST_SHOWN = 60;
 
-function OpenQuestion({
-  question,
-  onAnswer,
-}: {
-  question: Question;
-  onAnswer: ReviewActions["answer"];
-}): ReactElement {
+type OpenProps = { question: Question; onAnswer: ReviewActions["answer"] };
+
+function OpenQuestion({ question, onAnswer }: OpenProps): ReactElement {
   const [search, setSearch] = useState("");
   const fitting = question.answers.filter(({ label }) => nameKey(label).includes(nameKey(search)));
   const unseen =
@@ -47,7 +43,7 @@ function OpenQuestion({
             variant="secondary"
             label={label}
             onPress={() => onAnswer(question, value)}
-            className="min-w-[48%] max-w-full grow"
+            className="min-w-[7rem] grow basis-[45%]"
           />
         ))}
       </View>

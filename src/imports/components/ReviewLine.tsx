@@ -12,6 +12,7 @@ import type { Doubt } from "../proposal";
 import type { ReviewRow } from "../rows";
 import { clashText, textOf } from "../wording";
 import { MoveQuestion } from "./MoveQuestion";
+import { Prompt } from "./Prompt";
 import { Remark } from "./Remark";
 import { RowFace } from "./RowFace";
 import type { ReviewActions } from "./useReview";
@@ -31,20 +32,20 @@ type DoubtsProps = { doubts: readonly Doubt[]; sourceText: string; name: string;
 function Doubts({ doubts, sourceText, name, onFix }: DoubtsProps): ReactElement {
   const [about, ...others] = new Set(doubts.map((doubt) => doubt.about));
   const label = about === "game" || others.length > 0 ? "Fix" : `Fix ${about}`;
+  const fix = (
+    <Button small variant="secondary" label={label} spokenLabel={`${label}: ${name}`} onPress={onFix} />
+  );
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
-      <View className="grow basis-36 gap-0.5">
-        <Text variant="detail" tone="gold">
-          {doubts.map(({ reason }) => reason).join(" ")}
+    <Prompt control={fix}>
+      <Text variant="detail" tone="gold">
+        {doubts.map(({ reason }) => reason).join(" ")}
+      </Text>
+      {sourceText ? (
+        <Text variant="caption" numberOfLines={2}>
+          Read from “{sourceText}”
         </Text>
-        {sourceText ? (
-          <Text variant="caption" numberOfLines={2}>
-            Read from “{sourceText}”
-          </Text>
-        ) : null}
-      </View>
-      <Button small variant="secondary" label={label} spokenLabel={`${label}: ${name}`} onPress={onFix} />
-    </View>
+      ) : null}
+    </Prompt>
   );
 }
 

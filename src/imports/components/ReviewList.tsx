@@ -10,6 +10,7 @@ import { cautionsOf } from "../cautions";
 import type { Entry } from "../entries";
 import type { Review } from "../review";
 import { isTicked, type ReviewRow, sectionsOf, type Ticks } from "../rows";
+import { spanText } from "../wording";
 import { ReviewLine } from "./ReviewLine";
 import type { ReviewActions } from "./useReview";
 
@@ -51,8 +52,6 @@ export function ReviewList({ tables, team, review, ticks, actions, onEdit, aside
     return { key, items: items.length === 0 ? [] : [fold, ...(opened[key] ? items : [])] };
   }
 
-  const dates =
-    span && [...new Set([span.first, span.last])].map((day) => formats.day(day, "short")).join(" to ");
   const groups = [
     listed("added"),
     listed("changed"),
@@ -60,7 +59,7 @@ export function ReviewList({ tables, team, review, ticks, actions, onEdit, aside
     folded(
       "beyond",
       "Outside these dates",
-      `This covers ${dates}, which may be only part of the season. Your other games stay unless you tick them.`,
+      `This covers ${spanText(span, formats)}, which may be only part of the season. Your other games stay unless you tick them.`,
     ),
     folded("unchanged", "Unchanged"),
   ];

@@ -15,12 +15,14 @@ import {
 import { dotted, plural } from "@/lib/text";
 import type { Tables, Team } from "@/records";
 import { useCore, useTables } from "@/records/hooks";
+import { useViewport } from "@/theme/hooks";
 
 import { applyImport } from "../apply";
 import type { Entry } from "../entries";
 import { requested, type ReviewRequest } from "../hooks";
 import { isTicked } from "../rows";
 import { appliedText } from "../wording";
+import { Headline } from "./Headline";
 import { LogOfferCard } from "./LogOfferCard";
 import { Overview } from "./Overview";
 import { Questions } from "./Questions";
@@ -37,6 +39,7 @@ function OpenReview({ request, team }: { request: ReviewRequest; team: Team }): 
   const core = useCore();
   const { haptic } = useSystem();
   const goHome = useGoHome();
+  const { isTablet } = useViewport();
   const latest = useTables();
   // Held from the tap on Apply, or every row would turn to Unchanged as the screen slides away.
   const [held, setHeld] = useState<Tables | null>(null);
@@ -60,11 +63,22 @@ function OpenReview({ request, team }: { request: ReviewRequest; team: Team }): 
     showToast(done || "Nothing was changed", done ? undo : undefined);
   }
 
+  const { games, questions, notices } = subject.proposal;
+  const headline = isTablet && games.length > 0 && (
+    <Headline team={team} count={games.length} span={review.span} />
+  );
   const aside = (
-    <Overview rows={rows} notices={subject.proposal.notices}>
-      <Questions asked={subject.proposal.questions} answered={answered} onAnswer={actions.answer} />
+    <Overview rows={rows} notices={notices} headline={headline}>
+      <Questions asked={questions} answered={answered} onAnswer={actions.answer} />
       {logOffer && (
         <LogOfferCard {...logOffer} team={team} ticked={ticked} tables={tables} actions={actions} />
+      )}
+      {games.length === 0 && questions.every(({ assumed }) => assumed) && (
+        <EmptyState
+          icon="search-outline"
+          title="No games found"
+          message="Change an answer above, or go back and try another schedule."
+        />
       )}
     </Overview>
   );
