@@ -33,9 +33,9 @@ export const LOWER = { direction: "lower" } as const;
 export const WORKLOAD = { direction: "workload" } as const;
 export const OPTIONAL = { optional: true } as const;
 
-export type Source = Stat | Reading;
+type Source = Stat | Reading;
 
-export const read = (source: Source): Reading =>
+const read = (source: Source): Reading =>
   typeof source === "function"
     ? source
     : (played) => (source.optional && played.untracked.includes(source.key) ? 0 : statValue(source, played));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitForElementToBeRemoved } from "@testing-library/react-native";
 
 import { createPhotos } from "@/highlights";
 import { PhotosProvider } from "@/highlights/hooks";
@@ -68,7 +68,7 @@ it("stops at seven sets", async () => {
   expect(screen.queryByRole("button", { name: "Add set" })).toBeNull();
 });
 
-it("unfolds a malformed stat that was folded away", async () => {
+it("unfolds a malformed stat that was folded away, and forgets it with its role", async () => {
   const { tables } = await openForm();
   press("More stats");
   type("Shots", "lots");
@@ -76,6 +76,8 @@ it("unfolds a malformed stat that was folded away", async () => {
   press("Save game");
   expect(await screen.findByText("Enter a whole number")).toBeOnTheScreen();
   expect(tables().log.size).toBe(0);
+  press("Goalie", "radio");
+  await waitForElementToBeRemoved(() => screen.getByText("Fix what is marked to save."));
 });
 
 it("keeps what was typed when a save fails", async () => {

@@ -74,7 +74,7 @@ export function LogGameScreen({ game }: { game: Game }): ReactElement {
 
   const footer = (
     <>
-      <Problem message={Object.keys(errors).length > 0 && "Not saved yet. Check what is marked above."} />
+      <Problem message={Object.keys(errors).length > 0 && "Fix what is marked to save."} />
       <View className="flex-row gap-3">
         {next && (
           <Button
@@ -93,7 +93,7 @@ export function LogGameScreen({ game }: { game: Game }): ReactElement {
   const hasStats = enteredStats(sport).length > 0;
   // On a tablet they go under whichever column is shorter.
   const highlightsFirst = isTablet && hasStats && !sport.setNoun;
-  const highlights = <HighlightsFields control={control} getValues={getValues} />;
+  const highlightFields = <HighlightsFields control={control} getValues={getValues} />;
   return (
     <DetailPage
       title={stored ? "Edit log" : "Log game"}
@@ -106,13 +106,13 @@ export function LogGameScreen({ game }: { game: Game }): ReactElement {
           <>
             <ScoreCard {...fields} opponent={game.opponent} />
             <PartnerField {...fields} />
-            {highlightsFirst && highlights}
+            {highlightsFirst && highlightFields}
           </>
         }
         second={
           <>
             {hasStats && <StatsFields {...fields} setValue={setValue} />}
-            {!highlightsFirst && highlights}
+            {!highlightsFirst && highlightFields}
           </>
         }
       />

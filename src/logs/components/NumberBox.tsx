@@ -5,8 +5,8 @@ import { TextBox } from "@/components/ui";
 import { DASH } from "@/sports";
 
 const SIZES = {
-  score: "min-h-[68px] min-w-0 flex-1 bg-well text-44",
-  set: "min-h-12 min-w-0 flex-1 bg-well text-22",
+  score: "min-h-[68px] min-w-0 flex-1 bg-well text-[44px]",
+  set: "min-h-12 min-w-0 flex-1 bg-well text-[22px]",
   clock: "min-h-11 w-[3.25rem] bg-well text-18",
   stepper: "min-h-11 w-[3.25rem] text-22",
   longStepper: "min-h-11 w-[3.25rem] text-14",

@@ -14,6 +14,7 @@ const ROOM_FOR_NAMES = 4;
 
 /** A line for each side, with the winner of each set marked. */
 export function SetsTable({ sets, team, opponent }: Props): ReactElement {
+  const crowded = sets.length > ROOM_FOR_NAMES;
   const sides = [
     { side: "our", name: team.name, color: team.color },
     { side: "their", name: opponent, color: undefined },
@@ -24,7 +25,7 @@ export function SetsTable({ sets, team, opponent }: Props): ReactElement {
         <View key={side} className="flex-row items-center gap-1">
           <Crest name={name} color={color} size={32} />
           <Text variant="strong" numberOfLines={1} className="flex-1 pl-1.5">
-            {sets.length <= ROOM_FOR_NAMES && name}
+            {!crowded && name}
           </Text>
           {sets.map((set, place) => {
             const won = set[side] > Math.min(set.our, set.their);
@@ -37,7 +38,7 @@ export function SetsTable({ sets, team, opponent }: Props): ReactElement {
                 )}
               >
                 <Text
-                  variant="button"
+                  variant={crowded ? "caption" : "button"}
                   weight={won ? "bold" : "regular"}
                   tone={won ? "brand" : "muted"}
                   maxFontSizeMultiplier={1.3}

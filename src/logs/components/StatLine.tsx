@@ -21,7 +21,7 @@ export function StatLine({ figures, feats, rates }: Props): ReactElement {
             accessible
             role="group"
             aria-label={`${stat.label}: ${text}`}
-            className={figures.length === 4 ? "w-1/4 min-w-[4.5rem] px-1" : "w-1/3 min-w-[5rem] px-1"}
+            className={figures.length === 4 ? "w-1/4 min-w-[4rem] px-1" : "w-1/3 min-w-[4rem] px-1"}
           >
             <Text
               variant={figures.length === 4 ? "headline" : "title"}

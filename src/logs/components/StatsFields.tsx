@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { type UseFormSetValue, useFormState, useWatch } from "react-hook-form";
+import { useController, type UseFormSetValue, useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
-import { Bound, FoldRow, Rows, Section, Text, Touchable } from "@/components/ui";
+import { FoldRow, Rows, Section, Text, Touchable } from "@/components/ui";
 import { regulationOf, type Stat } from "@/sports";
 
 import { canAssumeZero, type StatGroup, statGroups } from "../entry";
@@ -43,8 +43,8 @@ function RoleStats({ group, named, ...form }: Props & { group: StatGroup; named:
   const { control, sport, team } = form;
   const { role, main, further } = group;
   const { defaultValues, errors } = useFormState({ control, name: "stats" });
-  const [opened, setOpened] = useState(further.some(({ key }) => defaultValues?.stats?.[key]));
-  const open = opened || further.some(({ key }) => errors.stats?.[key]);
+  const [open, setOpen] = useState(further.some(({ key }) => defaultValues?.stats?.[key]));
+  if (!open && further.some(({ key }) => errors.stats?.[key])) setOpen(true);
   const shown = open ? [...main, ...further] : main;
   const tallies = shown.filter(canAssumeZero);
   return (
@@ -62,7 +62,7 @@ function RoleStats({ group, named, ...form }: Props & { group: StatGroup; named:
         <View className="flex-row gap-px bg-line">
           {further.length > 0 && (
             <View className="flex-1 justify-center bg-card">
-              <FoldRow label={open ? "Fewer stats" : "More stats"} open={open} onChange={setOpened} />
+              <FoldRow label={open ? "Fewer stats" : "More stats"} open={open} onChange={setOpen} />
             </View>
           )}
           {tallies.length > 0 && (
@@ -79,12 +79,11 @@ function RoleStats({ group, named, ...form }: Props & { group: StatGroup; named:
 /** The choice of roles, and a card of stats for each one chosen. */
 export function StatsFields(form: Props): ReactElement {
   const { control, sport, team } = form;
-  const groups = statGroups(sport, team, useWatch({ control, name: "roles" }));
+  const { field: roles } = useController({ control, name: "roles", rules: { deps: "stats" } });
+  const groups = statGroups(sport, team, roles.value);
   return (
     <Section label="Your stats" note="Blank stays unknown">
-      <Bound control={control} name="roles">
-        {(field) => <RolesField {...field} sport={sport} />}
-      </Bound>
+      <RolesField sport={sport} value={roles.value} onChange={roles.onChange} />
       {groups.map((group) => (
         <View key={group.role.id} className="gap-2">
           {groups.length > 1 && (
