@@ -90,10 +90,11 @@ function readRelative(tokens: Tokens, at: number): Face | null {
   const offset = fraction ? { value: fraction, next: at + 1 } : readNumber(tokens, at);
   if (!offset || offset.value > 30 || offset.value % 5 !== 0) return null;
   const word = textAt(tokens, offset.next);
-  // "Five to six" and "ten to eleven" are taken as ranges.
-  const isBefore = BEFORE.has(word) && offset.value > 12 && tokens[at]?.kind === "word";
+  const isBefore = BEFORE.has(word) && tokens[at]?.kind === "word";
   const hour = isBefore || PAST.has(word) ? readNumber(tokens, offset.next + 1) : null;
   if (!hour || hour.value < 1 || hour.value > 12) return null;
+  // "Five to six" and "ten to one" are taken as ranges, but "ten to nine" would be too long for one.
+  if (isBefore && offset.value <= 12 && (hour.value - offset.value + 11) % 12 < 6) return null;
   return isBefore
     ? { hour: hour.value - 1 || 12, minute: 60 - offset.value, next: hour.next, bare: false }
     : { hour: hour.value, minute: offset.value, next: hour.next, bare: false };

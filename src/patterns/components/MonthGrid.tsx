@@ -11,6 +11,8 @@ import { daysInMonth, partsOf, plusDays, weekdayOf } from "@/lib/time";
 import type { MonthMarks } from "../months";
 
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
+const MARK =
+  "absolute -ml-[0.6875rem] w-[1.375rem] overflow-hidden rounded-full text-center leading-[1.375rem]";
 
 /** A small month. Each weekday is one column of text with marks laid over it, so that a year stays quick to draw. */
 export function MonthGrid({ first, played, skipped }: MonthMarks): ReactElement {
@@ -57,32 +59,19 @@ export function MonthGrid({ first, played, skipped }: MonthMarks): ReactElement 
           const cell = blanks + Number(date) - 1;
           const isPlayed = index < games.length;
           return (
-            <View
+            <Text
               key={index}
-              className="absolute items-center"
+              variant="caption"
+              weight={isPlayed ? "bold" : "regular"}
+              tone={isPlayed ? "on-brand" : "loss"}
+              className={clsx(MARK, isPlayed ? "bg-brand" : "bg-loss-tint line-through")}
               style={{
-                left: `${((cell % 7) * 100) / 7}%`,
+                left: `${(((cell % 7) + 0.5) * 100) / 7}%`,
                 top: `${((Math.floor(cell / 7) + 1) * 100) / (weeks + 1)}%`,
-                width: `${100 / 7}%`,
-                height: `${100 / (weeks + 1)}%`,
               }}
             >
-              <View
-                className={clsx(
-                  "aspect-square h-full items-center justify-center rounded-full",
-                  isPlayed ? "bg-brand" : "bg-loss-tint",
-                )}
-              >
-                <Text
-                  variant="caption"
-                  weight={isPlayed ? "bold" : "regular"}
-                  tone={isPlayed ? "on-brand" : "loss"}
-                  className={isPlayed ? "no-underline" : "line-through"}
-                >
-                  {date}
-                </Text>
-              </View>
-            </View>
+              {date}
+            </Text>
           );
         })}
       </View>

@@ -24,6 +24,8 @@ const COUNT_LEAD = saying(
   "for? a total of",
   "lasting|lasts",
 );
+const GAMES = saying("night|evening|morning? games|matches");
+const GAMES_EVERY = saying("games|matches every|each");
 const GAME_DAYS = saying("game day|days|night|nights");
 const BEFORE_UNIT = saying("-", "straight|consecutive|more|total|full|whole|league", "regular -? season");
 const AFTER_UNIT = saying("straight|running|total|long|only", "in a row", "in total|all");
@@ -122,6 +124,11 @@ export const readCount: Reader = ({ tokens }, at) => {
     return count(amount.value, [textAt(tokens, amountAt - 1) === "next" ? "weeks" : "days", 1], unitAt);
   }
 
+  const weekday = UNITS.has(word) || isArticle ? null : readWeekday(tokens, unitAt);
+  if (weekday && says(GAMES, tokens, weekday.next)) return count(amount.value, ["games", 1], unitAt);
+  if (amount.value === 2 && says(GAMES_EVERY, tokens, unitAt) && readWeekday(tokens, unitAt + 2)) {
+    return { value: { kind: "doubleheader" }, next: unitAt + 1 };
+  }
   if (says(GAME_DAYS, tokens, unitAt)) return count(amount.value, ["days", 1], unitAt + 2);
   const unit = UNITS.get(word);
   if (!unit) {

@@ -4,7 +4,7 @@ import { offsetAt, partsOf } from "@/lib/time";
 import { afterKnownName } from "./names";
 import { readOpponents } from "./opponents";
 import { firstOf, type Kind, kindBefore, type Scan } from "./phrases";
-import { saying, says } from "./sayings";
+import { ROW_LABEL, saying, says } from "./sayings";
 import { readTiming } from "./timing";
 import {
   ALARMING,
@@ -70,11 +70,10 @@ const SOUTHERN = /^Australia|Auckland|Johannesburg|Argentina|Sao_Paulo|Santiago/
 const CLAUSE_ENDS = wordSet(", . ; ! ? ( ) and but then game games");
 const ERRAND_KINDS = wordSet("times dates weekdays dayPart length");
 const LONGEST_ASIDE = 24;
-const ROW_LABEL = saying("week|wk|game|match|round #?", "#");
 const CONTACT = /https?:\/\/\S+|www\.\S+|[\w.+-]{1,64}@[\w-]+\.[a-z.]{2,}|(?:\d{3}[-.) ]+)?\d{3}[-.]\d{4}\b/y;
 const RUN_KINDS = wordSet("count start end skip cadence");
 
-/** The "Week 2:" or "2." before a date in a list. */
+/** The "Week 2:" or "2." before a date in a list, or the "week 1" before its first opponent. */
 function afterRowLabel(scan: Scan, at: number): number {
   const { tokens } = scan;
   const numberAt = ROW_LABEL(tokens, at);
@@ -82,6 +81,8 @@ function afterRowLabel(scan: Scan, at: number): number {
   if (digitsAt(tokens, numberAt, 1, 2) === null || (numberAt === at && !startsLine)) return at;
   const hasMark = /^[.):,-]$/.test(textAt(tokens, numberAt + 1)) && !tokens[numberAt + 2]?.glued;
   const dateAt = numberAt + (hasMark ? 2 : 1);
+  const opensList = numberAt > at && textAt(tokens, numberAt) === "1" && readOpponents(scan, dateAt)?.value;
+  if (opensList) return opensList.kind === "opponents" && opensList.link === "then" ? dateAt : at;
   return (hasMark || numberAt > at) && readDate(tokens, dateAt) ? dateAt : at;
 }
 
@@ -174,6 +175,7 @@ export function couldMatter(scan: Scan, { at, next, follows, trails, leadsTo }: 
     if (SPECIAL_GAMES.has(text) && !firstOf(scan.phrases, "weekdays") && !firstOf(scan.phrases, "count"))
       return false;
     if (ALARMING.has(text) || isOtherSeason(scan, index)) return true;
+    if (leadsToPhrase && /^(should|may)$/.test(text)) return true;
     if (text === "played" && !/^(be|are|is|games|matches)$/.test(textAt(tokens, index - 1))) return true;
     const isHarmless = tokens[index]?.kind !== "word" || BEFORE_A_RUN.has(text) || PASTIMES.has(text);
     if (isLast && RUN_KINDS.has(leadsTo ?? "") && !isHarmless) return true;

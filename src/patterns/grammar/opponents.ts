@@ -1,9 +1,9 @@
-import { type Read, spanOf, textAt } from "@/lib/reading";
+import { type Read, spanOf, textAt, type Tokens } from "@/lib/reading";
 import { nameKey } from "@/lib/text";
 
 import { afterKnownName, isCapital, isRemark, readName } from "./names";
 import { firstOf, kindBefore, type Meaning, type Name, type Phrase, type Reader, type Scan } from "./phrases";
-import { phrasebook, saying, says } from "./sayings";
+import { phrasebook, ROW_LABEL, saying, says } from "./sayings";
 import { readTiming } from "./timing";
 import { readVenue } from "./venues";
 import { MODIFIERS, PASTIMES } from "./vocabulary";
@@ -58,10 +58,18 @@ function looksLikeName(scan: Scan, at: number, needsCapital: boolean): boolean {
   return tokens[wordAt]?.kind === "word" && (isCapital(scan, wordAt) || wordAt > at || !needsCapital);
 }
 
+/** The ", week 2:" before the second name of a list. */
+function readRowLink(tokens: Tokens, at: number, place: number): Read<Link> | null {
+  const labelAt = /^[,;.\n]$/.test(textAt(tokens, at)) ? at + 1 : at;
+  const numberAt = ROW_LABEL(tokens, labelAt);
+  if (numberAt === labelAt || textAt(tokens, numberAt) !== String(place)) return null;
+  return { value: "then", next: numberAt + (/^[:-]$/.test(textAt(tokens, numberAt + 1)) ? 2 : 1) };
+}
+
 /** The next name of a list, with the word that links it. */
-function readListed(scan: Scan, at: number, needsCapital: boolean): Read<[Name, Link]> | null {
+function readListed(scan: Scan, at: number, place: number, needsCapital: boolean): Read<[Name, Link]> | null {
   const { tokens, phrases } = scan;
-  const linked = LINKS(tokens, at);
+  const linked = readRowLink(tokens, at, place) ?? LINKS(tokens, at);
   if (!linked) return null;
   const { value: link, next: leadAt } = linked;
   const nameAt = VERSUS(tokens, leadAt);
@@ -81,7 +89,7 @@ function readNames(scan: Scan, at: number, rotates: boolean, hinted: boolean): R
   const names = [first.value];
   const links = new Set<Link>(rotates ? ["rotation"] : []);
   let { next } = first;
-  for (let item; (item = readListed(scan, next, needsCapital)); next = item.next) {
+  for (let item; (item = readListed(scan, next, names.length + 1, needsCapital)); next = item.next) {
     names.push(item.value[0]);
     links.add(item.value[1]);
   }

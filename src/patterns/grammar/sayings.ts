@@ -64,6 +64,7 @@ export function saying(...wordings: string[]): Saying {
 
 export const says = (wording: Saying, tokens: Tokens, at: number): boolean => wording(tokens, at) > at;
 
+export const ROW_LABEL = saying("week|wk|game|match|round #?", "#");
 export const AND = saying(",? and|&|+");
 export const LIST_LINK = saying(",? and|&|+", ",|/");
 export const RANGE_LINK = saying("-|to|through|thru|until|till|til", "- >", "→");
