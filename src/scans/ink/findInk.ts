@@ -1,18 +1,19 @@
-import { type Box, heightOf, intersects, quantile, widthOf } from "../page";
+import { heightOf, quantile, widthOf } from "../page";
 import { type Blob, blobsOf } from "./blobs";
 import { type Edges, edgesOf, outlinesOf } from "./edges";
 import { type Gray, scaled } from "./gray";
 import { type Drawing, findDrawing } from "./rules";
+
 import { straightened } from "./straighten";
 import { type Strip, stripsOf } from "./strips";
 
 /** Where a picture has text, found without reading it, so that text which can't be read is still accounted for. */
-export type Ink = { gray: Gray; strips: Strip[]; smudges: Box[]; drawing: Drawing; letterHeight: number };
+export type Ink = { gray: Gray; strips: Strip[];  drawing: Drawing; letterHeight: number };
 
 type Survey = { gray: Gray; edges: Edges; outlines: Gray; blobs: Blob[]; letterHeight: number };
 
 const LETTER_CONTRAST = 16;
-const SMUDGE_CONTRAST = 5;
+
 /** Below this many pixels, letters run into each other and into the lines around them. */
 const SMALL_LETTERS = 15;
 const MOST_PIXELS_TO_DOUBLE = 4_000_000;
@@ -28,9 +29,9 @@ function letterHeightOf(blobs: readonly Blob[]): number {
   );
 }
 
-function survey(gray: Gray, contrast: number): Survey {
+function survey(gray: Gray): Survey {
   const edges = edgesOf(gray);
-  const outlines = outlinesOf(edges, contrast);
+  const outlines = outlinesOf(edges, LETTER_CONTRAST);
   const blobs = blobsOf(outlines);
   return { gray, edges, outlines, blobs, letterHeight: letterHeightOf(blobs) };
 }
@@ -45,32 +46,15 @@ function separate({ edges, outlines, blobs, letterHeight }: Survey): { drawing: 
   return { drawing, marks: blobsOf({ ...outlines, data }).filter(isLetterSized) };
 }
 
-/** Blurred text has no sharp edges, but from far enough away it looks like any other word. */
-function smudgesIn({ gray, letterHeight }: Survey, known: readonly Box[]): Box[] {
-  const shrink = letterHeight / 5;
-  const distant = survey(scaled(gray, 1 / shrink), SMUDGE_CONTRAST);
-  return distant.blobs
-    .concat(separate({ ...distant, letterHeight: 15 }).marks)
-    .filter((blob) => blob.pixels.length >= 0.55 * widthOf(blob) * heightOf(blob))
-    .filter((blob) => heightOf(blob) >= 6 && heightOf(blob) <= 16 && widthOf(blob) >= 1.3 * heightOf(blob))
-    .map(({ left, top, right, bottom }) => ({
-      left: (left + 2) * shrink,
-      right: (right - 2) * shrink,
-      top: ((top + bottom) * shrink - letterHeight) / 2,
-      bottom: ((top + bottom) * shrink + letterHeight) / 2,
-    }))
-    .filter((box, index, all) => ![...known, ...all.slice(0, index)].some((other) => intersects(box, other)));
-}
-
 export function findInk(picture: Gray): Ink {
-  let seen = survey(picture, LETTER_CONTRAST);
+  let seen = survey(picture);
   if (seen.letterHeight < SMALL_LETTERS && picture.data.length <= MOST_PIXELS_TO_DOUBLE) {
-    seen = survey(scaled(picture, 2), LETTER_CONTRAST);
+    seen = survey(scaled(picture, 2));
   }
   const level = straightened(seen.gray, seen.blobs, seen.letterHeight);
-  if (level) seen = survey(level, LETTER_CONTRAST);
+  if (level) seen = survey(level);
   const { gray, letterHeight } = seen;
   const { drawing, marks } = separate(seen);
   const strips = stripsOf(marks, drawing.mask, letterHeight);
-  return { gray, strips, smudges: smudgesIn(seen, strips), drawing, letterHeight };
+  return { gray, strips, drawing, letterHeight };
 }

@@ -1,9 +1,19 @@
-import { type Box, heightOf, median, quantile, widthOf } from "../page";
+import { type Box, heightOf, median, middleX, overlapX, overlapY, quantile, widthOf } from "../page";
+import { blobsOf } from "./blobs";
 import type { Ink } from "./findInk";
 import { blank, type Gray, scaled } from "./gray";
 
-/** A strip as black on white, whatever its colours were. `box` is its ink's place, and `shade` its lightness. */
-export type Proof = { gray: Gray; box: Box; shade: number };
+/** A strip as black on white, whatever its colours were. */
+export type Proof = {
+  gray: Gray;
+  /** Where its ink is in the picture. */
+  box: Box;
+  /** How light the ink is, and how far that is from the ground. */
+  shade: number;
+  contrast: number;
+  /** How many separate shapes stand side by side in it. */
+  shapes: number;
+};
 
 /** The lightness behind each column of a box, from the pixels just above and below it. */
 function groundOf({ width, height, data }: Gray, drawn: Gray, box: Box): number[] {
@@ -28,19 +38,58 @@ function groundOf({ width, height, data }: Gray, drawn: Gray, box: Box): number[
   });
 }
 
-export function proofOf({ gray: picture, drawing }: Ink, box: Box): Proof {
-  const [width, height] = [widthOf(box), heightOf(box)];
-  const ground = groundOf(picture, drawing.mask, box);
-  const ink = new Float32Array(width * height);
+/** How far each pixel is from the ground towards the ink, and whether that way is lighter (1) or darker (-1). */
+function inkIn({ gray, drawing: { mask } }: Ink, box: Box, ground: number[]): { ink: Float32Array; sign: number } {
+  const width = widthOf(box);
+  const ink = new Float32Array(width * heightOf(box));
+  const placeOf = (to: number): number => (box.top + Math.floor(to / width)) * gray.width + box.left + (to % width);
   let lean = 0;
-  for (let y = 0, to = 0; y < height; y++) {
-    for (let x = 0, at = (box.top + y) * picture.width + box.left; x < width; x++, at++, to++) {
-      if (!drawing.mask.data[at]) lean += ink[to] = picture.data[at]! - ground[x]!;
-    }
+  for (let to = 0; to < ink.length; to++) {
+    const at = placeOf(to);
+    ink[to] = gray.data[at]! - ground[to % width]!;
+    if (!mask.data[at]) lean += ink[to]!;
   }
   const sign = Math.sign(lean);
+  for (let to = 0; to < ink.length; to++) {
+    // Of an underline, only what a descender runs down into is kept.
+    ink[to] = Math.min(sign * ink[to]!, mask.data[placeOf(to)] ? (ink[to - width] ?? 0) : Infinity);
+  }
+  return { ink, sign };
+}
+
+/** The box, and the rule under it if it stands on one. */
+function withUnderline({ width, data }: Gray, box: Box): Box {
+  let { bottom } = box;
+  while (bottom - box.bottom < heightOf(box) / 3 && data[bottom * width + Math.floor(middleX(box))]) bottom++;
+  return { ...box, bottom };
+}
+
+/** The dot of an i and the halves of a colon lie over one another, and count once. */
+function countShapes(gray: Gray): number {
+  const sheet = onMargin(gray, 1);
+  const blobs = blobsOf({ ...sheet, data: sheet.data.map((level) => (level < 165 ? 1 : 0)) })
+    .filter((blob) => blob.pixels.length > 2)
+    .sort((a, b) => a.left - b.left);
+  const isOver = (a: Box, b: Box): boolean => overlapX(a, b) > 0 && (overlapY(a, b) <= 0 || overlapX(a, b) > 0.6 * widthOf(b));
+  return blobs.filter((blob, index) => index === 0 || !isOver(blobs[index - 1]!, blob)).length;
+}
+
+function onMargin({ width, height, data }: Gray, margin: number): Gray {
+  const sheet = blank(width + 2 * margin, height + 2 * margin);
+  sheet.data.fill(255);
+  for (let y = 0; y < height; y++) {
+    sheet.data.set(data.subarray(y * width, (y + 1) * width), (y + margin) * sheet.width + margin);
+  }
+  return sheet;
+}
+
+export function proofOf(found: Ink, strip: Box): Proof {
+  const ground = groundOf(found.gray, found.drawing.mask, strip);
+  const box = withUnderline(found.drawing.mask, strip);
+  const [width, height] = [widthOf(box), heightOf(box)];
+  const { ink, sign } = inkIn(found, box, ground);
   const peaks = new Float32Array(width);
-  for (let at = 0; at < ink.length; at++) peaks[at % width] = Math.max(peaks[at % width]!, sign * ink[at]!);
+  for (let at = 0; at < ink.length; at++) peaks[at % width] = Math.max(peaks[at % width]!, ink[at]!);
   const strongest = quantile(peaks, 0.95);
 
   const gray = blank(width, height);
@@ -49,7 +98,7 @@ export function proofOf({ gray: picture, drawing }: Ink, box: Box): Proof {
     // A gray word beside a black one gets full contrast too.
     const full = Math.max(1, 0.4 * strongest, ...peaks.subarray(Math.max(0, x - height), x + height));
     for (let y = 0; y < height; y++) {
-      const cover = (sign * ink[y * width + x]!) / full;
+      const cover = ink[y * width + x]! / full;
       gray.data[y * width + x] = 255 * (1 - (cover - 0.08) / 0.87);
       if (cover < 0.4) continue;
       top = Math.min(top, y);
@@ -60,20 +109,12 @@ export function proofOf({ gray: picture, drawing }: Ink, box: Box): Proof {
   return {
     gray,
     box: { left: box.left, right: box.right, top: inked.top, bottom: inked.bottom },
-    shade: median(ground) + sign * strongest,
+    shade: median(ground) + sign * strongest, contrast: strongest, shapes: countShapes(gray),
   };
 }
 
 /** The proof with its ink this many pixels high and `stretch` times as wide, on a white margin. */
 export function printed({ gray, box }: Proof, height: number, stretch: number): Gray {
   const scale = height / Math.max(heightOf(box), gray.height / 2);
-  const text = scaled(gray, scale * stretch, scale);
-  const margin = Math.round(height / 3);
-  const sheet = blank(text.width + 2 * margin, text.height + 2 * margin);
-  sheet.data.fill(255);
-  for (let y = 0; y < text.height; y++) {
-    const row = text.data.subarray(y * text.width, (y + 1) * text.width);
-    sheet.data.set(row, (y + margin) * sheet.width + margin);
-  }
-  return sheet;
+  return onMargin(scaled(gray, scale * stretch, scale), Math.round(height / 3));
 }

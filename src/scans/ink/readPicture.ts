@@ -1,38 +1,40 @@
-import { type Box, heightOf, intersects, type Page, type Piece, widthOf } from "../page";
+import { type Box, heightOf, type Page, type Piece, widthOf } from "../page";
 import { findInk, type Ink } from "./findInk";
 import { type Gray, turned } from "./gray";
+import { isOrnament, withoutStatusBar } from "./ornaments";
 import { proofOf } from "./proof";
 import { DOUBTED, readStrip, type Recognizer } from "./readStrip";
+import { smudgesIn } from "./smudges";
+import { oddSpellings, wordsOf } from "./spelling";
 import type { Strip } from "./strips";
+
+/** What a strip turned out to be. Something faint is left for the search for smudges to judge. */
+type Finding = (Piece & { confidence: number }) | "ornament" | "faint";
 
 /** Stands for ink that could not be read at all. */
 const UNREADABLE = "…";
+/** No text is set with less contrast than this. */
+const FAINT = 45;
+const SAMPLES = 6;
 
 /** From the box around some letters' ink to the one between their capitals' top and their baseline. */
 function typeBox(ink: Box, text: string): Box {
-  const above = /[\p{Lu}\dbdfhijklt@#&(/]/u.test(text) ? 1 : /\p{L}/u.test(text) ? 0.73 : 1;
+  const above = /^[acegmnopqrsuvwxyz., ]+$/.test(text) ? 0.73 : 1;
   const below = /[gjpqy@()[\]|]/.test(text) ? 0.28 : /[,;Q]/.test(text) ? 0.17 : 0;
   const capital = heightOf(ink) / (above + below);
   const bottom = ink.bottom - below * capital;
   return { ...ink, top: bottom - capital, bottom };
 }
 
-/** A team's crest or a result's badge: a letter or two, alone in a small frame. */
-function isBadge({ drawing, strips }: Ink, strip: Strip, text: string): boolean {
-  const frame =
-    /^(?!vs)\p{L}{1,2}$/iu.test(text) &&
-    drawing.frames.find((box) => intersects(box, strip) && widthOf(box) < 1.3 * heightOf(box));
-  return Boolean(frame && strips.every((other) => other === strip || !intersects(frame, other)));
-}
-
-function pieceOf(ink: Ink, strip: Strip, recognize: Recognizer): Piece | null {
+function examine(ink: Ink, strip: Strip, recognize: Recognizer): Finding {
   const proof = proofOf(ink, strip);
+  if (proof.contrast < FAINT && (proof.shapes < 3 || proof.contrast < FAINT / 2)) return "faint";
   const { text, confidence } = readStrip(proof, strip.mayStartWithIcon, recognize);
-  const isWordShaped = widthOf(strip) >= 1.7 * Math.max(heightOf(strip), ink.letterHeight);
-  const isIcon = !isWordShaped && (confidence <= DOUBTED ? !/^\d+$/.test(text) || confidence < 0.2 : false);
-  if (isIcon || isBadge(ink, strip, text)) return null;
+  if (proof.contrast < FAINT && confidence <= DOUBTED) return "faint";
+  if (isOrnament(ink, proof, text, confidence <= DOUBTED)) return "ornament";
   const { width, height } = ink.gray;
-  const isCutOff = Math.min(strip.left, strip.top, width - strip.right, height - strip.bottom) <= 2;
+  const isCutOff =
+    Math.min(strip.top, height - strip.bottom) <= 1 || Math.min(strip.left, width - strip.right) <= heightOf(strip) / 10;
   return {
     ...typeBox(proof.box, text),
     text: text || UNREADABLE,
@@ -41,26 +43,21 @@ function pieceOf(ink: Ink, strip: Strip, recognize: Recognizer): Piece | null {
   };
 }
 
-const wordsIn = ({ strips }: Ink): Strip[] => strips.filter((strip) => widthOf(strip) >= 3 * heightOf(strip));
-
-const SAMPLES = 6;
-
 /** The share of a few words, from all over the picture, that can be read. */
-function legibility(ink: Ink, read: (strip: Strip) => Piece | null): number {
-  const words = wordsIn(ink);
-  const sample = words.filter((_, index) => index % Math.ceil(words.length / SAMPLES) === 0);
-  const legible = sample
-    .map(read)
-    .filter((piece) => piece && piece.text.length >= 4 && piece.confidence! > DOUBTED);
+function legibility({ strips }: Ink, read: (strip: Strip) => Finding): number {
+  const words = strips.filter((strip) => widthOf(strip) >= 3 * heightOf(strip));
+  const sample = words.filter((_, index) => index % Math.ceil(words.length / SAMPLES) === 0).map(read);
+  const legible = sample.filter((found) => typeof found === "object" && found.text.length >= 4 && found.confidence > DOUBTED);
   return legible.length / Math.max(1, sample.length);
 }
 
 /** Reads a picture whichever way up it is. `onStep` hears what share of it is done, and may throw to stop. */
 export function readPicture(picture: Gray, recognize: Recognizer, onStep: (fraction: number) => void): Page {
-  const pieces = new Map<Strip, Piece | null>();
-  const read = (ink: Ink, strip: Strip): Piece | null => {
-    if (!pieces.has(strip)) pieces.set(strip, pieceOf(ink, strip, recognize));
-    return pieces.get(strip) ?? null;
+  const findings = new Map<Strip, Finding>();
+  const read = (ink: Ink, strip: Strip): Finding => {
+    const found = findings.get(strip) ?? examine(ink, strip, recognize);
+    findings.set(strip, found);
+    return found;
   };
 
   let best: { ink: Ink; share: number } | undefined;
@@ -74,10 +71,17 @@ export function readPicture(picture: Gray, recognize: Recognizer, onStep: (fract
   if (!best) return { pieces: [], rules: [], fromPicture: true };
 
   const { ink } = best;
-  const text = ink.strips.flatMap((strip, index) => {
-    onStep(index / ink.strips.length);
-    return read(ink, strip) ?? [];
+  const { gray, strips, drawing, letterHeight } = ink;
+  const pieces = strips.flatMap((strip, index) => {
+    onStep(index / strips.length);
+    const found = read(ink, strip);
+    return typeof found === "object" ? [found] : [];
   });
-  const smudges = ink.smudges.map((box) => ({ ...box, text: UNREADABLE, confidence: 0 }));
-  return { pieces: [...text, ...smudges], rules: ink.drawing.rules, fromPicture: true };
+  const odd = oddSpellings(pieces.filter(({ confidence }) => confidence > DOUBTED).map(({ text }) => text));
+  for (const piece of pieces) {
+    if (wordsOf(piece.text).some((word) => odd.has(word))) piece.confidence = DOUBTED;
+  }
+  const known = [...strips.filter((strip) => read(ink, strip) !== "faint"), ...drawing.rules];
+  const smudges = smudgesIn(gray, letterHeight, known).map((box) => ({ ...box, text: UNREADABLE, confidence: 0 }));
+  return { pieces: withoutStatusBar([...pieces, ...smudges], gray), rules: drawing.rules, fromPicture: true };
 }

@@ -1,6 +1,5 @@
 import { groupBy } from "@/lib/lists";
 
-import { heightOf, widthOf } from "../page";
 import type { Gray } from "./gray";
 import { printed, type Proof } from "./proof";
 import { looksMisread, mended } from "./spelling";
@@ -11,69 +10,66 @@ type Word = { text: string; score: number };
 /** Reads one line of black text. `raw` skips the search for its baseline, which fails on a letter or two. */
 export type Recognizer = (line: Gray, raw: boolean) => Word[];
 
-export type Reading = { text: string; confidence: number };
+/** `spare` is how many more separate shapes the ink has than the text has characters. */
+type Attempt = Word & { spare: number };
 
 /** The ways in which a strip is shown to the engine. A misreading seldom survives a change of size or shape. */
 const LOOKS = [
-  { height: 30, stretch: 1, raw: false },
-  { height: 42, stretch: 1.2, raw: false },
-  { height: 24, stretch: 1.05, raw: true },
-  { height: 34, stretch: 0.9, raw: false },
+  { height: 30, stretch: 1.1, raw: false },
+  { height: 42, stretch: 1.35, raw: false },
+  { height: 24, stretch: 1.2, raw: true },
+  { height: 34, stretch: 0.95, raw: false },
+  { height: 20, stretch: 1.6, raw: false },
 ];
 
-const SURE_ALONE = 92;
-const SURE_TWICE = 75;
-const SURE_THRICE = 55;
+/** The score that makes a reading sure, by how many more attempts gave it than gave a rival. */
+const SURE_BY_LEAD = [Infinity, 90, 75, 55];
 /** The most confidence that a doubted reading is given. */
 export const DOUBTED = 0.5;
 
-const isSign = (text: string): boolean => !/[\p{L}\d@&#\-–—,:]/u.test(text);
-
-/** Pins, clocks and arrows at either end come out as a stray letter or sign. */
+/** A pin or a clock before the text comes out as a stray letter or sign, and an arrow after it as a bracket. */
 function withoutIcons(words: Word[], mayStartWithIcon: boolean): Word[] {
-  return words.filter(({ text }, index) => {
-    if (text.length > 2 || (index > 0 && index < words.length - 1)) return true;
-    return (
-      !isSign(text) && !(index === 0 && words.length > 1 && mayStartWithIcon && !/^(@|\d\d)$/.test(text))
-    );
-  });
+  const icon = mayStartWithIcon ? /^(?!@$|\d\d).{1,2}$/u : /^[^\p{L}\d@&#|![\]]{1,2}$/u;
+  return words.filter(
+    ({ text }, index) => words.length === 1 || !(index === 0 ? icon.test(text) : index === words.length - 1 && /^[>›»)]$/.test(text)),
+  );
 }
 
-function isSure(agreeing: readonly Word[], dissenting: readonly Word[]): boolean {
-  const score = Math.max(...agreeing.map((word) => word.score));
-  const rivals = dissenting.filter((word) => word.score > score - 25).length;
-  const lead = agreeing.length - rivals;
-  if (lead === 1)
-    return score >= SURE_ALONE && agreeing.every(({ text }) => !/\d/.test(text)) && rivals === 0;
-  return lead >= 2 && score >= (lead === 2 ? SURE_TWICE : SURE_THRICE);
+function attempt(proof: Proof, look: (typeof LOOKS)[number], mayStartWithIcon: boolean, recognize: Recognizer): Attempt[] {
+  const line = printed(proof, look.height, look.stretch);
+  let found = recognize(line, look.raw);
+  if (found.length === 0 && proof.shapes <= 3 && !look.raw) found = recognize(line, true);
+  const words = withoutIcons(found, mayStartWithIcon);
+  if (words.length === 0) return [];
+  const text = mended(words.map((word) => word.text).join(" "));
+  const spelt = words.filter((word) => /[\p{L}\d]/u.test(word.text));
+  const score = Math.min(...(spelt.length > 0 ? spelt : words).map((word) => word.score));
+  const spare = proof.shapes - found.reduce((sum, word) => sum + word.text.length, 0);
+  const lostAFigure = spare > 0 && /\d|\bI+$/.test(text);
+  return [{ text, spare, score: looksMisread(text) ? score / 2 : lostAFigure ? 0.7 * score : score }];
 }
 
-/** Reads a strip until its readings agree. Figures always get a second look, since no dictionary vouches for them. */
-export function readStrip(proof: Proof, mayStartWithIcon: boolean, recognize: Recognizer): Reading {
-  const isShort = widthOf(proof.box) < 2.2 * heightOf(proof.box);
-  const tries: Word[] = [];
-  const total = (group: readonly Word[]): number => group.reduce((sum, { score }) => sum + score + 1, 0);
-  let best: Word = { text: "", score: 0 };
-  for (const [index, { height, stretch, raw }] of LOOKS.entries()) {
-    const line = printed(proof, height, stretch);
-    const found = recognize(line, raw);
-    const words = withoutIcons(
-      found.length === 0 && isShort && !raw ? recognize(line, true) : found,
-      mayStartWithIcon,
-    );
-    const text = mended(words.map((word) => word.text).join(" "));
-    const scores = words
-      .filter((word) => /[\p{L}\d]/u.test(word.text) || words.length === 1)
-      .map((word) => word.score);
-    if (scores.length > 0) tries.push({ text, score: Math.min(...scores) });
+function isSure(best: Attempt, agreeing: number, dissenting: readonly Attempt[]): boolean {
+  const lead = agreeing - dissenting.filter(({ score }) => score > best.score - 25).length;
+  // No dictionary vouches for figures, so one reading of them must at least account for every shape.
+  if (lead === 1 && (best.spare > 0 || (best.spare < 0 && /\d/.test(best.text)) || agreeing > 1)) return false;
+  return best.score >= (SURE_BY_LEAD[Math.min(lead, 3)] ?? Infinity);
+}
 
-    const groups = groupBy(tries, (attempt) => attempt.text.replace(/[\s,.·'’‘-]/g, ""));
+/** Reads a strip again and again until its readings agree. */
+export function readStrip(proof: Proof, mayStartWithIcon: boolean, recognize: Recognizer): { text: string; confidence: number } {
+  const attempts: Attempt[] = [];
+  const total = (group: readonly Attempt[]): number => group.reduce((sum, { score }) => sum + score + 1, 0);
+  let best: Attempt = { text: "", score: 0, spare: 0 };
+  for (const [index, look] of LOOKS.entries()) {
+    attempts.push(...attempt(proof, look, mayStartWithIcon, recognize));
+    const groups = groupBy(attempts, ({ text }) => text.replace(/^@|[\s,.·'’-]/g, ""));
     const [agreeing = [], ...others] = [...groups.values()].sort((a, b) => total(b) - total(a));
-    best = [...agreeing].sort((a, b) => b.score - a.score)[0] ?? best;
-    if (isSure(agreeing, others.flat()) && !looksMisread(best.text)) {
-      return { text: best.text, confidence: Math.max(0.75, best.score / 100) };
-    }
-    if (index > 0 && best.score < 30) break;
+    // Spaces and signs are more often lost than made up.
+    const worth = ({ score, text }: Attempt): number => score + 10 * text.split(/[ @]/).length;
+    best = agreeing.sort((a, b) => worth(b) - worth(a))[0] ?? best;
+    if (isSure(best, agreeing.length, others.flat())) return { text: best.text, confidence: Math.max(0.75, best.score / 100) };
+    if (index > 0 && best.score < 25) break;
   }
   return { text: best.text, confidence: (DOUBTED * best.score) / 100 };
 }

@@ -1,4 +1,6 @@
-import { heightOf } from "../page";
+import { groupBy } from "@/lib/lists";
+
+import { heightOf, widthOf } from "../page";
 import type { Blob } from "./blobs";
 import { blank, type Gray } from "./gray";
 
@@ -47,6 +49,17 @@ function bestLean(points: Points, start: Lean, slopeSteps: number): Lean {
   return most > 1.15 * plain ? best : start;
 }
 
+/** A real tilt shows within each narrow band. One that only lines up the unlike parts of a card does not. */
+function holdsLocally(points: Points, lean: Lean, bandWidth: number): boolean {
+  const { along, across } = points;
+  let gain = 0;
+  for (const indexes of groupBy(along.keys(), (index) => Math.floor(along[index]! / bandWidth)).values()) {
+    const band = { ...points, along: indexes.map((index) => along[index]!), across: indexes.map((index) => across[index]!) };
+    gain += sharpness(band, lean) - sharpness(band, LEVEL);
+  }
+  return gain > 0;
+}
+
 function warped({ width, height, data }: Gray, rows: Lean, columns: Lean): Gray {
   const result = blank(
     Math.round(width + Math.abs(columns.slope) * height),
@@ -74,7 +87,7 @@ function warped({ width, height, data }: Gray, rows: Lean, columns: Lean): Gray 
 /** Undoes the tilt and perspective of a photo or scan, up to about 15°. Null when its lines are level already. */
 export function straightened(gray: Gray, blobs: readonly Blob[], letterHeight: number): Gray | null {
   const { width, height } = gray;
-  const shapes = blobs.filter((blob) => heightOf(blob) >= 0.5 * letterHeight);
+  const shapes = blobs.filter((blob) => Math.max(heightOf(blob), widthOf(blob)) >= 0.5 * letterHeight);
   const step = Math.ceil(shapes.reduce((sum, { pixels }) => sum + pixels.length, 0) / MOST_POINTS);
   const [xs, ys]: [number[], number[]] = [[], []];
   let next = 0;
@@ -86,9 +99,10 @@ export function straightened(gray: Gray, blobs: readonly Blob[], letterHeight: n
     next -= pixels.length;
   }
   const binSize = letterHeight / 5;
-  const rows = bestLean({ along: xs, across: ys, span: height, binSize }, LEVEL, 34);
+  const points = { along: xs, across: ys, span: height, binSize };
+ const rows = bestLean(points, LEVEL, 34);
   const drift = (Math.abs(rows.slope) + (Math.abs(rows.fan) * height) / 2) * width;
-  if (drift < 0.25 * letterHeight) return null;
+  if (drift < 0.25 * letterHeight || !holdsLocally(points, rows, 6 * letterHeight)) return null;
   const square = { slope: -rows.slope, fan: 0 };
   return warped(gray, rows, bestLean({ along: ys, across: xs, span: width, binSize }, square, 8));
 }

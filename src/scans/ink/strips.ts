@@ -7,10 +7,13 @@ export type Strip = Box & { mayStartWithIcon: boolean };
 type Chain = { box: Box; tallest: number; blobs: Box[] };
 
 /** The widest space inside a strip, in letter heights. Whether wider ones part cells is for the layout to say. */
-const SPACE = 0.72;
+const SPACE = 0.62;
 
-function continues({ box, tallest }: Chain, blob: Box, drawn: Gray): boolean {
+function continues({ box, tallest }: Chain, blob: Box, drawn: Gray, letterHeight: number): boolean {
   const isMark = heightOf(blob) < 0.45 * tallest;
+  // Beside a logo, whole letters are as small as commas.
+  const isLogo = tallest > 1.5 * letterHeight && widthOf(box) < 1.5 * tallest;
+  if (isLogo && blob.left - box.right > 0.1 * tallest && heightOf(blob) < 0.6 * tallest) return false;
   const isInLine = isMark
     ? middleY(blob) > box.top - 0.25 * tallest && blob.top < box.bottom
     : overlapY(box, blob) >= 0.55 * Math.min(tallest, heightOf(blob)) && heightOf(blob) <= 2 * tallest;
@@ -24,10 +27,10 @@ function chainsOf(blobs: readonly Box[], drawn: Gray, letterHeight: number): Box
   let open: Chain[] = [];
   for (const blob of [...blobs].sort((a, b) => a.left - b.left)) {
     open = open.filter(
-      ({ box, tallest }) => blob.left - box.right <= SPACE * Math.max(tallest, letterHeight),
+      ({ box, tallest }) => blob.left - box.right <= SPACE * Math.max(0.8 * tallest, letterHeight),
     );
     const [chain] = open
-      .filter((candidate) => continues(candidate, blob, drawn))
+      .filter((candidate) => continues(candidate, blob, drawn, letterHeight))
       .sort((a, b) => overlapY(b.box, blob) - overlapY(a.box, blob));
     if (chain) {
       chain.box = around([chain.box, blob]);

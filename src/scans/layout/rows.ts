@@ -1,6 +1,6 @@
-import { around, emOf, median, middleY, overlapX, type Piece, widthOf } from "../page";
+import { emOf, median, middleY, overlapX, type Piece, widthOf } from "../page";
 import { isUpright, type Line } from "./lines";
-import { cellOf, isWrapped, landmarksIn, repeatsItself, type Sheet, stacksOf } from "./stacks";
+import { cellOf, isWrapped, landmarksIn, repeatsItself, type Sheet, type Stack, stacksOf } from "./stacks";
 
 /** What lies above a line: white space in ems, and perhaps a rule. */
 type Gap = { size: number; ruled: boolean };
@@ -39,9 +39,17 @@ function splitWhere({ start, end }: Run, parts: (index: number) => boolean): Run
   return runs;
 }
 
-const isDateHeading = ({ phrases }: Line, row: readonly Line[]): boolean =>
-  phrases.every((phrase) => landmarksIn(phrase).includes("date")) &&
-  phrases[0]!.left < around(row).left + 2 * emOf(phrases[0]!);
+const hasLandmark = ({ phrases }: Line): boolean => phrases.some((phrase) => landmarksIn(phrase).length > 0);
+
+/** A date or a card's title over the lines that it heads, which keep their own rows. */
+function startsWithHeading([first, ...rest]: readonly Line[], stacks: readonly Stack[], sheet: Sheet): boolean {
+  const { phrases } = first!;
+  const opening = stacks[0]!.phrases;
+  const isDated = opening[0] === phrases[0] && landmarksIn(phrases[0]!).includes("date");
+  const isListBelow = rest.every((line) => !hasLandmark(line) && line.phrases.every((phrase) => opening.includes(phrase)));
+  if (isDated && (phrases.length === 1 || (isListBelow && cellOf(stacks[0]!, stacks, sheet).text.includes("\n")))) return true;
+  return phrases.length === 1 && rest.length === 1 && !stacks.every((stack) => isWrapped(stack, stacks, sheet));
+}
 
 /** Whether several lines are one row of a table or a list, in which some cells take more than a line. */
 function isOneRow({ start, end }: Run, gaps: readonly Gap[], sheet: Sheet): boolean {
@@ -51,32 +59,23 @@ function isOneRow({ start, end }: Run, gaps: readonly Gap[], sheet: Sheet): bool
   if (stacks.length < 2) return false;
   if (stacks.some((stack) => stack.phrases.length > MOST_LINES_IN_CELL || repeatsItself(stack))) return false;
 
-  const inner = gaps.slice(start + 1, end).map(({ size }) => size);
-  const widest = Math.max(...inner);
+  // Cells centred on one another have lines that interleave.
+  const widest = Math.max(...gaps.slice(start + 1, end).map(({ size }) => size));
   if (widest < TIGHTEST_LEADING) return true;
-  if (inner[0]! >= TIGHTEST_LEADING && isDateHeading(lines[0]!, lines)) return false;
+  if (gaps[start + 1]!.size >= TIGHTEST_LEADING && startsWithHeading(lines, stacks, sheet)) return false;
 
   const outer = [gaps[start] ?? EDGE, gaps[end] ?? EDGE];
-  const hasGame = lines.some((line) => line.phrases.some((phrase) => landmarksIn(phrase).length > 0));
+  const isWide = ({ size }: Gap): boolean => size > widest + 0.2;
   const isRagged = stacks.some(({ phrases }) => phrases.length < lines.length);
-  const standsApart = outer.every(({ size }) => size > widest + 0.2);
-  if (standsApart && (isRagged || lines[0]!.phrases.some(({ text }) => /\d/.test(text)))) return true;
-  if (
-    standsApart &&
-    stacks.some(
-      (stack) => landmarksIn(cellOf(stack, stacks, sheet)).length > stack.phrases.flatMap(landmarksIn).length,
-    )
-  )
-    return true;
+  const hasGame = lines.some(hasLandmark);
+  if (outer.every(isWide) && (isRagged || hasGame)) return true;
 
+  // With even spacing, only text that had no room left above is taken for a wrap.
   const tall = stacks.filter(({ phrases }) => phrases.length > 1);
-  const isBoxed = outer.every(({ ruled, size }) => ruled || size > widest + 0.2);
-  const hasTail = hasGame && lines[0]!.phrases.length === stacks.length && tall.length <= stacks.length / 2;
-  return (
-    (isBoxed || (hasTail && tall[0] !== stacks[0])) &&
-    isRagged &&
-    tall.every((stack) => isWrapped(stack, stacks, sheet))
-  );
+  const isBoxed = outer.every((gap) => gap.ruled || isWide(gap));
+  const hasTail =
+    hasGame && lines[0]!.phrases.length === stacks.length && tall.length <= stacks.length / 2 && tall[0] !== stacks[0];
+  return (isBoxed || hasTail) && isRagged && tall.every((stack) => isWrapped(stack, stacks, sheet));
 }
 
 /** Parts a run at its widest gaps, again and again, until each part is one row. */

@@ -1,0 +1,36 @@
+import { findDatesAndTimes } from "@/lib/reading";
+
+import { type Box, heightOf, intersects, overlapY, type Piece, widthOf } from "../page";
+import type { Ink } from "./findInk";
+import type { Gray } from "./gray";
+import type { Proof } from "./proof";
+
+/** A team's crest or a result's badge: a letter or two, alone in a small frame. */
+function isInBadge({ drawing, strips }: Ink, box: Box): boolean {
+  const frame = drawing.frames.find((around) => intersects(around, box) && widthOf(around) < 1.3 * heightOf(around));
+  return frame !== undefined && strips.filter((strip) => intersects(frame, strip)).length === 1;
+}
+
+/** Whether some ink is a logo, an icon or a speck. OCR makes a letter or two of any of them. */
+export function isOrnament(ink: Ink, { box, shapes }: Proof, text: string, isDoubted: boolean): boolean {
+  const size = heightOf(box) / ink.letterHeight;
+  const aspect = widthOf(box) / Math.max(heightOf(box), ink.letterHeight);
+  if (!/[\p{L}\d@&|![\]]/u.test(text) && (!isDoubted || aspect < 2.6)) return true;
+  if (isDoubted && size < 0.4) return true;
+  if (aspect >= 2.6 || /^(vs?\.?|at|@|\d\d+)$/.test(text)) return false;
+  if (/^\d$/.test(text)) return size > 1.3 && (isDoubted || aspect > 0.85);
+  const isShort = text.replace(/[^\p{L}\d]/gu, "").length <= 2;
+  if (isShort && (size > 1.3 || /^\p{Ll}$/u.test(text) || isInBadge(ink, box))) return true;
+  // An upright stroke or two of a letter's height may be the 1 of "Rink 1", wrapped onto its own line.
+  return isDoubted && !/^[Il|![\]]+$/.test(text) && (Math.max(shapes, text.length) < 3 || aspect < 1.3);
+}
+
+/** The clock at the top of a screenshot is no game's time. */
+export function withoutStatusBar(pieces: Piece[], { width, height }: Gray): Piece[] {
+  const reach = (height > 1.7 * width ? 0.125 : 0.035) * width;
+  const clock = pieces.find(({ text, bottom }) => bottom < reach && /\b\d\d?:\d\d/.test(text));
+  const bar = clock ? pieces.filter((piece) => overlapY(piece, clock) > -heightOf(clock) / 4) : [];
+  const text = bar.map((piece) => piece.text).join(" ");
+  const isGame = !text.includes("%") && findDatesAndTimes(text).some(({ kind }) => kind === "date");
+  return isGame ? pieces : pieces.filter((piece) => !bar.includes(piece));
+}
