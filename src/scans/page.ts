@@ -11,8 +11,17 @@ export type Piece = Box & {
   shade?: number;
 };
 
-/** Positioned text, with y growing downwards. Rules are ruled lines and the edges of shaded areas. */
-export type Page = { pieces: Piece[]; rules: Box[]; fromPicture: boolean };
+/** The most confidence that a doubted reading is given. */
+export const DOUBTED = 0.5;
+
+/** Positioned text, with y growing downwards. */
+export type Page = {
+  pieces: Piece[];
+  /** Ruled lines and the edges of shaded areas. */
+  rules: Box[];
+  /** Where a picture's view of a longer page ends. Absent for a PDF's own text. */
+  view?: { top: number; bottom: number };
+};
 
 /** The height of a capital, as a share of the font size. */
 export const CAP_HEIGHT = 0.72;

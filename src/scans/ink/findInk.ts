@@ -3,12 +3,11 @@ import { type Blob, blobsOf } from "./blobs";
 import { type Edges, edgesOf, outlinesOf } from "./edges";
 import { type Gray, scaled } from "./gray";
 import { type Drawing, findDrawing } from "./rules";
-
 import { straightened } from "./straighten";
 import { type Strip, stripsOf } from "./strips";
 
 /** Where a picture has text, found without reading it, so that text which can't be read is still accounted for. */
-export type Ink = { gray: Gray; strips: Strip[];  drawing: Drawing; letterHeight: number };
+export type Ink = { gray: Gray; strips: Strip[]; drawing: Drawing; letterHeight: number };
 
 type Survey = { gray: Gray; edges: Edges; outlines: Gray; blobs: Blob[]; letterHeight: number };
 

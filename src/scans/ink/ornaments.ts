@@ -1,4 +1,4 @@
-import { findDatesAndTimes } from "@/lib/reading";
+import { findDatesAndTimes, wordSet } from "@/lib/reading";
 
 import { type Box, heightOf, intersects, overlapY, type Piece, widthOf } from "../page";
 import type { Ink } from "./findInk";
@@ -7,7 +7,9 @@ import type { Proof } from "./proof";
 
 /** A team's crest or a result's badge: a letter or two, alone in a small frame. */
 function isInBadge({ drawing, strips }: Ink, box: Box): boolean {
-  const frame = drawing.frames.find((around) => intersects(around, box) && widthOf(around) < 1.3 * heightOf(around));
+  const frame = drawing.frames.find(
+    (around) => intersects(around, box) && widthOf(around) < 1.3 * heightOf(around),
+  );
   return frame !== undefined && strips.filter((strip) => intersects(frame, strip)).length === 1;
 }
 
@@ -25,12 +27,29 @@ export function isOrnament(ink: Ink, { box, shapes }: Proof, text: string, isDou
   return isDoubted && !/^[Il|![\]]+$/.test(text) && (Math.max(shapes, text.length) < 3 || aspect < 1.3);
 }
 
+const lineOf = (piece: Piece | undefined, pieces: readonly Piece[]): Piece[] =>
+  piece ? pieces.filter((other) => overlapY(other, piece) > -heightOf(piece) / 4) : [];
+
 /** The clock at the top of a screenshot is no game's time. */
-export function withoutStatusBar(pieces: Piece[], { width, height }: Gray): Piece[] {
+export function statusBarOf(pieces: readonly Piece[], { width, height }: Gray): Piece[] {
   const reach = (height > 1.7 * width ? 0.125 : 0.035) * width;
-  const clock = pieces.find(({ text, bottom }) => bottom < reach && /\b\d\d?:\d\d/.test(text));
-  const bar = clock ? pieces.filter((piece) => overlapY(piece, clock) > -heightOf(clock) / 4) : [];
+  const bar = lineOf(
+    pieces.find(({ text, bottom }) => bottom < reach && /\b\d\d?:\d\d/.test(text)),
+    pieces,
+  );
   const text = bar.map((piece) => piece.text).join(" ");
-  const isGame = !text.includes("%") && findDatesAndTimes(text).some(({ kind }) => kind === "date");
-  return isGame ? pieces : pieces.filter((piece) => !bar.includes(piece));
+  return !text.includes("%") && findDatesAndTimes(text).some(({ kind }) => kind === "date") ? [] : bar;
+}
+
+const TAB_NAMES =
+  wordSet(`account alerts calendar chat events feed games home inbox media menu messages more news
+  profile roster schedule scores search settings standings stats team teams`);
+
+/** Nor are an app's tabs teams. */
+export function tabBarOf(pieces: readonly Piece[], { width, height }: Gray): Piece[] {
+  const tabs = pieces.filter(
+    ({ text, top }) => top > height - width / 4 && TAB_NAMES.has(text.toLowerCase()),
+  );
+  const bar = lineOf(tabs[0], pieces);
+  return bar.length >= 3 && bar.filter((piece) => tabs.includes(piece)).length >= bar.length / 2 ? bar : [];
 }

@@ -39,10 +39,15 @@ function groundOf({ width, height, data }: Gray, drawn: Gray, box: Box): number[
 }
 
 /** How far each pixel is from the ground towards the ink, and whether that way is lighter (1) or darker (-1). */
-function inkIn({ gray, drawing: { mask } }: Ink, box: Box, ground: number[]): { ink: Float32Array; sign: number } {
+function inkIn(
+  { gray, drawing: { mask } }: Ink,
+  box: Box,
+  ground: number[],
+): { ink: Float32Array; sign: number } {
   const width = widthOf(box);
   const ink = new Float32Array(width * heightOf(box));
-  const placeOf = (to: number): number => (box.top + Math.floor(to / width)) * gray.width + box.left + (to % width);
+  const placeOf = (to: number): number =>
+    (box.top + Math.floor(to / width)) * gray.width + box.left + (to % width);
   let lean = 0;
   for (let to = 0; to < ink.length; to++) {
     const at = placeOf(to);
@@ -70,7 +75,8 @@ function countShapes(gray: Gray): number {
   const blobs = blobsOf({ ...sheet, data: sheet.data.map((level) => (level < 165 ? 1 : 0)) })
     .filter((blob) => blob.pixels.length > 2)
     .sort((a, b) => a.left - b.left);
-  const isOver = (a: Box, b: Box): boolean => overlapX(a, b) > 0 && (overlapY(a, b) <= 0 || overlapX(a, b) > 0.6 * widthOf(b));
+  const isOver = (a: Box, b: Box): boolean =>
+    overlapX(a, b) > 0 && (overlapY(a, b) <= 0 || overlapX(a, b) > 0.6 * widthOf(b));
   return blobs.filter((blob, index) => index === 0 || !isOver(blobs[index - 1]!, blob)).length;
 }
 
@@ -109,7 +115,9 @@ export function proofOf(found: Ink, strip: Box): Proof {
   return {
     gray,
     box: { left: box.left, right: box.right, top: inked.top, bottom: inked.bottom },
-    shade: median(ground) + sign * strongest, contrast: strongest, shapes: countShapes(gray),
+    shade: median(ground) + sign * strongest,
+    contrast: strongest,
+    shapes: countShapes(gray),
   };
 }
 

@@ -1,9 +1,9 @@
-import { type Box, heightOf, type Page, type Piece, widthOf } from "../page";
+import { type Box, DOUBTED, heightOf, type Page, type Piece, widthOf } from "../page";
 import { findInk, type Ink } from "./findInk";
 import { type Gray, turned } from "./gray";
-import { isOrnament, withoutStatusBar } from "./ornaments";
+import { isOrnament, statusBarOf, tabBarOf } from "./ornaments";
 import { proofOf } from "./proof";
-import { DOUBTED, readStrip, type Recognizer } from "./readStrip";
+import { readStrip, type Recognizer } from "./readStrip";
 import { smudgesIn } from "./smudges";
 import { oddSpellings, wordsOf } from "./spelling";
 import type { Strip } from "./strips";
@@ -34,7 +34,8 @@ function examine(ink: Ink, strip: Strip, recognize: Recognizer): Finding {
   if (isOrnament(ink, proof, text, confidence <= DOUBTED)) return "ornament";
   const { width, height } = ink.gray;
   const isCutOff =
-    Math.min(strip.top, height - strip.bottom) <= 1 || Math.min(strip.left, width - strip.right) <= heightOf(strip) / 10;
+    Math.min(strip.top, height - strip.bottom) <= 1 ||
+    Math.min(strip.left, width - strip.right) <= heightOf(strip) / 10;
   return {
     ...typeBox(proof.box, text),
     text: text || UNREADABLE,
@@ -47,7 +48,9 @@ function examine(ink: Ink, strip: Strip, recognize: Recognizer): Finding {
 function legibility({ strips }: Ink, read: (strip: Strip) => Finding): number {
   const words = strips.filter((strip) => widthOf(strip) >= 3 * heightOf(strip));
   const sample = words.filter((_, index) => index % Math.ceil(words.length / SAMPLES) === 0).map(read);
-  const legible = sample.filter((found) => typeof found === "object" && found.text.length >= 4 && found.confidence > DOUBTED);
+  const legible = sample.filter(
+    (found) => typeof found === "object" && found.text.length >= 4 && found.confidence > DOUBTED,
+  );
   return legible.length / Math.max(1, sample.length);
 }
 
@@ -68,7 +71,7 @@ export function readPicture(picture: Gray, recognize: Recognizer, onStep: (fract
     const share = legibility(ink, (strip) => read(ink, strip));
     if (share > (best?.share ?? 0)) best = { ink, share };
   }
-  if (!best) return { pieces: [], rules: [], fromPicture: true };
+  if (!best) return { pieces: [], rules: [], view: { top: 0, bottom: picture.height } };
 
   const { ink } = best;
   const { gray, strips, drawing, letterHeight } = ink;
@@ -82,6 +85,17 @@ export function readPicture(picture: Gray, recognize: Recognizer, onStep: (fract
     if (wordsOf(piece.text).some((word) => odd.has(word))) piece.confidence = DOUBTED;
   }
   const known = [...strips.filter((strip) => read(ink, strip) !== "faint"), ...drawing.rules];
-  const smudges = smudgesIn(gray, letterHeight, known).map((box) => ({ ...box, text: UNREADABLE, confidence: 0 }));
-  return { pieces: withoutStatusBar([...pieces, ...smudges], gray), rules: drawing.rules, fromPicture: true };
+  const smudges = smudgesIn(gray, letterHeight, known).map((box) => ({
+    ...box,
+    text: UNREADABLE,
+    confidence: 0,
+  }));
+  const all = [...pieces, ...smudges];
+  const statusBar = statusBarOf(all, gray);
+  const bars = [...statusBar, ...tabBarOf(all, gray)];
+  return {
+    pieces: all.filter((piece) => !bars.includes(piece)),
+    rules: drawing.rules,
+    view: { top: statusBar[0] ? statusBar[0].top + statusBar[0].bottom : 0, bottom: gray.height },
+  };
 }

@@ -1,5 +1,6 @@
 import { groupBy } from "@/lib/lists";
 
+import { DOUBTED } from "../page";
 import type { Gray } from "./gray";
 import { printed, type Proof } from "./proof";
 import { looksMisread, mended } from "./spelling";
@@ -24,18 +25,23 @@ const LOOKS = [
 
 /** The score that makes a reading sure, by how many more attempts gave it than gave a rival. */
 const SURE_BY_LEAD = [Infinity, 90, 75, 55];
-/** The most confidence that a doubted reading is given. */
-export const DOUBTED = 0.5;
 
 /** A pin or a clock before the text comes out as a stray letter or sign, and an arrow after it as a bracket. */
 function withoutIcons(words: Word[], mayStartWithIcon: boolean): Word[] {
   const icon = mayStartWithIcon ? /^(?!@$|\d\d).{1,2}$/u : /^[^\p{L}\d@&#|![\]]{1,2}$/u;
   return words.filter(
-    ({ text }, index) => words.length === 1 || !(index === 0 ? icon.test(text) : index === words.length - 1 && /^[>›»)]$/.test(text)),
+    ({ text }, index) =>
+      words.length === 1 ||
+      !(index === 0 ? icon.test(text) : index === words.length - 1 && /^[>›»)]$/.test(text)),
   );
 }
 
-function attempt(proof: Proof, look: (typeof LOOKS)[number], mayStartWithIcon: boolean, recognize: Recognizer): Attempt[] {
+function attempt(
+  proof: Proof,
+  look: (typeof LOOKS)[number],
+  mayStartWithIcon: boolean,
+  recognize: Recognizer,
+): Attempt[] {
   const line = printed(proof, look.height, look.stretch);
   let found = recognize(line, look.raw);
   if (found.length === 0 && proof.shapes <= 3 && !look.raw) found = recognize(line, true);
@@ -52,12 +58,17 @@ function attempt(proof: Proof, look: (typeof LOOKS)[number], mayStartWithIcon: b
 function isSure(best: Attempt, agreeing: number, dissenting: readonly Attempt[]): boolean {
   const lead = agreeing - dissenting.filter(({ score }) => score > best.score - 25).length;
   // No dictionary vouches for figures, so one reading of them must at least account for every shape.
-  if (lead === 1 && (best.spare > 0 || (best.spare < 0 && /\d/.test(best.text)) || agreeing > 1)) return false;
+  if (lead === 1 && (best.spare > 0 || (best.spare < 0 && /\d/.test(best.text)) || agreeing > 1))
+    return false;
   return best.score >= (SURE_BY_LEAD[Math.min(lead, 3)] ?? Infinity);
 }
 
 /** Reads a strip again and again until its readings agree. */
-export function readStrip(proof: Proof, mayStartWithIcon: boolean, recognize: Recognizer): { text: string; confidence: number } {
+export function readStrip(
+  proof: Proof,
+  mayStartWithIcon: boolean,
+  recognize: Recognizer,
+): { text: string; confidence: number } {
   const attempts: Attempt[] = [];
   const total = (group: readonly Attempt[]): number => group.reduce((sum, { score }) => sum + score + 1, 0);
   let best: Attempt = { text: "", score: 0, spare: 0 };
@@ -68,7 +79,8 @@ export function readStrip(proof: Proof, mayStartWithIcon: boolean, recognize: Re
     // Spaces and signs are more often lost than made up.
     const worth = ({ score, text }: Attempt): number => score + 10 * text.split(/[ @]/).length;
     best = agreeing.sort((a, b) => worth(b) - worth(a))[0] ?? best;
-    if (isSure(best, agreeing.length, others.flat())) return { text: best.text, confidence: Math.max(0.75, best.score / 100) };
+    if (isSure(best, agreeing.length, others.flat()))
+      return { text: best.text, confidence: Math.max(0.75, best.score / 100) };
     if (index > 0 && best.score < 25) break;
   }
   return { text: best.text, confidence: (DOUBTED * best.score) / 100 };

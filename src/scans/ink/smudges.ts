@@ -11,10 +11,15 @@ const FAINTEST = 5;
 function isRidge({ width, data }: Gray, blob: Blob): boolean {
   const rows = Array.from({ length: heightOf(blob) }, (_, index) => {
     const start = (blob.top + index) * width;
-    return data.subarray(start + blob.left, start + blob.right).reduce((sum, level) => sum + level, 0) / widthOf(blob);
+    return (
+      data.subarray(start + blob.left, start + blob.right).reduce((sum, level) => sum + level, 0) /
+      widthOf(blob)
+    );
   });
   const ends = [rows[0]!, rows.at(-1)!];
-  return Math.max(Math.min(...ends) - Math.min(...rows), Math.max(...rows) - Math.max(...ends)) >= 2 * FAINTEST;
+  return (
+    Math.max(Math.min(...ends) - Math.min(...rows), Math.max(...rows) - Math.max(...ends)) >= 2 * FAINTEST
+  );
 }
 
 /** Blurred text has no sharp edges, but from far enough away it looks like any other word. */

@@ -2,7 +2,7 @@ import { groupBy } from "@/lib/lists";
 
 /** OCR's slips that have only one right answer. In most typefaces I, l and | are the same stroke. */
 const MENDS: [RegExp, (found: string) => string][] = [
-  [/^[‘“_|.,]+(?=[\p{L}\d])|[_|]+$/gu, () => ""],
+  [/^[‘“_.,]+(?=[\p{L}\d])|_+$/gu, () => ""],
   [/(?<![\p{L}\d'’])[l|](?=[bcdfgkmnprstvz]\p{Ll})/gu, () => "I"],
   [/(?<=\p{L} )[Il|]{2,3}(?![\p{L}\d])/gu, (strokes) => "I".repeat(strokes.length)],
   [/\bFn\b/g, () => "Fri"],
@@ -41,10 +41,13 @@ export const wordsOf = (text: string): string[] => text.match(/\p{L}{4,}/gu) ?? 
 
 /** The words of a page that it often spells another, similar-looking way: Glorv beside Glory. */
 export function oddSpellings(texts: readonly string[]): Set<string> {
-  const outline = (word: string): string => LOOKALIKES.reduce((result, pair) => result.replace(...pair), word);
+  const outline = (word: string): string =>
+    LOOKALIKES.reduce((result, pair) => result.replace(...pair), word);
   return new Set(
     [...groupBy(texts.flatMap(wordsOf), outline).values()].flatMap((alike) =>
-      [...groupBy(alike, (word) => word)].flatMap(([word, uses]) => (uses.length < 0.7 * alike.length ? [word] : [])),
+      [...groupBy(alike, (word) => word)].flatMap(([word, uses]) =>
+        uses.length < 0.7 * alike.length ? [word] : [],
+      ),
     ),
   );
 }

@@ -54,7 +54,11 @@ function holdsLocally(points: Points, lean: Lean, bandWidth: number): boolean {
   const { along, across } = points;
   let gain = 0;
   for (const indexes of groupBy(along.keys(), (index) => Math.floor(along[index]! / bandWidth)).values()) {
-    const band = { ...points, along: indexes.map((index) => along[index]!), across: indexes.map((index) => across[index]!) };
+    const band = {
+      ...points,
+      along: indexes.map((index) => along[index]!),
+      across: indexes.map((index) => across[index]!),
+    };
     gain += sharpness(band, lean) - sharpness(band, LEVEL);
   }
   return gain > 0;
@@ -100,7 +104,7 @@ export function straightened(gray: Gray, blobs: readonly Blob[], letterHeight: n
   }
   const binSize = letterHeight / 5;
   const points = { along: xs, across: ys, span: height, binSize };
- const rows = bestLean(points, LEVEL, 34);
+  const rows = bestLean(points, LEVEL, 34);
   const drift = (Math.abs(rows.slope) + (Math.abs(rows.fan) * height) / 2) * width;
   if (drift < 0.25 * letterHeight || !holdsLocally(points, rows, 6 * letterHeight)) return null;
   const square = { slope: -rows.slope, fan: 0 };

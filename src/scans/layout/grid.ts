@@ -7,7 +7,7 @@ import { rowsOf } from "./rows";
 
 /** Sets positioned text in rows and columns. */
 export function gridOf(page: Page): Grid {
-  const found = rowsOf({ lines: linesOf(page), rules: page.rules });
+  const found = rowsOf({ ...page, lines: linesOf(page) });
   const columns = columnsOf(found);
   const rows = found.map((row, rowIndex) => {
     const places = columns[rowIndex]!;
@@ -16,5 +16,5 @@ export function gridOf(page: Page): Grid {
       return confidence === undefined ? { text } : { text, confidence };
     });
   });
-  return { rows, fromPicture: page.fromPicture };
+  return { rows, fromPicture: page.view !== undefined };
 }

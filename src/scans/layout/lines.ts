@@ -72,11 +72,12 @@ function straddleGutter(a: Piece, b: Piece, nearby: readonly Piece[][]): boolean
     const next = line.findIndex((piece) => piece.right > x);
     const [before, after] = [line[next - 1], line[next]];
     if (after && after.left < x) lead--;
-    else if (before && after && gapBetween(before, after) > WIDEST_SPACE) {
-      if (overlapX(before, a) > 0 && overlapX(after, b) > 0) lead++;
+    else if (after && (!before || gapBetween(before, after) > WIDEST_SPACE)) {
+      if (before && overlapX(before, a) > 0 && overlapX(after, b) > 0) lead++;
+      else if (Math.abs(after.left - b.left) < emOf(b) / 6) lead += 0.5;
     }
   }
-  return lead > 0;
+  return lead >= 1;
 }
 
 export function linesOf({ pieces, rules }: Page): Line[] {

@@ -1,4 +1,4 @@
-import { emOf, median, middleY, overlapX, type Piece, widthOf } from "../page";
+import { around, DOUBTED, emOf, median, middleY, overlapX, type Piece, widthOf } from "../page";
 import { isUpright, type Line } from "./lines";
 import { cellOf, isWrapped, landmarksIn, repeatsItself, type Sheet, type Stack, stacksOf } from "./stacks";
 
@@ -42,13 +42,25 @@ function splitWhere({ start, end }: Run, parts: (index: number) => boolean): Run
 const hasLandmark = ({ phrases }: Line): boolean => phrases.some((phrase) => landmarksIn(phrase).length > 0);
 
 /** A date or a card's title over the lines that it heads, which keep their own rows. */
-function startsWithHeading([first, ...rest]: readonly Line[], stacks: readonly Stack[], sheet: Sheet): boolean {
+function startsWithHeading(
+  [first, ...rest]: readonly Line[],
+  stacks: readonly Stack[],
+  sheet: Sheet,
+): boolean {
   const { phrases } = first!;
   const opening = stacks[0]!.phrases;
   const isDated = opening[0] === phrases[0] && landmarksIn(phrases[0]!).includes("date");
-  const isListBelow = rest.every((line) => !hasLandmark(line) && line.phrases.every((phrase) => opening.includes(phrase)));
-  if (isDated && (phrases.length === 1 || (isListBelow && cellOf(stacks[0]!, stacks, sheet).text.includes("\n")))) return true;
-  return phrases.length === 1 && rest.length === 1 && !stacks.every((stack) => isWrapped(stack, stacks, sheet));
+  const isListBelow = rest.every(
+    (line) => !hasLandmark(line) && line.phrases.every((phrase) => opening.includes(phrase)),
+  );
+  if (
+    isDated &&
+    (phrases.length === 1 || (isListBelow && cellOf(stacks[0]!, stacks, sheet).text.includes("\n")))
+  )
+    return true;
+  return (
+    phrases.length === 1 && rest.length === 1 && !stacks.every((stack) => isWrapped(stack, stacks, sheet))
+  );
 }
 
 /** Whether several lines are one row of a table or a list, in which some cells take more than a line. */
@@ -74,7 +86,10 @@ function isOneRow({ start, end }: Run, gaps: readonly Gap[], sheet: Sheet): bool
   const tall = stacks.filter(({ phrases }) => phrases.length > 1);
   const isBoxed = outer.every((gap) => gap.ruled || isWide(gap));
   const hasTail =
-    hasGame && lines[0]!.phrases.length === stacks.length && tall.length <= stacks.length / 2 && tall[0] !== stacks[0];
+    hasGame &&
+    lines[0]!.phrases.length === stacks.length &&
+    tall.length <= stacks.length / 2 &&
+    tall[0] !== stacks[0];
   return (isBoxed || hasTail) && isRagged && tall.every((stack) => isWrapped(stack, stacks, sheet));
 }
 
@@ -94,6 +109,16 @@ function rowsIn(run: Run, gaps: readonly Gap[], sheet: Sheet): Run[] {
   return rows;
 }
 
+/** Whether a line of the row could lie just out of the picture's view, with no rule to show that the row has ended. */
+function isAtEdge(cells: readonly Piece[], em: number, { view, rules }: Sheet): boolean {
+  if (!view) return false;
+  const row = around(cells);
+  const isOpen = (top: number, bottom: number): boolean =>
+    bottom - top < em &&
+    !rules.some((rule) => rule.top > top && rule.bottom < bottom && overlapX(rule, row) > widthOf(row) / 2);
+  return isOpen(view.top, row.top) || isOpen(row.bottom, view.bottom);
+}
+
 /** The page's rows of cells. An empty row marks a break, such as the one between two cards. */
 export function rowsOf(sheet: Sheet): Piece[][] {
   const gaps = gapsOf(sheet);
@@ -102,9 +127,14 @@ export function rowsOf(sheet: Sheet): Piece[][] {
     (index) => gaps[index]!.ruled || gaps[index]!.size > WIDEST_LEADING,
   ).flatMap((run) => rowsIn(run, gaps, sheet));
   const usual = median(runs.slice(1).map(({ start }) => gaps[start]!.size));
-  return runs.flatMap(({ start, end }) => {
-    const stacks = stacksOf(sheet.lines.slice(start, end));
-    const cells = stacks.map((stack) => cellOf(stack, stacks, sheet));
+  const stacked = runs.map(({ start, end }) => stacksOf(sheet.lines.slice(start, end)));
+  const hasTallCells = stacked.some((stacks) => stacks.some(({ phrases }) => phrases.length > 1));
+  return stacked.flatMap((stacks, index) => {
+    const { start } = runs[index]!;
+    let cells = stacks.map((stack) => cellOf(stack, stacks, sheet));
+    if (hasTallCells && isAtEdge(cells, emOf(stacks[0]!.phrases[0]!), sheet)) {
+      cells = cells.map((cell) => ({ ...cell, confidence: Math.min(cell.confidence ?? 1, DOUBTED) }));
+    }
     return start > 0 && gaps[start]!.size > 1.3 * usual + 0.6 ? [[], cells] : [cells];
   });
 }

@@ -1,13 +1,13 @@
 import { findDatesAndTimes } from "@/lib/reading";
 
-import { around, type Box, emOf, middleX, middleY, overlapX, type Piece, widthOf } from "../page";
+import { around, type Box, emOf, middleX, middleY, overlapX, type Page, type Piece, widthOf } from "../page";
 import { joined, type Line, wallsAt } from "./lines";
 
 /** Phrases that lie over one another within a row, from the top. Together they are one cell. */
 export type Stack = Box & { phrases: Piece[] };
 
 /** The whole page, against which a few of its lines are judged. */
-export type Sheet = { lines: readonly Line[]; rules: readonly Box[] };
+export type Sheet = Page & { lines: readonly Line[] };
 
 export function stacksOf(lines: readonly Line[]): Stack[] {
   const all = lines.flatMap((line) => line.phrases);

@@ -6,7 +6,15 @@ import { seededRandom } from "../../../dev/sample/random";
 export const TEAM = "Night Owls";
 
 const OPPONENTS = [
-  ...["Otters", "Ice Hounds", "Puck Norris", "Mighty Drunks", "Riverside United", "Old Puckers II", "Area 51"],
+  ...[
+    "Otters",
+    "Ice Hounds",
+    "Puck Norris",
+    "Mighty Drunks",
+    "Riverside United",
+    "Old Puckers II",
+    "Area 51",
+  ],
   ...["Blades of Glory", "O'Malley's Pub", "Iron Pigs", "Zamboni Drivers", "Jets", "Quick Sticks", "Team 11"],
 ];
 const VENUES = ["Rink 1", "Rink 2", "Civic Arena", "Memorial Park East", "Field 7", "Twin Ponds"];
@@ -18,7 +26,9 @@ export type Fixture = { start: Date; opponent: string; venue: string; home: bool
 export function season(seed: number, count: number): Fixture[] {
   const { pick } = seededRandom(seed);
   return Array.from({ length: count }, (_, week) => ({
-    start: set(addDays(new Date(2027, 0, 11), 7 * week + pick([0, 1, 2, 3, 4, 5, 6])), { minutes: pick(TIMES) }),
+    start: set(addDays(new Date(2027, 0, 11), 7 * week + pick([0, 1, 2, 3, 4, 5, 6])), {
+      minutes: pick(TIMES),
+    }),
     opponent: pick(OPPONENTS),
     venue: pick(VENUES),
     home: pick([true, false]),
@@ -29,7 +39,8 @@ const each = (games: Fixture[], draw: (game: Fixture, when: (pattern: string) =>
   games.map((game) => draw(game, (pattern) => format(game.start, pattern))).join("");
 const sides = ({ home, opponent }: Fixture) => (home ? [TEAM, opponent] : [opponent, TEAM]);
 const versus = ({ home, opponent }: Fixture) => `${home ? "vs" : "@"} ${opponent}`;
-const row = (cells: string[], tag = "td") => `<tr>${cells.map((cell) => `<${tag}>${cell}</${tag}>`).join("")}</tr>`;
+const row = (cells: string[], tag = "td") =>
+  `<tr>${cells.map((cell) => `<${tag}>${cell}</${tag}>`).join("")}</tr>`;
 const date = (text: string) => `<time>${text}</time>`;
 const icon = (shapes: string) =>
   `<svg width="15" height="15" viewBox="0 0 24 24" fill="none" stroke="currentColor" stroke-width="2" style="vertical-align:-2px;margin-right:4px">${shapes}</svg>`;
@@ -67,7 +78,10 @@ export type Look = { dark?: boolean; font?: string; density?: number; scroll?: n
 const LIGHT = "--page:#fff;--card:#f1f2f6;--ink:#16181d;--faint:#70757f;--accent:#0a58ca;--wash:#ffd9a0";
 const DARK = "--page:#000;--card:#1c1c1e;--ink:#f2f2f2;--faint:#8e8e93;--accent:#5aa9ff;--wash:#3b1560";
 
-export const leaguePage = (body: string, { dark, font = "sans-serif", css = "" }: Look = {}) => `<!doctype html>
+export const leaguePage = (
+  body: string,
+  { dark, font = "sans-serif", css = "" }: Look = {},
+) => `<!doctype html>
   <style>:root{${dark ? DARK : LIGHT}} body{margin:0;padding:40px 12px;min-height:100vh;box-sizing:border-box;background:var(--page);color:var(--ink);font:16px ${font}} table{border-collapse:collapse;width:100%} small{color:var(--faint);font-size:13px}</style>
   <h2>Winter 2027 Schedule</h2>${body}<style>${css}</style>`;
 
@@ -75,7 +89,10 @@ const STATUS_BAR = `<header style="position:fixed;inset:0 0 auto;padding:14px 28
 
 /** A phone's screenshot of a league's page. */
 export async function screenshot(browser: Browser, body: string, look: Look = {}) {
-  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, deviceScaleFactor: look.density ?? 3 });
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: look.density ?? 3,
+  });
   await page.setContent(leaguePage(body + STATUS_BAR, look));
   await page.evaluate((top) => scrollTo(0, top), look.scroll ?? 0);
   return page.screenshot().finally(() => page.close());
@@ -98,5 +115,10 @@ export async function printedPdf(browser: Browser, html: string) {
 export const scannedPdf = (browser: Browser, pages: Buffer[]) =>
   printedPdf(
     browser,
-    pages.map((jpeg) => `<img style="display:block;width:100%" src="data:image/jpeg;base64,${jpeg.toString("base64")}">`).join(""),
+    pages
+      .map(
+        (jpeg) =>
+          `<img style="display:block;width:100%" src="data:image/jpeg;base64,${jpeg.toString("base64")}">`,
+      )
+      .join(""),
   );
