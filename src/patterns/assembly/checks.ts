@@ -123,4 +123,16 @@ export function checkGames(desk: Desk, expansions: readonly Expansion[], games: 
   }
   checkSkips(desk, expansions);
   checkOverlaps(desk, games);
+  const empty = desk.queries.length === 0 ? expansions.find((one) => one.games.length === 0) : undefined;
+  if (!empty) return;
+  const picker = {
+    topic: empty.skipped.length > 0 ? "skips" : "run",
+    part: (empty.pattern.slots[0] as Slot).part,
+  } as const;
+  desk.queries.push({
+    text: "Those dates leave no games. When do you play?",
+    about: "date",
+    answers: [],
+    picker,
+  });
 }

@@ -84,6 +84,12 @@ export function periodNearNow(
 ): Period | null {
   const today = desk.now.day;
   const ahead = firstPeriod(when, today, desk);
+  const yearsAhead = when.stated.year === null ? 0 : when.stated.year - partsOf(today).year;
+  // The 1930 or 2030 of "Jan 13 2030" is more likely a time.
+  if (yearsAhead > 2 || yearsAhead < -10) {
+    const next = firstPeriod({ ...when, stated: { ...when.stated, year: null } }, today, desk);
+    askWhichDay(desk, when, `Is that really in the year ${when.stated.year}?`, next ? [next.from] : []);
+  }
   if (!ahead || when.stated.year !== null) return checked(desk, when, ahead);
   const expected = when.stated.weekday === null ? weekdays : [when.stated.weekday];
   const fits = (period: Period | null): period is Period =>

@@ -47,6 +47,7 @@ const SKIP_AFTER = saying(
   ":|- bye|off",
 );
 const SKIP_LINK = saying(",? and|&|+|or|nor on?", ",|/");
+const LONGEST_LIST = 60;
 const ON = saying("on", "date|dates :");
 const WEEK = saying("week|weeks|wk #?");
 
@@ -76,7 +77,7 @@ function readRanges(scan: Scan, first: Read<When>, link: typeof LIST_LINK): Read
     ranges.push([item.value, last.value]);
     const itemAt = link(scan.tokens, last.next);
     const following = itemAt > last.next ? readLater(scan, itemAt, last.value) : readWhen(scan, itemAt);
-    if (!following) return { value: ranges, next: last.next };
+    if (!following || ranges.length >= LONGEST_LIST) return { value: ranges, next: last.next };
     item = following;
   }
 }

@@ -30,9 +30,9 @@ const BOUNDARY = saying(
 const IDIOM = saying("at work|large|play|heart|sea|arms|law");
 const MOST_TOKENS = 24;
 
-export function isCapital({ source, tokens }: Scan, at: number): boolean {
+export function isCapital({ source, tokens, isShouted }: Scan, at: number): boolean {
   const letter = tokens[at]?.kind === "word" ? source.charAt(tokens[at].start) : "";
-  return letter !== letter.toLowerCase() && /[a-z]/.test(source);
+  return letter !== letter.toLowerCase() && !isShouted;
 }
 
 export const isRemark = (word: string): boolean => REMARKS.has(word) || ALARMING.has(word);
@@ -107,8 +107,10 @@ function looksWhole(tokens: Tokens, end: number): boolean {
   return /..[^s]s$|^\d|^tb[dac]$/.test(last) || PLACES.has(last);
 }
 
-/** Whether a word in lower case carries on the name before it, ends it, or might do either. */
-function fitOf(scan: Scan, first: number, end: number, at: number): "yes" | "no" | "maybe" {
+/** Whether a word carries on the name before it, ends it, or might do either. */
+type Fit = "yes" | "no" | "maybe";
+
+function fitInLowerCase(scan: Scan, first: number, end: number, at: number): Fit {
   const { tokens } = scan;
   const word = textAt(tokens, at);
   const hasCapitals = isCapital(scan, first);
@@ -126,6 +128,27 @@ function fitOf(scan: Scan, first: number, end: number, at: number): "yes" | "no"
   if (NAME_ENDINGS.has(word) || PLACES.has(word) || STREETS.has(word)) return "yes";
   if (isWhole && (hasCapitals || !word.endsWith("s"))) return hasCapitals && !isLastWord ? "no" : "maybe";
   return (hasCapitals ? word.endsWith("s") : at - first < 3) ? "yes" : "maybe";
+}
+
+/** The name so far runs from `first` to `end`. Any tokens from there to `at` are joiners, such as "of the". */
+function fitOf(scan: Scan, first: number, end: number, at: number, isVenue: boolean): Fit {
+  const { tokens } = scan;
+  const { kind, text } = tokens[at] as Token;
+  const joiner = at > end && tokens[end]?.kind === "word" ? textAt(tokens, end) : "";
+  const placeAt = [at, at + 1, at + 2].find((ahead) => PLACES.has(textAt(tokens, ahead)));
+  const isAfterWhole = !isVenue && at === end && looksWhole(tokens, end);
+
+  const isLooseNumber = kind === "digits" && tokens[first]?.kind !== "digits";
+  if (joiner && (isLooseNumber || ALARMING.has(text))) return "no";
+  // Hawks on Field 3, Hawks Court 3.
+  if (placeAt && /^(on|in)$/.test(joiner)) return "no";
+  if (isAfterWhole && placeAt === at && /^(\d+|[a-z#])$/.test(textAt(tokens, at + 1))) return "no";
+  if (kind === "word" && !isCapital(scan, at)) return fitInLowerCase(scan, first, end, at);
+
+  // Hawks Go team, Hawks Riverside Park, Hawks in Springfield, Hawks with Dave.
+  const startsRemark = isRemark(text) && !PLACES.has(textAt(tokens, end - 1));
+  if (isAfterWhole && (startsRemark || (placeAt && isCapital(scan, placeAt - 1)))) return "maybe";
+  return joiner === "in" || (joiner === "with" && !text.endsWith("s")) ? "maybe" : "yes";
 }
 
 function readQuoted({ source, tokens }: Scan, at: number): Read<Name> | null {
@@ -191,24 +214,7 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
       at++;
       continue;
     }
-    const joiner = at > end && !isFirst && tokens[end]?.kind === "word" ? textAt(tokens, end) : "";
-    if (
-      joiner &&
-      ((token.kind === "digits" && tokens[firstWord]?.kind !== "digits") || ALARMING.has(token.text))
-    )
-      break;
-    if (/^(on|in)$/.test(joiner) && [0, 1, 2].some((ahead) => PLACES.has(textAt(tokens, at + ahead)))) break;
-    const isAfterWhole = role !== "venue" && !isFirst && at === end && looksWhole(tokens, end);
-    if (isAfterWhole && PLACES.has(token.text) && /^(\d+|[a-z#])$/.test(textAt(tokens, at + 1))) break;
-    const runsOn =
-      isAfterWhole &&
-      ((isRemark(token.text) && !PLACES.has(textAt(tokens, end - 1))) ||
-        [0, 1, 2].some((ahead) => PLACES.has(textAt(tokens, at + ahead)) && isCapital(scan, at + ahead - 1)));
-    const fit = isPlain
-      ? fitOf(scan, first, end, at)
-      : runsOn || joiner === "in" || (joiner === "with" && !token.text.endsWith("s"))
-        ? "maybe"
-        : "yes";
+    const fit = isFirst ? "yes" : fitOf(scan, first, end, at, role === "venue");
     if (fit === "no") break;
     if (fit === "maybe") surely ??= tokens[end - 1]?.end ?? null;
     end = ++at;

@@ -112,7 +112,7 @@ function readNamesOrRotation(scan: Scan, at: number, hinted: boolean): Read<Mean
 
 /** Vs Otters, we play the Hawks, rotating Otters, Hawks and Bears. */
 const readIntroduced: Reader = (scan, at) => {
-  const { source, tokens } = scan;
+  const { tokens } = scan;
   const afterPlaying = PLAYING(tokens, at);
   const afterVersus = VERSUS(tokens, afterPlaying);
   const afterRotating = ROTATING(tokens, afterVersus);
@@ -129,7 +129,7 @@ const readIntroduced: Reader = (scan, at) => {
   // "We have the Flyers", but not "I have Zumba".
   const isOneWord = !isCapital(scan, afterVersus + 1) || readTiming(scan, afterVersus + 1);
   if (isHaving && isOneWord && !/^the$|s$/.test(textAt(tokens, afterVersus))) return null;
-  const needsCapital = isHaving || /\s[A-Z][a-z]/.test(source);
+  const needsCapital = isHaving || scan.usesCapitals;
   return looksLikeName(scan, afterVersus, needsCapital) ? readNamesOrRotation(scan, afterVersus, true) : null;
 };
 

@@ -72,6 +72,10 @@ export type Scan = {
   moment: Moment;
   today: Day;
   known: Known;
+  /** All in capitals, which then say nothing about names. */
+  isShouted: boolean;
+  /** Some word after the first has a capital, so a name would too. */
+  usesCapitals: boolean;
   phrases: Phrase[];
   /** The index of the token after the latest phrase. */
   settled: number;

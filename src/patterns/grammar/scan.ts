@@ -1,7 +1,8 @@
 import { type Span, spanOf, textAt, type Token, tokenize } from "@/lib/reading";
 import type { Day, Moment } from "@/lib/time";
 
-import { afterAside, afterOtherEvent, couldMatter, type Leftover } from "./chatter";
+import { afterAside, afterOtherEvent } from "./asides";
+import { couldMatter, type Leftover } from "./leftovers";
 import { readOpponents } from "./opponents";
 import { type Gap, kindBefore, type Known, type Phrase, type Scan } from "./phrases";
 import { saying, says } from "./sayings";
@@ -35,6 +36,8 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
     moment,
     today,
     known,
+    isShouted: !/[a-z]/.test(source),
+    usesCapitals: /\s[A-Z][a-z]/.test(source),
     phrases: [],
     settled: -1,
     latest: { at: -1, read: null },

@@ -57,7 +57,7 @@ export const ALARMING = wordSet(`
   except excepting excluding exception skip skips skipping skipped bye byes unless hiatus pause resume resumes
   ${[...HOLIDAYS, ...SPECIAL_GAMES].join(" ")} practice practices training
   cancel cancels cancelled canceled postponed postpone rescheduled reschedule moved moves moving move switch switches
-  switching switched shifts shifted pushed change changes changed changing instead rainout rainouts
+  switching switched shifts shifted delayed pushed change changes changed changing instead rainout rainouts
   maybe perhaps probably possibly might tentative tentatively unconfirmed unsure sometimes usually mostly typically
   normally generally occasionally varies vary varying depending depends either ish tbd tba tbc earlier yesterday
   january february march april june july august september october november december

@@ -1,21 +1,12 @@
-import { digitsAt, readDate, readNumber, textAt, type Token, wordSet } from "@/lib/reading";
-import { offsetAt, partsOf } from "@/lib/time";
+import { digitsAt, readDate, textAt, type Token, wordSet } from "@/lib/reading";
+import { offsetAt } from "@/lib/time";
 
 import { afterKnownName } from "./names";
 import { readOpponents } from "./opponents";
-import { firstOf, type Kind, kindBefore, type Scan } from "./phrases";
+import { kindBefore, type Scan } from "./phrases";
 import { ROW_LABEL, saying, says } from "./sayings";
 import { readTiming } from "./timing";
-import {
-  ALARMING,
-  BEFORE_A_RUN,
-  GLUE,
-  HOLIDAYS,
-  MODIFIERS,
-  NEGATIONS,
-  PASTIMES,
-  SPECIAL_GAMES,
-} from "./vocabulary";
+import { ALARMING } from "./vocabulary";
 
 const PLEASANTRY = saying(
   "good morning|afternoon|evening|night",
@@ -25,7 +16,8 @@ const PLEASANTRY = saying(
   "do not forget",
   "dont be late",
   "cant|cannot wait",
-  "this|last year|season",
+  "this year|season",
+  "as|like last year|season",
   "same time|place|day|night",
   "rain or shine",
   "as usual|always",
@@ -65,13 +57,10 @@ const ZONES = new Map(
   }).flatMap(([zone, words]) => words.split(" ").map((word) => [word, zone] as const)),
 );
 
-const SEASONS = new Map(Object.entries({ winter: 0, spring: 1, summer: 2, fall: 3, autumn: 3 }));
-const SOUTHERN = /^Australia|Auckland|Johannesburg|Argentina|Sao_Paulo|Santiago/;
 const CLAUSE_ENDS = wordSet(", . ; ! ? ( ) and but then game games");
 const ERRAND_KINDS = wordSet("times dates weekdays dayPart length");
 const LONGEST_ASIDE = 24;
 const CONTACT = /https?:\/\/\S+|www\.\S+|[\w.+-]{1,64}@[\w-]+\.[a-z.]{2,}|(?:\d{3}[-.) ]+)?\d{3}[-.]\d{4}\b/y;
-const RUN_KINDS = wordSet("count start end skip cadence");
 
 /** The "Week 2:" or "2." before a date in a list, or the "week 1" before its first opponent. */
 function afterRowLabel(scan: Scan, at: number): number {
@@ -134,71 +123,3 @@ export function afterAside(scan: Scan, at: number): number {
 /** Passes over "practice Tuesdays at 6", which is then asked about as a whole. */
 export const afterOtherEvent = (scan: Scan, at: number): number =>
   says(OTHER_EVENT, scan.tokens, at) ? afterClause(scan, at, at + 1) : at;
-
-/** "In the spring" puts off the start, unless it is spring or a date is given. "Spring league" is only a name. */
-function isOtherSeason({ tokens, today, moment, phrases }: Scan, at: number): boolean {
-  const season = SEASONS.get(textAt(tokens, at));
-  if (season === undefined || PASTIMES.has(textAt(tokens, at + 1)) || tokens[at + 1]?.kind === "digits")
-    return false;
-  const current = (Math.floor(partsOf(today).month / 3) + (SOUTHERN.test(moment.zone) ? 2 : 0)) % 4;
-  return (
-    (season !== current || textAt(tokens, at - 1) === "next") &&
-    !firstOf(phrases, "start") &&
-    !firstOf(phrases, "dates")
-  );
-}
-
-/** Tokens that no reader took, between two phrases or pauses. */
-export type Leftover = {
-  at: number;
-  next: number;
-  follows: Kind | null;
-  /** Part of the schedule came before them in their sentence. */
-  trails: boolean;
-  leadsTo: Kind | null;
-};
-
-export function couldMatter(scan: Scan, { at, next, follows, trails, leadsTo }: Leftover): boolean {
-  const { tokens } = scan;
-  const [followsPhrase, leadsToPhrase] = [follows !== null, leadsTo !== null];
-  const isReason =
-    follows === "skip" && (textAt(tokens, at - 1) === "(" || /^(for|because|due)$/.test(textAt(tokens, at)));
-  if (leadsTo === "count" && textAt(tokens, next - 1) === "in") return true;
-  if (textAt(tokens, at - 1) === "then" && !leadsToPhrase && tokens[at]?.kind !== "mark") return true;
-  const telling: number[] = [];
-  for (let index = at; index < next; index++) if (!GLUE.has(textAt(tokens, index))) telling.push(index);
-  return telling.some((index, place) => {
-    const { text } = tokens[index] as Token;
-    const isLast = place === telling.length - 1;
-    const isBeside = (followsPhrase && place === 0) || (leadsToPhrase && isLast);
-    if (isReason && (HOLIDAYS.has(text) || SEASONS.has(text))) return false;
-    if (SPECIAL_GAMES.has(text) && !firstOf(scan.phrases, "weekdays") && !firstOf(scan.phrases, "count"))
-      return false;
-    if (ALARMING.has(text) || isOtherSeason(scan, index)) return true;
-    if (leadsToPhrase && /^(should|may)$/.test(text)) return true;
-    if (text === "played" && !/^(be|are|is|games|matches)$/.test(textAt(tokens, index - 1))) return true;
-    const isHarmless = tokens[index]?.kind !== "word" || BEFORE_A_RUN.has(text) || PASTIMES.has(text);
-    if (isLast && RUN_KINDS.has(leadsTo ?? "") && !isHarmless) return true;
-    if (NEGATIONS.has(text))
-      return (
-        trails ||
-        leadsToPhrase ||
-        /^(games?|play|playing|sure|the|on|in|during|when|if|confirmed)$/.test(textAt(tokens, index + 1))
-      );
-    if (
-      /^(first|last|final|second)$/.test(text) &&
-      /^(games?|one|two|match|night)$/.test(textAt(tokens, index + 1))
-    )
-      return true;
-    if (/^(starts?|starting|begins?|beginning|ends|ending)$/.test(text) && !isLast) return true;
-    if (MODIFIERS.has(text)) return trails || isBeside || telling.length === 1;
-    if (
-      !readNumber(tokens, index) ||
-      /^(div|division|tier|level|u|season|session|group|over|#)$/.test(textAt(tokens, index - 1))
-    )
-      return false;
-    return text === scan.today.slice(0, 4)
-      ? false
-      : isBeside || isLast || tokens[index + 1]?.kind !== "word" || Boolean(tokens[index + 1]?.glued);
-  });
-}
