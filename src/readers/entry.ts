@@ -46,43 +46,48 @@ export type Entry = {
   otherColumns: ReadonlyMap<number, string> | null;
 };
 
-export const newEntry = (known: Partial<Entry>): Entry => ({
-  kind: "game",
-  date: null,
-  sharesDate: false,
-  years: [],
-  time: null,
-  offset: null,
-  zone: null,
-  zoneLetters: null,
-  durationMin: null,
-  sides: [],
-  basis: "columns",
-  scores: null,
-  result: null,
-  venue: null,
-  division: null,
-  status: null,
-  fromCalendar: false,
-  isEndless: false,
-  key: null,
-  doubts: [],
-  sheet: 0,
-  cells: [],
-  otherColumns: null,
-  ...known,
-});
+export const newEntry = (known: Partial<Entry>): Entry =>
+  Object.assign<Entry, Partial<Entry>>(
+    {
+      kind: "game",
+      date: null,
+      sharesDate: false,
+      years: [],
+      time: null,
+      offset: null,
+      zone: null,
+      zoneLetters: null,
+      durationMin: null,
+      sides: [],
+      basis: "columns",
+      scores: null,
+      result: null,
+      venue: null,
+      division: null,
+      status: null,
+      fromCalendar: false,
+      isEndless: false,
+      key: null,
+      doubts: [],
+      sheet: 0,
+      cells: [],
+      otherColumns: null,
+    },
+    known,
+  );
 
-/** The entry at each start that the cell gives, or as it is if there is none. */
+/** Gives an entry the cell's start, and adds a copy for each further one. */
 export function atEachStart(entry: Entry, cell: Facts | undefined): Entry[] {
   if (!cell?.times.length) return [entry];
-  return cell.times.map(({ time, until, offset }) => ({
-    ...entry,
-    time,
-    offset,
-    zoneLetters: cell.zoneLetters,
-    durationMin: until ? lengthOf(time, until) : entry.durationMin,
-  }));
+  return cell.times.map(({ time, until, offset }, index) => {
+    const durationMin = until ? lengthOf(time, until) : entry.durationMin;
+    return Object.assign(index === 0 ? entry : newEntry(entry), {
+      time,
+      offset,
+      durationMin,
+      zoneLetters: cell.zoneLetters,
+    });
+  });
 }
 
 /** A doubt for each part of a game whose cell the picture reader was unsure of. */

@@ -7,6 +7,8 @@ export const LIMITS = {
   pages: 50,
   pictures: 20,
   rows: 50_000,
+  /** A grid holds several in a row, and a calendar event may repeat. */
+  games: 50_000,
   columns: 500,
   cells: 2_000_000,
   /** What a zipped workbook may unpack to. */
@@ -23,6 +25,7 @@ const REFUSALS = {
   fileBytes: (limit) => `This file is over the limit of ${limit / MB} MB.`,
   pictures: (limit) => `That's over the limit of ${limit} pictures at a time.`,
   rows: (limit) => `This schedule is over the limit of ${figure(limit)} rows.`,
+  games: (limit) => `This schedule is over the limit of ${figure(limit)} games.`,
   columns: (limit) => `This schedule is over the limit of ${limit} columns.`,
   cells: (limit) => `This schedule is over the limit of ${figure(limit)} cells.`,
   unpackedBytes: (limit) => `Unpacked, this workbook is over the limit of ${limit / MB} MB.`,

@@ -20,6 +20,13 @@ describe("a workbook", () => {
     },
   );
 
+  test("with a damaged formula, which the library alone would never finish, is still read", async () => {
+    const bytes = workbookOf("xls");
+    const setting = Buffer.from(bytes).lastIndexOf(Buffer.of(0x10, 0, 8, 0));
+    bytes[setting] = 0x06;
+    expect(await gamesIn(bytes)).toEqual(GAMES);
+  });
+
   test("counts its dates from 1904 when it says so", async () => {
     expect(await gamesIn(workbookOf("xlsx", { date1904: true }))).toEqual(GAMES);
   });

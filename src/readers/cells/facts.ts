@@ -95,7 +95,7 @@ export function readCell(written: string): Facts {
   const text = written
     .trim()
     .slice(0, 4 * LONGEST_CELL)
-    .replace(/[\u200b-\u200f\u2060\ufeff\u00ad]/g, "")
+    .replace(/[\u200b\u200e\u200f\u2060\ufeff\u00ad]/g, "")
     .replace(/(?:[^\S\n]|[\0-\x08\x0e-\x1f])+/g, " ")
     .replace(/ ?\n\s*/g, "\n")
     .replace(/^="(.*)"$|^'(?=[\d=+@-])/, "$1")

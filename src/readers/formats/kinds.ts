@@ -15,7 +15,7 @@ export function kindOf(bytes: Uint8Array): FileKind {
 
 export function textKindOf(text: string): "binary" | "calendar" | "xmlWorkbook" | "page" | "plain" {
   const start = text.slice(0, 4096);
-  if (start.includes("\0")) return "binary";
+  if (start.split("\0").length > 2) return "binary";
   if (/^[ \t]*BEGIN:V(CALENDAR|EVENT)/im.test(start)) return "calendar";
   if (/<(ss:)?Workbook\b|<office:document\b/.test(start)) return "xmlWorkbook";
   const isMarkup = /^\s*<[a-z!?]/i.test(start) || /<(html|body|table|div)[\s>]/i.test(start.slice(0, 200));

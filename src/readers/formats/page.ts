@@ -74,11 +74,13 @@ export async function readPage(html: string, pace: Pace): Promise<Grid> {
   const tables: Table[] = [{ cells: [], hanging: [] }];
   const rows: Cell[][] = [];
   const addRow = createRowAdder();
-  let [depth, unseenFrom, preformatted, justClosed] = [0, Infinity, 0, false];
+  let [depth, unseenFrom, preformatted, cellCount, justClosed] = [0, Infinity, 0, 0, false];
 
   const flow = (): Flow => flows.at(-1) ?? page;
   const flushRow = (): void => {
-    for (const row of endRow(tables.at(-1) as Table)) flow().lines.push(row);
+    const table = tables.at(-1) as Table;
+    if (table.cells.length > 0) checkLimit("cells", (cellCount += table.hanging.length));
+    for (const row of endRow(table)) flow().lines.push(row);
   };
 
   const parser = new Parser({
@@ -112,7 +114,7 @@ export async function readPage(html: string, pace: Pace): Promise<Grid> {
       if (name === "pre") preformatted--;
       if (name === "td" || name === "th") {
         endLine(flow());
-        if (flows.length > 1) tables.at(-1)?.cells.push(flows.pop() as Flow);
+        if (flows.length > 1) checkLimit("columns", tables.at(-1)?.cells.push(flows.pop() as Flow) ?? 0);
       } else if (name === "tr" || name === "table") flushRow();
       else if (BLOCKS.has(name)) endLine(flow());
       if (name === "table" && tables.length > 1) tables.pop();

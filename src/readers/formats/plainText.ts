@@ -5,6 +5,7 @@ import { findDatesAndTimes } from "@/lib/reading";
 
 import { bestOf, commonest, countOf, shareOf } from "../counting";
 import type { Cell, Grid } from "../grid";
+import { checkLimit } from "../limits";
 import { createRowAdder } from "./rows";
 
 const SAMPLE_LINES = 80;
@@ -83,6 +84,7 @@ function columnStartsOf(lines: string[]): number[] {
 function alignedCells(line: string, starts: number[]): string[] {
   if (starts.length === 1) return [line];
   const phrases = [...line.matchAll(PHRASE)];
+  checkLimit("columns", Math.max(phrases.length, starts.length));
   if (phrases.length === starts.length) return phrases.map(([phrase]) => phrase);
   const cells: string[] = [];
   for (const { 0: phrase, index } of phrases) {

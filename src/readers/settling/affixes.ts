@@ -20,7 +20,7 @@ const PART_OF_NAME =
 export const isInline = ({ basis }: Entry): boolean => basis === "versus" || basis === "at";
 
 /** A name without its seed, score or brackets, for telling whether it turns up elsewhere. */
-const coreOf = (name: string): string => plain(name.replace(/^#\d+ | ?\([^)]*\)/g, ""));
+const bareNameOf = (name: string): string => plain(name.replace(/^#\d+ | ?\([^)]*\)/g, ""));
 
 const unbracketed = (text: string): string =>
   trimmed(text.replace(/^[([]([^()]*)[)\]]$/, "$1")).replace(/(?<=\w{3}|\d)\.$/, "");
@@ -53,15 +53,21 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
     sides.last.add(entry.sides.at(-1) ?? "");
   }
 
+  const cuts = {
+    first: cached((text: string) => cutsOf(text, "first")),
+    last: cached((text: string) => cutsOf(text, "last")),
+  };
+  const coreOf = cached(bareNameOf);
+
   const parterOf = (edge: "first" | "last"): ((text: string) => Parted) => {
     const other = edge === "first" ? "last" : "first";
     const known = new Set(
-      [...sides[other]].flatMap((text) => [text, ...cutsOf(text, other).map(({ name }) => name)].map(coreOf)),
+      [...sides[other]].flatMap((text) => [text, ...cuts[other](text).map(({ name }) => name)].map(coreOf)),
     );
     const bare = new Set([...sides[edge]].map(plain));
     const sharers = cached((_affix: string) => new Set<string>());
     for (const text of sides[edge])
-      for (const { name, affix } of cutsOf(text, edge)) sharers(affix).add(coreOf(name));
+      for (const { name, affix } of cuts[edge](text)) sharers(affix).add(coreOf(name));
 
     const isGluedAffix = ({ name, affix }: Cut, text: string): boolean => {
       if (NUMBERED_PLACE.test(affix) && (edge === "first" || NUMBERED_PLACE.exec(affix)?.index === 0))
@@ -73,7 +79,7 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
     const isAffix = ({ name, affix, mark }: Cut, text: string): boolean => {
       const [nearest = ""] = edge === "last" ? affix.split(AFTER_NAME) : affix.split(BEFORE_NAME).slice(-1);
       const kinds = [nearest, affix].map((part) => kindOfPhrase(unbracketed(part)));
-      if (/^[:\]]|@|\|/.test(mark.trim()) || kinds.includes("score")) return true;
+      if (/^[:\]]|@|\|/.test(mark.trim()) || kinds.includes("score") || /^\(\d+-\d/.test(affix)) return true;
       if (PART_OF_NAME.test(nearest) && (edge === "last" || !/\d/.test(nearest))) return false;
       if (/label|place|note/.test(kinds[0] ?? "") || (edge === "first" && isCategory(nearest))) return true;
       if (known.has(coreOf(text)) || mark === " " || mark === ") ") return false;
@@ -81,7 +87,7 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
     };
 
     return cached((text: string): Parted => {
-      const cut = cutsOf(text, edge).find((one) => (one.isGlued ? isGluedAffix : isAffix)(one, text));
+      const cut = cuts[edge](text).find((one) => (one.isGlued ? isGluedAffix : isAffix)(one, text));
       if (!cut) return { name: text };
       const parts = cut.affix.split(/ [-–—|@] |^@| at | (?=\((?:[WLT] )?\d+ ?[-–])/i).map(unbracketed);
       const isVenue = (part: string): boolean =>

@@ -88,8 +88,10 @@ export function createProposer(
   };
   const clock = clockOf(all);
   const positions = new Map(entries.map((entry, index) => [entry, index]));
-  const [byes = 0, events = 0] = ["bye", "event"].map((kind) =>
-    countOf(entries, (entry) => entry.kind === kind),
+  const byes = countOf(entries, ({ kind }) => kind === "bye");
+  const events = countOf(
+    entries,
+    ({ kind, time, fromCalendar }) => kind === "event" && (time || fromCalendar),
   );
   const unassigned = countOf(league.pairs, ({ sides }) =>
     sides.every((side) => !side || isPlaceholder(side)),

@@ -67,8 +67,12 @@ export function leagueOf(entries: Entry[]): League {
 const looseKey = (name: string): string =>
   teamKey(name.replace(/ ?\([^)]*\)$|\b(?:a?[fhsb]\.?c|club|team)\b\.?/gi, ""));
 
-const holdsWords = (name: string, words: string): boolean =>
-  plain(words) !== "" && ` ${plain(name)} `.includes(` ${plain(words)} `);
+function holdsWords(name: string, words: string): boolean {
+  const held = plain(name).split(" ");
+  return plain(words)
+    .split(" ")
+    .every((word) => word && held.includes(word));
+}
 
 /** A slip of the keyboard or of the picture reader, rather than a sister team's other number or letter. */
 function isMisspelling(name: string, of: string): boolean {

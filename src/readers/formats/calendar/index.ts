@@ -41,8 +41,8 @@ async function parse(text: string, pace: Pace): Promise<{ calendar: Event; event
   const [outside, blocks]: [string[], string[][]] = [[], []];
   let [lines, depth] = [outside, 0];
   for (const [line] of text
-    .replace(/\r\n?/g, "\n")
-    .replace(/\n+[ \t]/g, "")
+    .replace(/[\r\n]+/g, "\n")
+    .replace(/\n[ \t]/g, "")
     .matchAll(/^[A-Za-z][\w-]*(?:;[\w-]+=.*)?:.*/gm)) {
     const [, edge, name = ""] =
       /^(BEGIN|END):\s*(\S+)/.exec(line.length < 40 ? line.toUpperCase() : "") ?? [];
@@ -178,7 +178,7 @@ async function entriesOf(events: Event[], zones: CalendarZones, pace: Pace): Pro
       : { starts: [start], isEndless: false };
     for (const stamp of starts) {
       const key = uid && (repeats || replaces) ? `${uid}/${zones.instantOf(replaces ?? stamp)}` : entry.key;
-      checkLimit("rows", entries.push({ ...entry, ...whenOf(stamp, zones), key, isEndless }));
+      checkLimit("games", entries.push({ ...entry, ...whenOf(stamp, zones), key, isEndless }));
     }
   });
   return entries;

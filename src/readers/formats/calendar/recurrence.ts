@@ -9,7 +9,6 @@ const WEEKDAYS = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 const LONGEST_INTERVAL = 366;
 /** How far past its start an event that never ends is followed. The review shows only the next 52 weeks. */
 const ENDLESS_YEARS = 10;
-const MOST_STEPS = 20 * LIMITS.repeats;
 
 type Parts = ICAL.Recur["parts"];
 
@@ -64,7 +63,7 @@ export function startsBy(
       : ICAL.Time.fromDateTimeString(`${start.wall}:00`);
   const iterator = rule.iterator(first);
   const starts: Stamp[] = [];
-  for (let step = 0; step < MOST_STEPS && starts.length !== count; step++) {
+  for (let misses = 0; misses <= LONGEST_INTERVAL && starts.length !== count; misses++) {
     const time = iterator.next() as ICAL.Time | null;
     if (
       !time ||
@@ -74,7 +73,9 @@ export function startsBy(
       break;
     const stamp = { wall: time.toString().slice(0, 16), tzid: start.tzid };
     if (until && zones.instantOf(stamp) > end) break;
-    if (fits(time)) checkLimit("repeats", starts.push(stamp));
+    if (!fits(time)) continue;
+    checkLimit("repeats", starts.push(stamp));
+    misses = 0;
   }
   return { starts, isEndless };
 }

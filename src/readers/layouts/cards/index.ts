@@ -52,11 +52,14 @@ function handsOf(
     mayBeCropped,
   );
 
-  const hands = cards.map((card, index): Hand => {
-    const [date, time, venue] = [dates.marks[index], times.marks[index], venues[index]];
-    const lines = [date, time, venue, card.anchor].map((mark) => (mark ?? card.anchor).line);
+  const hands = cards.map(({ anchor, before, after }, index): Hand => {
+    const [date, nearestTime, venue] = [dates.marks[index], times.marks[index], venues[index]];
+    const time = nearestTime?.cell.date && nearestTime.cell !== date?.cell ? undefined : nearestTime;
+    const lines = [date, time, venue, anchor].map((mark) => (mark ?? anchor).line);
     return {
-      ...card,
+      anchor,
+      before,
+      after,
       date,
       time,
       venue,
@@ -114,12 +117,15 @@ const readsAsName = (text: string): boolean =>
 
 /** Any diary has dates, names and an "at". Games show by a "vs", or by a run of names with starts or away marks. */
 function areGames(hands: Hand[]): boolean {
+  if (hands.some(({ anchor }) => anchor.kind === "matchup" && !anchor.isAt && !anchor.isImplied)) return true;
   const games = hands.flatMap((hand) =>
-    hand.anchor.kind === "matchup" ? [{ ...hand, ...hand.anchor }] : [],
+    hand.anchor.kind === "matchup" && hand.anchor.sides.length === 1 ? [{ ...hand, ...hand.anchor }] : [],
   );
-  if (games.some(({ isAt, isImplied }) => !isAt && !isImplied)) return true;
   const showsGame = games.some(
-    ({ isAt, line, date, time, venue }) => isAt || (date && time && (venue || time.line === line)),
+    ({ isAt, line, date, time, venue, after }) =>
+      isAt ||
+      after.some(({ text }) => /^away$/i.test(text)) ||
+      (date && time && (venue || time.line === line)),
   );
   return games.length > 1 && showsGame && shareOf(games, ({ sides }) => sides.every(readsAsName)) > 0.7;
 }
@@ -159,7 +165,8 @@ export async function readCards(lines: Line[], above: Above, pace: Pace): Promis
     const isAt = anchor.kind === "matchup" && anchor.isAt;
 
     const entry = newEntry({
-      ...dating,
+      date: dating.date,
+      sharesDate: dating.sharesDate,
       kind: anchor.kind === "bye" || anchor.kind === "event" ? anchor.kind : "game",
       years: anchor.years,
       sides,

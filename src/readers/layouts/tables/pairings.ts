@@ -1,6 +1,6 @@
 import { type Facts, filledIn, type Line, oneLine, soleKindOf } from "../../cells/facts";
 import { looseSidesOf } from "../../cells/phrases";
-import { isUndecided } from "../../cells/words";
+import { isPlaceholder, isUndecided } from "../../cells/words";
 import { countOf } from "../../counting";
 import type { Entry } from "../../entry";
 import { isDated } from "../profiles";
@@ -34,7 +34,9 @@ export function pairingIn(line: Line, columns: number[], plan: Plan): Pairing | 
   if (!first || second) return { kind: "game", sides: cells.map(nameIn), basis: plan.basis, cells };
   const pairing = { ...pairingInCell(first, plan), cells };
   const owner = plan.isByTeam && pairing.sides.length === 1 ? plan.headers[columns[0] ?? 0] : undefined;
-  return owner ? { ...pairing, sides: [owner, ...pairing.sides] } : pairing;
+  return owner
+    ? { ...pairing, sides: [isPlaceholder(owner) ? `${owner} team` : owner, ...pairing.sides] }
+    : pairing;
 }
 
 /** Tells a game from a title or a note that happens to lie in the teams' columns. */

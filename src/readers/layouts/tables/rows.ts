@@ -4,6 +4,7 @@ import { BLANK, type Facts, filledIn, type Line, oneLine, soleKindOf, yearsIn } 
 import { weekdayIn } from "../../cells/phrases";
 import { isBye, isOtherEvent, isTotal } from "../../cells/words";
 import { atEachStart, type Entry, newEntry, unclearParts } from "../../entry";
+import { checkLimit } from "../../limits";
 import {
   type Above,
   canHeadDay,
@@ -145,7 +146,13 @@ function readSlot(walk: Walk, row: Row, slot: number, pairing: Pairing): Entry[]
   const venue = venueOf(walk, line, slot, [matchupCell, ownStart]);
   walk.ditto = { start, venue };
 
-  const dating = datingOf(walk, row, ownDate ?? walk.headings[slot]?.date, start, sides);
+  const { date, sharesDate, doubts } = datingOf(
+    walk,
+    row,
+    ownDate ?? walk.headings[slot]?.date,
+    start,
+    sides,
+  );
   const [type = "", zone = "", year = "", division, key] = [
     plan.type,
     plan.zone,
@@ -155,7 +162,9 @@ function readSlot(walk: Walk, row: Row, slot: number, pairing: Pairing): Entry[]
   ].map((at) => cellAt(line, at).text);
   const years = year ? yearsIn(year) : [];
   const entry = newEntry({
-    ...dating,
+    date,
+    sharesDate,
+    doubts,
     kind: type && isOtherEvent(type) ? "event" : type && isBye(type) ? "bye" : pairing.kind,
     years: years.length > 0 ? years : above.years,
     zone: zone.includes("/") && isZone(zone) ? zone : null,
@@ -201,7 +210,7 @@ export function readRow(walk: Walk, line: Line): void {
     ? []
     : pairings.flatMap((pairing, slot) => (pairing ? readSlot(walk, row, slot, pairing) : []));
   if (games.length === 0) return readOtherLine(walk, row);
-  walk.entries.push(...games);
+  checkLimit("games", walk.entries.push(...games));
   walk.previous = games;
   walk.followsHeading = false;
 }

@@ -1,15 +1,16 @@
-import { type CellObject, read, SSF, type WorkBook, type WorkSheet } from "@e965/xlsx";
+import { type CellObject, read, SSF, utils, type WorkBook, type WorkSheet } from "@e965/xlsx";
 import { unzipSync, zipSync } from "fflate";
 
 import { PlayerError } from "@/lib/errors";
 import { cached } from "@/lib/memo";
 import { DAY, isoTime, utcDay } from "@/lib/time";
 
-import type { Cell, Grid } from "../grid";
-import { checkLimit, LIMITS } from "../limits";
-import { eachPaced, type Pace, partOf } from "../pace";
-import { kindOf } from "./kinds";
-import { createRowAdder } from "./rows";
+import type { Cell, Grid } from "../../grid";
+import { checkLimit, LIMITS } from "../../limits";
+import { eachPaced, type Pace, partOf } from "../../pace";
+import { kindOf } from "../kinds";
+import { createRowAdder } from "../rows";
+import { recordsOfXls } from "./xls";
 
 const MINUTES_A_DAY = 1440;
 const NOT_A_WORKBOOK =
@@ -17,7 +18,7 @@ const NOT_A_WORKBOOK =
 
 /**
  * Unpacks within the limit and packs again without compression, leaving out pictures. The spreadsheet library's
- * own unpacking has no limit, and can loop for ever on a damaged file.
+ * own unpacking has no limit, and can loop for ever on a damaged file. Empty if it is no workbook.
  */
 function unpacked(bytes: Uint8Array): Uint8Array {
   let total = 0;
@@ -29,13 +30,15 @@ function unpacked(bytes: Uint8Array): Uint8Array {
     },
   });
   const isWorkbook = Object.keys(files).some((name) => /^(xl\/|content\.xml|index\/)/i.test(name));
-  if (!isWorkbook) throw new PlayerError(NOT_A_WORKBOOK);
-  return zipSync(files, { level: 0 });
+  return isWorkbook ? zipSync(files, { level: 0 }) : new Uint8Array();
 }
 
 function parse(bytes: Uint8Array): WorkBook {
   try {
-    return read(kindOf(bytes) === "zip" ? unpacked(bytes) : bytes, {
+    const kind = kindOf(bytes);
+    const safe = kind === "zip" ? unpacked(bytes) : kind === "oldWorkbook" ? recordsOfXls(bytes) : bytes;
+    if (safe.length === 0) throw new PlayerError(NOT_A_WORKBOOK);
+    return read(safe, {
       type: "array",
       dense: true,
       cellNF: true,
@@ -72,7 +75,7 @@ function textOf(cell: CellObject | undefined, epoch: number): string {
   const format = String(cell.z ?? "");
   const shown = partsShownBy(format);
   if (!shown.date && !shown.time) return String(Number(cell.v.toPrecision(12)));
-  if (shown.isLength) return SSF.format(format, cell.v) as string;
+  if (shown.isLength) return utils.format_cell(cell);
 
   const minutes = Math.round(cell.v * MINUTES_A_DAY);
   const [days, time] = [Math.floor(minutes / MINUTES_A_DAY), minutes % MINUTES_A_DAY];
