@@ -1,6 +1,8 @@
+import { utc } from "@date-fns/utc";
+import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
-import { fromTimestamp, MIB, Refusal, WIRE_LIMITS, type WireRecord } from "@/sync/wire";
+import { MIB, Refusal, WIRE_LIMITS, type WireRecord } from "@/sync/wire";
 
 /** `stamp` is `updatedAt` as a number. */
 export type StampedRecord = WireRecord & { stamp: number };
@@ -8,12 +10,22 @@ export type StampedRecord = WireRecord & { stamp: number };
 const TIMESTAMP_RULE = "must be an ISO 8601 timestamp, such as 2027-01-13T21:15:00.000Z";
 const BASE64_RULE = "must be base64 text";
 
+const ISO = /^(\d{4}-\d\d-\d\d)(?:(T\d\d:\d\d)(?:(:\d\d)(\.\d{1,9})?)?(Z|[+-]\d\d(?::?\d\d)?)?)?$/;
+
+/** Epoch milliseconds, with any microseconds as a fraction. No zone means UTC. NaN when it is not ISO 8601. */
+function fromTimestamp(text: string): number {
+  const [, day, minutes = "", seconds = "", fraction = "0", zone = ""] = ISO.exec(text) ?? [];
+  if (!day) return NaN;
+  const whole = parseISO(day + minutes + seconds + zone, { in: utc }).getTime();
+  return whole + Math.round(Number(fraction) * 1e6) / 1000;
+}
+
 // PostgreSQL's text can hold neither NUL nor half of a surrogate pair.
 const label = (length: number): z.ZodString => {
   const rule = `must be text of 1 to ${length} characters`;
   return z
     .string(rule)
-    .max(length, rule)
+    .max(length, { error: rule, abort: true })
     .regex(/^[^\0\p{Surrogate}]+$/u, rule);
 };
 

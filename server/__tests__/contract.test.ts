@@ -150,6 +150,7 @@ describe.each(Object.entries(SERVERS))("%s", (_name, start) => {
     ["id", "a\0b"],
     ["id", "\ud83c"],
     ["id", "a".repeat(WIRE_LIMITS.idLength + 1)],
+    ["type", "🏒".repeat(1_000_000)],
     ["type", undefined],
     ["updatedAt", "yesterday"],
     ["updatedAt", "2027-02-30T00:00:00Z"],

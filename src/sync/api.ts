@@ -1,4 +1,5 @@
 import axios, { type AxiosRequestConfig, type CreateAxiosDefaults, isAxiosError } from "axios";
+import { z } from "zod";
 
 import type { Bytes } from "./services";
 import {
@@ -40,19 +41,15 @@ export const isContentRefused = (error: unknown): boolean => [400, 413, 415].inc
 export type Failure = "unreachable" | "server" | "full" | "device";
 
 export function failureOf(error: unknown): Failure {
+  // A reply of the wrong shape comes from something in between, such as a Wi-Fi sign-in page.
+  if (error instanceof z.ZodError) return "unreachable";
   if (!isAxiosError(error)) return "device";
   if (refusalOf(error) === "storage_full") return "full";
-  // A success that isn't the server's own comes from something in between, such as a Wi-Fi sign-in page.
-  return (statusOf(error) ?? 0) < 400 ? "unreachable" : "server";
+  return error.response ? "server" : "unreachable";
 }
 
 export function createApi(server: CreateAxiosDefaults): SyncApi {
-  const http = axios.create({
-    timeout: TIMEOUT_MS,
-    responseType: "json",
-    transitional: { silentJSONParsing: false },
-    ...server,
-  });
+  const http = axios.create({ timeout: TIMEOUT_MS, ...server });
 
   async function call({ token, seen }: Caller, request: AxiosRequestConfig): Promise<unknown> {
     const headers = { ...request.headers, Authorization: `Bearer ${token}` };

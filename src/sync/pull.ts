@@ -2,7 +2,7 @@ import { type Game, keyOf, supersedes, type Version } from "@/records";
 
 import { callerOf, type CloudCopy } from "./copy";
 import { isLinkedKey, takeKey } from "./linkedKeys";
-import { rankOf } from "./sealing";
+import { inLots, rankOf } from "./sealing";
 import type { Page, WireRecord } from "./wire";
 
 type Arrival = { version: Version; rank: number };
@@ -30,7 +30,7 @@ async function overruleTies(copy: CloudCopy, rejected: Arrival[]): Promise<void>
 
 async function takeIn(copy: CloudCopy, sealed: WireRecord[], movedGameIds: Set<string>): Promise<void> {
   const { core, sealer, progress } = copy;
-  const opened = await Promise.all(sealed.map(sealer.open));
+  const opened = await inLots(sealed, sealer.open);
   const arrivals: Arrival[] = [];
   for (const [index, record] of sealed.entries()) {
     const version = opened[index];

@@ -3,6 +3,7 @@ import type { Version } from "@/records";
 import { isContentRefused, refusalOf } from "./api";
 import { callerOf, type CloudCopy, progressAfter } from "./copy";
 import type { Queue } from "./queue";
+import { inLots } from "./sealing";
 import type { WireRecord } from "./wire";
 
 type Parcel = { version: Version; record: WireRecord };
@@ -35,7 +36,7 @@ async function send(copy: CloudCopy, queue: Queue, parcels: Parcel[]): Promise<v
 
 async function pack({ sealer }: CloudCopy, queue: Queue, ids: readonly string[]): Promise<Parcel[]> {
   const versions = await queue.versionsOf(ids);
-  const records = await Promise.all(versions.map((version) => sealer.seal(version).catch(() => null)));
+  const records = await inLots(versions, (version) => sealer.seal(version).catch(() => null));
   return versions.flatMap((version, index) => (records[index] ? { version, record: records[index] } : []));
 }
 

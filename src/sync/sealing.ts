@@ -25,6 +25,20 @@ const contents = z.tuple([z.string(), z.custom<object | null>((data) => typeof d
 
 export const rankOf = ({ data }: WireRecord): number => Number(data.slice(0, RANK_DIGITS));
 
+const RECORDS_AT_ONCE = 100;
+
+/** Seals or opens a few records at a time, so that a tap is answered between one lot and the next. */
+export async function inLots<Item, Result>(
+  items: Item[],
+  work: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += RECORDS_AT_ONCE) {
+    results.push(...(await Promise.all(items.slice(start, start + RECORDS_AT_ONCE).map(work))));
+  }
+  return results;
+}
+
 const bindingOf = ({ id, type, updatedAt, data }: WireRecord): string =>
   JSON.stringify([id, type, updatedAt, data.slice(0, RANK_DIGITS)]);
 

@@ -41,7 +41,12 @@ export function createSync(core: Core, services: SyncServices): Sync {
   const status = createStatus(syncServer !== null, { settings, activity, progress, queue, photos });
   const moveListeners = new Set<MoveListener>();
   const engine = createEngine({
-    ...{ core, cipher, ring, progress, queue, photos },
+    core,
+    cipher,
+    ring,
+    progress,
+    queue,
+    photos,
     api: createApi(syncServer ?? {}),
     announceMoves: (gameIds) => Promise.allSettled([...moveListeners].map((listener) => listener(gameIds))),
   });

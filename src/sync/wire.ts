@@ -1,5 +1,3 @@
-import { utc } from "@date-fns/utc";
-import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
 /** A record as it travels. The server can't read `data`, and hands every field back exactly as it came. */
@@ -64,16 +62,6 @@ export class Refusal extends Error {
     this.status = STATUSES[error];
     this.body = { error, message };
   }
-}
-
-const ISO = /^(\d{4}-\d\d-\d\d)(?:(T\d\d:\d\d)(?:(:\d\d)(\.\d{1,9})?)?(Z|[+-]\d\d(?::?\d\d)?)?)?$/;
-
-/** Epoch milliseconds, with any microseconds as a fraction. No zone means UTC. NaN when it is not ISO 8601. */
-export function fromTimestamp(text: string): number {
-  const [, day, minutes = "", seconds = "", fraction = "0", zone = ""] = ISO.exec(text) ?? [];
-  if (!day) return NaN;
-  const whole = parseISO(day + minutes + seconds + zone, { in: utc }).getTime();
-  return whole + Math.round(Number(fraction) * 1e6) / 1000;
 }
 
 export const toTimestamp = (instant: number): string => new Date(instant).toISOString();

@@ -15,9 +15,21 @@ import {
   text,
 } from "./support/app";
 import { logGame, openWaitingLog } from "./support/logs";
-import { linkCodeOf, linkDevices, onSyncScreen, setAirplaneMode, syncingWith, syncNow, test } from "./support/sync";
+import {
+  linkCodeOf,
+  linkDevices,
+  onSyncScreen,
+  setAirplaneMode,
+  syncingWith,
+  syncNow,
+  test,
+} from "./support/sync";
 
-test("acceptance check 10: a game logged in airplane mode reaches the second device", async ({ page, tablet, server }) => {
+test("acceptance check 10: a game logged in airplane mode reaches the second device", async ({
+  page,
+  tablet,
+  server,
+}) => {
   await launchWithTeam(page, syncingWith(server.url));
   await launch(tablet, syncingWith(server.url));
   await linkDevices(page, tablet);
@@ -25,7 +37,11 @@ test("acceptance check 10: a game logged in airplane mode reaches the second dev
   await setAirplaneMode(page, true);
   await addGame(page, { date: "2027-01-06" });
   await openWaitingLog(page);
-  await choose(button(page, "Add photo"), { name: "goal.png", content: readFileSync("assets/icon.png"), mimeType: "image/png" });
+  await choose(button(page, "Add photo"), {
+    name: "goal.png",
+    content: readFileSync("assets/icon.png"),
+    mimeType: "image/png",
+  });
   await button(page, "Change photo").waitFor();
   await logGame(page, { us: 5, them: 3, highlight: "Top corner" });
   await tab(page, "Settings").click();
@@ -38,13 +54,18 @@ test("acceptance check 10: a game logged in airplane mode reaches the second dev
   await tablet.reload();
   await tab(tablet, "Teams").click();
   await button(tablet, /^Night Owls/).click();
+  await tab(tablet, "Past").click();
   await button(tablet, /vs Otters.*5–3/).click();
   await expect(text(tablet, "Top corner")).toBeVisible();
   await expect(tablet.getByRole("img", { name: "Highlight photo" })).toBeVisible();
   expect(await server.database.dump()).not.toMatch(/Night Owls|Otters|Top corner|JFIF\0/);
 });
 
-test("a link says what it will share, and merges both devices only once the player agrees", async ({ page, tablet, server }) => {
+test("a link says what it will share, and merges both devices only once the player agrees", async ({
+  page,
+  tablet,
+  server,
+}) => {
   await launchWithTeam(tablet, { ...syncingWith(server.url), name: "Dink Dynasty", sport: "Pickleball" });
   await launchWithTeam(page, syncingWith(server.url));
   const path = `/link/${(await linkCodeOf(tablet)).replace(/\s/g, "")}`;
@@ -67,7 +88,11 @@ test("a link says what it will share, and merges both devices only once the play
   }
 });
 
-test("a game that arrives moved to inside its lead time gets one notice at once", async ({ page, tablet, server }) => {
+test("a game that arrives moved to inside its lead time gets one notice at once", async ({
+  page,
+  tablet,
+  server,
+}) => {
   await launchWithTeam(tablet, syncingWith(server.url));
   await addGame(tablet, { date: "2027-01-08" });
   await launch(page, syncingWith(server.url));
@@ -80,13 +105,19 @@ test("a game that arrives moved to inside its lead time gets one notice at once"
   await button(tablet, "Save game").waitFor({ state: "hidden" });
   await button(tablet, "Back").click();
   for (const device of [tablet, page, page]) await syncNow(device);
-  await inPanel(page, "Notifications", (panel) => expect(text(panel, "Moved: Night Owls vs Otters")).toHaveCount(1));
+  await inPanel(page, "Notifications", (panel) =>
+    expect(text(panel, "Moved: Night Owls vs Otters")).toHaveCount(1),
+  );
 });
 
 test.describe("when the server refuses", () => {
   test.use({ allowedInConsole: /status of 410/ });
 
-  test("an erased cloud copy turns sync off on the other device, which keeps its data", async ({ page, tablet, server }) => {
+  test("an erased cloud copy turns sync off on the other device, which keeps its data", async ({
+    page,
+    tablet,
+    server,
+  }) => {
     await launchWithTeam(tablet, syncingWith(server.url));
     await launch(page, syncingWith(server.url));
     await linkDevices(tablet, page);

@@ -52,8 +52,8 @@ export async function launchSync<Device extends CoreServices & SyncServices>(dev
   return { device, core, sync, tables: core.records.store.getState, status: sync.status.getState };
 }
 
-export const syncingApp = async (server: SyncServices["syncServer"]) =>
-  launchSync({ ...(await testDevice()), ...fakeSyncServices(server) });
+export const syncingApp = async (server: SyncServices["syncServer"], cipher = nodeCipher) =>
+  launchSync({ ...(await testDevice()), ...fakeSyncServices(server), cipher });
 
 export type SyncingApp = Awaited<ReturnType<typeof syncingApp>>;
 

@@ -1,7 +1,7 @@
 import { loadSample } from "../../../dev/sample";
 import { webCipher } from "../../../dev/standIns/sync/cipher";
 import { at, startTestServer, type TestServer } from "../../../server/__tests__/support";
-import { enterCodeOf, launchSync, syncingApp } from "../../../test/fakes/sync";
+import { enterCodeOf, syncingApp } from "../../../test/fakes/sync";
 import { readKey } from "../keys";
 import { addPhoto, editGame, syncEach } from "./support";
 
@@ -11,7 +11,7 @@ afterAll(() => server?.close());
 
 test("a whole history crosses the real server, whose database holds none of it in the clear", async () => {
   const phone = await syncingApp(at(server.url));
-  const tablet = await launchSync({ ...(await syncingApp(at(server.url))).device, cipher: webCipher });
+  const tablet = await syncingApp(at(server.url), webCipher);
   await loadSample(phone.core, 1200);
   const [game] = phone.tables().game.values();
   await editGame(phone, game.id, { notes: "Door code is under the mat" });

@@ -40,7 +40,7 @@ export function LinkCodeSheet({ code, onClose }: Props): ReactElement {
         <QRCode value={linkOf(code)} size={180} ecl="L" color={band} backgroundColor={white} />
       </View>
       <View tabIndex={0} className="rounded-control border border-line bg-card px-3 py-2.5">
-        <Text selectable variant="caption" tone="ink" className="text-center">
+        <Text selectable variant="caption" tone="ink" className="max-w-72 self-center text-center">
           {inGroups(code)}
         </Text>
       </View>

@@ -31,7 +31,7 @@ export const setAirplaneMode = (page: Page, on: boolean) =>
 
 /** From any tab to the Sync screen, and afterwards to Home. */
 export async function onSyncScreen<Result>(page: Page, act: () => Promise<Result>) {
-  await tab(page, "Settings").click();
+  await tab(page, "Settings").or(button(page, "Settings")).click();
   await button(page, /^Sync, /).click();
   const result = await act();
   await button(page, "Back").click();
