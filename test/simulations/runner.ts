@@ -1,8 +1,8 @@
 import { parseArgs } from "node:util";
 
-export type Counts = Record<string, number>;
+type Counts = Record<string, number>;
 
-export type Outcome = {
+type Outcome = {
   /** What the run exercised, so that a clean result can be told from an idle one. */
   activity: Counts;
   /** Every one of these must be 0. */
