@@ -21,7 +21,7 @@ const MOST_SEASONS = 5;
 const CHARACTERS = 36;
 
 /** Marks the bars that stand out as the best. None does in workload, or when all are level. */
-function withBest(measure: Measure, bars: readonly Bar[]): Bar[] {
+export function withBest(measure: Measure, bars: readonly Bar[]): Bar[] {
   const values = bars.map(({ value }) => value);
   const best = bestAmong(measure, values);
   const standsOut = measure.direction !== "workload" && values.some((one) => one !== null && one !== best);
@@ -45,8 +45,8 @@ export function barsBySeason(measure: Measure, seasons: readonly Group[]): Bar[]
   const bars = latest.map(({ key, name, games }, index): Bar => {
     const figure = figureOf(measure, games);
     const lines = [
-      name.replace(/ (?=\S+$)/, "\n"),
       new Set(teams).size > 1 && initialsOf(teams[index] ?? ""),
+      name.replace(/ (?=\S+$)/, "\n"),
     ];
     return { key, value: figure.value, text: figureText(figure), label: lines.filter(Boolean).join("\n") };
   });

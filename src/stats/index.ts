@@ -1,5 +1,5 @@
 export { type Career, careersIn, careersOf } from "./careers";
-export type { Bar } from "./charts";
+export { type Bar, withBest } from "./charts";
 export {
   bestGames,
   countsTowards,
@@ -43,6 +43,8 @@ export {
   figureText,
   formulaText,
   gameNoun,
+  gameValueText,
+  outcomeText,
   perGameText,
   recordedText,
   shortLabel,

@@ -28,6 +28,11 @@ export const selectionOf = ({ career, season }: Partial<Scope>, title: string): 
   seasonId: season?.id,
 });
 
+export const measureSelection = (scope: Partial<Scope>, { key, label }: Measure): Selection => ({
+  ...selectionOf(scope, label),
+  measureKey: key,
+});
+
 export const streakSelection = (
   { name, team }: StreakKind,
   { games }: Streak,

@@ -14,7 +14,12 @@ async function shareSeason() {
   const { result } = await core.records.commit((draft) => {
     const team = putTeam(draft);
     putWeek(draft, 0, { ourScore: 5, theirScore: 3, stats: { goals: 2 } });
-    const season = draft.put("season", { id: "winter", teamId: team.id, name: "Winter 25/26", startDate: "2026-01-01" });
+    const season = draft.put("season", {
+      id: "winter",
+      teamId: team.id,
+      name: "Winter 25/26",
+      startDate: "2026-01-01",
+    });
     return { team, season };
   });
   const system = renderScreen(core, <SeasonReviewScreen {...result} />);

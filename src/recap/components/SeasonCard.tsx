@@ -10,7 +10,7 @@ import type { Review } from "../review";
 
 const FIGURES = 6;
 /** A longer season's results would crowd the card. */
-const MOST_RESULTS = 30;
+const MOST_RESULTS = 26;
 
 export function SeasonCard({ review }: { review: Review }): ReactElement {
   const { team, season, games, roles } = review;
@@ -30,9 +30,7 @@ export function SeasonCard({ review }: { review: Review }): ReactElement {
         {record ? <CardText variant="score">{record}</CardText> : null}
         <CardText variant="detail">{dotted(plural(games.length, "game"), winRateText(games))}</CardText>
       </View>
-      {record && results.length <= MOST_RESULTS ? (
-        <FormStrip results={results} className="justify-center" />
-      ) : null}
+      {record && results.length <= MOST_RESULTS ? <FormStrip results={results} centred /> : null}
       <CardFigures figures={figures} />
     </ShareCard>
   );

@@ -14,7 +14,7 @@ import { seasonOn } from "@/teams";
 
 import type { Review } from "../review";
 
-const MOST_RESULTS = 44;
+const MOST_RESULTS = 52;
 
 /** The season's record and each result, in the team's colour. It opens the games. */
 export function SeasonHero({ review: { team, season, games } }: { review: Review }): ReactElement {

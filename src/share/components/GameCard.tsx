@@ -12,13 +12,18 @@ import { gameFigures, type LoggedGame } from "@/stats";
 import { CardCrest, CardFigures, CardText } from "./cardParts";
 import { ShareCard } from "./ShareCard";
 
-function Side({ name, color }: { name: string; color?: string }): ReactElement {
+/** Longer names would break up in the narrow columns beside the score. */
+const fitsUnderCrest = (name: string): boolean => name.length <= 20 && !/\S{10}/.test(name);
+
+function Side({ name, color, named }: { name: string; color?: string; named: boolean }): ReactElement {
   return (
     <View className="flex-1 items-center gap-2">
       <CardCrest name={name} color={color} />
-      <CardText variant="detail" weight="semibold" className="max-w-full text-center">
-        {name}
-      </CardText>
+      {named && (
+        <CardText variant="detail" weight="semibold" className="max-w-full text-center">
+          {name}
+        </CardText>
+      )}
     </View>
   );
 }
@@ -39,17 +44,19 @@ export function GameCard({ logged }: { logged: LoggedGame }): ReactElement {
   const { game, log, team, sport } = logged;
   const feats = rolesOf(sport, team, log.roles).flatMap((role) => featsOf(role, logged));
   const score = scoreOf(log) ?? "vs";
+  const namesFit = score.length <= 5 && [team.name, game.opponent].every(fitsUnderCrest);
   return (
     <ShareCard team={team} heading={formats.day(dayOf(game), "withYear")}>
       <View className="-mx-2 flex-row gap-1">
-        <Side name={team.name} color={team.color} />
+        <Side name={team.name} color={team.color} named={namesFit} />
         <View className="h-14 justify-center">
           <CardText variant={score.length > 5 ? "title" : score.length > 4 ? "figure" : "score"}>
             {score}
           </CardText>
         </View>
-        <Side name={game.opponent} />
+        <Side name={game.opponent} named={namesFit} />
       </View>
+      {!namesFit && <CardText variant="strong">{`${team.name} vs ${game.opponent}`}</CardText>}
       <View className="flex-row flex-wrap justify-center gap-2">
         {log.result && (
           <Ribbon label={dotted(RESULTS[log.result].name, log.decidedIn && sport.deciders[log.decidedIn])} />

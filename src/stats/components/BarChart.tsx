@@ -23,7 +23,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
         const height = value === null ? UNKNOWN_HEIGHT : Math.max(ZERO_HEIGHT, Math.abs(value) * scale);
         const fill = best ? "bg-gold-fill" : "bg-brand";
         return (
-          <View key={key} className="max-w-20 flex-1 gap-1.5">
+          <View key={key} className="max-w-[5rem] flex-1 gap-1.5">
             <View
               className="items-center justify-end"
               style={{ height: above, marginBottom: -lowest * scale }}

@@ -1,17 +1,18 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Card, Text, Touchable } from "@/components/ui";
+import { Card, Text } from "@/components/ui";
 
 import type { Bar } from "../charts";
 import { BarChart } from "./BarChart";
+import { Described } from "./Described";
 
 type Props = {
   title: string;
   bars: readonly Bar[];
   /** Under the first and last bar. */
   ends?: readonly string[];
-  onPress: () => void;
+  onPress?: () => void;
 };
 
 const inWords = ({ label, value, text }: Bar): string =>
@@ -19,7 +20,7 @@ const inWords = ({ label, value, text }: Bar): string =>
 
 export function ChartCard({ title, bars, ends = [], onPress }: Props): ReactElement {
   return (
-    <Touchable label={`${title}: ${bars.map(inWords).join(", ")}`} onPress={onPress}>
+    <Described label={`${title}: ${bars.map(inWords).join(", ")}`} onPress={onPress}>
       <Card>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="detail" weight="bold" tone="ink" className="shrink">
@@ -38,6 +39,6 @@ export function ChartCard({ title, bars, ends = [], onPress }: Props): ReactElem
           </View>
         )}
       </Card>
-    </Touchable>
+    </Described>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { type Figure, isRate } from "../figures";
 import { useOpenGames } from "../hooks";
 import type { Scope } from "../scope";
-import { selectionOf } from "../selection";
+import { measureSelection } from "../selection";
 import { figureNote, figureText, formulaText, recordedText } from "../wording";
 import { FigureRow } from "./FigureRow";
 import { RowsSection } from "./RowsSection";
@@ -24,7 +24,7 @@ export function FigureSection({ label, scope, figures }: Props): ReactElement {
         detail={formula + recordedText(figure, sport)}
         figure={figureText(figure)}
         note={figureNote(figure, sport)}
-        onPress={() => openGames({ ...selectionOf(scope, measure.label), measureKey: measure.key })}
+        onPress={() => openGames(measureSelection(scope, measure))}
       />
     );
   }

@@ -33,7 +33,7 @@ export function FigureTiles({ scope, figures, within }: Props): ReactElement | n
             onPress={() =>
               openGames({ ...selectionOf(scope, label), ...within, title: label, measureKey: key })
             }
-            className="min-w-[8rem] grow basis-2/5 justify-between rounded-card border border-line bg-card py-3 pl-4 pr-2"
+            className="min-w-[8rem] grow basis-2/5 rounded-card border border-line bg-card py-3 pl-4 pr-2"
           >
             <Text variant="label" numberOfLines={2}>
               {shortLabel(measure)}

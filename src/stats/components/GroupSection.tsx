@@ -37,6 +37,7 @@ export function GroupSection({ scope, by, whenEmpty }: Props): ReactElement {
 
   function renderRow({ key, name, games }: Group): ReactElement {
     const winLoss = winLossOf(games);
+    const note = winLossNote(winLoss);
     return (
       <FigureRow
         key={key}
@@ -47,9 +48,8 @@ export function GroupSection({ scope, by, whenEmpty }: Props): ReactElement {
           )
         }
         title={name}
-        detail={dotted(plural(games.length, "game"), winLossNote({ ...winLoss, forfeits: 0 }))}
+        detail={dotted(plural(games.length, "game"), winRateText(games)) + (note && `\n${note}`)}
         figure={winLossText(winLoss) ?? DASH}
-        note={winRateText(games)}
         onPress={() => openGames({ ...selectionOf(scope, `${before} ${name}`), by, groupKey: key })}
       />
     );

@@ -10,7 +10,7 @@ import { formatTotal, statPhrase } from "@/sports";
 import type { Career } from "../careers";
 import { useOpenGames } from "../hooks";
 import { type Milestones, progressOf } from "../milestones";
-import { selectionOf } from "../selection";
+import { measureSelection } from "../selection";
 
 type Props = { career: Career; milestones: Milestones; brief?: boolean };
 
@@ -29,7 +29,7 @@ export function MilestoneProgress({ career, milestones, brief = false }: Props):
   return (
     <Touchable
       label={`${title}, ${distance}, ${history}`}
-      onPress={() => openGames({ ...selectionOf({ career }, stat.label), measureKey: stat.key })}
+      onPress={() => openGames(measureSelection({ career }, stat))}
       className="gap-2 px-4 py-3.5"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -7,11 +7,11 @@ import { useTables } from "@/records/hooks";
 
 import { figureOf } from "../figures";
 import type { Group } from "../groups";
-import { headlineFigures } from "../headline";
+import { chartedMeasures, headlineFigures } from "../headline";
 import { useOpenGames } from "../hooks";
 import { nearestMilestone } from "../milestones";
 import { type Scope, winStreaksIn } from "../scope";
-import { selectionOf } from "../selection";
+import { measureSelection, selectionOf } from "../selection";
 import { FigureSection } from "./FigureSection";
 import { FigureTiles } from "./FigureTiles";
 import { GroupSection } from "./GroupSection";
@@ -52,7 +52,11 @@ export function OverviewTab({ scope, seasons }: Props): ReactElement {
             onPress={() => openGames(selectionOf(scope, "All games"))}
           />
           <FigureTiles scope={scope} figures={tiles} />
-          <Trends scope={scope} seasons={seasons} />
+          <Trends
+            games={games}
+            measures={chartedMeasures(role, games)}
+            onOpen={(measure) => openGames(measureSelection(scope, measure))}
+          />
           {nearest && !scope.season && (
             <Rows>
               <MilestoneProgress brief career={career} milestones={nearest} />

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { BandCard, Text, Touchable } from "@/components/ui";
+import { BandCard, Text } from "@/components/ui";
 import { RESULTS } from "@/games";
 import { dotted, plural } from "@/lib/text";
-import { DASH } from "@/sports";
 
 import type { LoggedGames } from "../loggedGames";
 import { recentForm, winLossNote, winLossOf, winLossText, winRateText } from "../results";
+import { Described } from "./Described";
 import { FormStrip } from "./FormStrip";
 
 type Props = {
@@ -22,41 +22,35 @@ export function RecordCard({ games, remark, onPress }: Props): ReactElement {
   const winLoss = winLossOf(games);
   const record = winLossText(winLoss);
   const form = recentForm(games);
-  const facts = dotted(plural(games.length, "game"), winRateText(games), winLossNote(winLoss));
-  const latest = form.length > 0 && `Latest: ${form.map((result) => RESULTS[result].name).join(", ")}`;
-  const label = dotted(`Record: ${record ?? "no results yet"}`, facts, latest, remark);
-  const card = (
-    <BandCard>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+  const heading = record ? "Record" : "Games played";
+  const figure = record ?? String(games.length);
+  const facts = record
+    ? dotted(plural(games.length, "game"), winRateText(games), winLossNote(winLoss))
+    : "No results recorded";
+  const latest = record && `Latest: ${form.map((result) => RESULTS[result].name).join(", ")}`;
+  return (
+    <Described label={dotted(`${heading}: ${figure}`, facts, latest, remark)} onPress={onPress}>
+      <BandCard>
         <View>
-          <Text variant="label" tone="gold">
-            Record
-          </Text>
-          <Text variant={record && record.length > 8 ? "title" : "figure"} maxFontSizeMultiplier={1.3}>
-            {record ?? DASH}
-          </Text>
-        </View>
-        {form.length > 0 && (
-          <View className="max-w-[136px] items-end gap-1.5">
-            <FormStrip results={form} />
-            <Text variant="caption" tone="ink" className="text-right">
-              {remark ?? "Recent form"}
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="label" tone="gold">
+              {heading}
             </Text>
+            <FormStrip results={form} />
           </View>
-        )}
-      </View>
-      <Text variant="caption" className="-mt-2">
-        {facts}
-      </Text>
-    </BandCard>
-  );
-  return onPress ? (
-    <Touchable label={label} onPress={onPress}>
-      {card}
-    </Touchable>
-  ) : (
-    <View accessible role="img" aria-label={label}>
-      {card}
-    </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="figure" maxFontSizeMultiplier={1.3}>
+              {figure}
+            </Text>
+            {record ? (
+              <Text variant="caption" tone="ink" className="shrink">
+                {remark ?? "Recent form"}
+              </Text>
+            ) : null}
+          </View>
+          <Text variant="caption">{facts}</Text>
+        </View>
+      </BandCard>
+    </Described>
   );
 }

@@ -2,20 +2,21 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { BandCard, DetailPage, EmptyState, Segmented, Text } from "@/components/ui";
-import { GameLine, GamesByMonth } from "@/games/components";
+import { GamesByMonth } from "@/games/components";
 import { dotted } from "@/lib/text";
-import type { Game } from "@/records";
 import { useTables } from "@/records/hooks";
 import type { Sport } from "@/sports";
+import { useViewport } from "@/theme/hooks";
 
 import { countsTowards, figureOf, isRate, type Measure } from "../figures";
 import { knownHeadlines } from "../headline";
-import { loggedAmong, type LoggedGames } from "../loggedGames";
+import type { LoggedGames } from "../loggedGames";
 import { select, type Selection } from "../selection";
-import { figureNote, figureText, formulaText, gameValueText, outcomeText, recordedText } from "../wording";
-import { RowFigure } from "./FigureRow";
+import { figureNote, figureText, formulaText, recordedText } from "../wording";
 import { FigureTiles } from "./FigureTiles";
+import { MeasuredGameLine } from "./MeasuredGameLine";
 import { RecordCard } from "./RecordCard";
+import { Trends } from "./Trends";
 
 type MeasureProps = { measure: Measure; games: LoggedGames; sport: Sport };
 
@@ -37,18 +38,6 @@ function MeasureCard({ measure, games, sport }: MeasureProps): ReactElement {
   );
 }
 
-/** A game with its value of one stat or rate. */
-function MeasuredGameLine({ game, measure }: { game: Game; measure: Measure }): ReactElement {
-  const [logged] = loggedAmong(useTables(), [game]);
-  return (
-    <GameLine
-      game={game}
-      detail={logged && dotted(outcomeText(logged), logged.team.name)}
-      trailing={logged && <RowFigure figure={gameValueText(measure, logged)} />}
-    />
-  );
-}
-
 const NO_GAMES = (
   <EmptyState
     icon="create-outline"
@@ -60,6 +49,7 @@ const NO_GAMES = (
 /** The games behind a figure, the latest first, and for a stat those that it had to leave out. */
 export function StatGamesScreen({ selection }: { selection: Selection }): ReactElement {
   const { subtitle, games, career, measure } = select(useTables(), selection);
+  const { isTablet } = useViewport();
   const [wantsBlanks, setWantsBlanks] = useState(false);
   const counted = measure ? games.filter((logged) => countsTowards(measure, logged)) : games;
   const blanks = measure ? games.filter((logged) => !countsTowards(measure, logged)) : [];
@@ -67,7 +57,10 @@ export function StatGamesScreen({ selection }: { selection: Selection }): ReactE
 
   const summary =
     career && measure && !selection.bestOnly ? (
-      <MeasureCard measure={measure} games={games} sport={career.sport} />
+      <View className="gap-3">
+        <MeasureCard measure={measure} games={games} sport={career.sport} />
+        {isTablet && counted.length > 0 && <Trends games={games} measures={[measure]} />}
+      </View>
     ) : (
       <View className="gap-3">
         <RecordCard games={games} />
