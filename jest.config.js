@@ -14,6 +14,8 @@ module.exports = {
     {
       ...shared,
       displayName: "rules",
+      // Through the sandbox, each lookup of `Math` is slow enough to drag the picture tests out.
+      sandboxInjectedGlobals: ["Math"],
       testMatch: ["**/*.test.ts"],
       transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
       transformIgnorePatterns: [`/node_modules/(?!.*(${esmOnly})/)`],

@@ -3,8 +3,9 @@ import { RECORD_TYPES } from "./schemas";
 import type { Deletions, Tables } from "./tables";
 import { keyOf, type Version, type VersionRef } from "./versions";
 
-const REF = "json_object('type', type, 'id', records.id, 'updatedAt', updated_at)";
-const VERSION = `json_set(${REF}, '$.data', json(data))`;
+const NAMING = `'{"type":' || json_quote(type) || ',"id":' || json_quote(id) || ',"updatedAt":' || updated_at`;
+const REF = `${NAMING} || '}'`;
+const VERSION = `${NAMING} || ',"data":' || coalesce(data, 'null') || '}'`;
 
 /** Rows come back as one JSON text, because crossing to native code costs more for each row than for each byte. */
 async function selectJson<Item>(

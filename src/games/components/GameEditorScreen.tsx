@@ -28,7 +28,7 @@ import { VenueField } from "@/venues/components";
 
 import { saveGame } from "../commands";
 import { type GameForm, gameForm, gameFormOf, newGameForm, teamDefaults } from "../form";
-import { knownOpponents } from "../opponents";
+import { OpponentField } from "./OpponentField";
 
 type Props = { game?: Game; teamId?: string };
 
@@ -67,7 +67,6 @@ export function GameEditorScreen({ game, teamId: startingTeamId }: Props): React
   const { isDirty, dirtyFields } = useFormState({ control });
   const [teamId, day, time, zone] = useWatch({ control, name: ["teamId", "day", "time", "zone"] });
   const { guard, leave } = useLeaveGuard(isDirty);
-  const opponents = knownOpponents(tables, tables.team.get(teamId)?.sportId ?? "");
 
   function takeDefaultsOf(chosenTeamId: string): void {
     const defaults = teamDefaults(core.records.store.getState(), chosenTeamId);
@@ -96,15 +95,7 @@ export function GameEditorScreen({ game, teamId: startingTeamId }: Props): React
         )}
       </Bound>
       <Bound control={control} name="opponent">
-        {(field) => (
-          <TextField
-            {...field}
-            label="Opponent"
-            placeholder="A team, or TBD"
-            autoCapitalize="words"
-            suggestions={opponents}
-          />
-        )}
+        {(field) => <OpponentField {...field} sportId={tables.team.get(teamId)?.sportId ?? ""} />}
       </Bound>
     </Section>
   );

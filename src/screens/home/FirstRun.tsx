@@ -16,6 +16,7 @@ import {
 } from "@/components/ui";
 import { useFormats, useToday } from "@/lib/hooks";
 import { nextWeekday, partsOf, plusDays } from "@/lib/time";
+import { useSyncStatus } from "@/sync/hooks";
 import { useViewport } from "@/theme/hooks";
 
 const EXAMPLE = { text: "Wednesdays at 9:15 pm vs Otters for 8 weeks", weekday: 3, weeks: 8, shown: 5 };
@@ -53,6 +54,7 @@ function TypeItCard(): ReactElement {
 export function FirstRun(): ReactElement {
   const navigation = useNavigation();
   const { isTablet } = useViewport();
+  const canSync = useSyncStatus().mode !== "noServer";
   const roomy = useWindowDimensions().height >= 760;
   const settings = (
     <RoundButton
@@ -82,6 +84,15 @@ export function FirstRun(): ReactElement {
             label="Import schedule"
             onPress={() => navigation.navigate("Import")}
           />
+          {canSync && (
+            <Button
+              small
+              variant="quiet"
+              label="Link to your other device"
+              className="-my-1.5"
+              onPress={() => navigation.navigate("Sync")}
+            />
+          )}
           <View className="flex-row items-center justify-center gap-1.5">
             <Icon name="lock-closed-outline" tone="muted" size={14} />
             <Text variant="caption" className="shrink">
