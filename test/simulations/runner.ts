@@ -1,6 +1,6 @@
 import { parseArgs } from "node:util";
 
-type Counts = Record<string, number>;
+export type Counts = Record<string, number>;
 
 type Outcome = {
   /** What the run exercised, so that a clean result can be told from an idle one. */
