@@ -21,17 +21,22 @@ export type Entry = {
   /** Both teams, or the opponent alone. An empty side was left blank. */
   sides: string[];
   /**
-   * How the sides were found. "columns": in cells of their own. "versus" and "at": in running text, which may have
-   * more around them. "unsorted": two names that may be teams, or an opponent and then a venue. "unproven": nothing
-   * shows that the row is a game.
+   * How the sides were found.
+   * - "opponents": under a header that says so.
+   * - "columns": in cells of their own.
+   * - "versus" and "at": in running text, which may have more around them.
+   * - "unsorted": two names that may be teams, or an opponent and then a venue.
+   * - "unproven": nothing shows that the row is a game.
    */
-  basis: "columns" | "versus" | "at" | "unsorted" | "unproven";
+  basis: "opponents" | "columns" | "versus" | "at" | "unsorted" | "unproven";
   /** In the order of the sides. */
   scores: [number, number] | null;
   /** A result or score as written, such as "W 4-2". */
   result: string | null;
   venue: string | null;
   division: string | null;
+  /** The name over its part of the source, which may be the team whose games those are. */
+  title: string | null;
   status: Status | null;
   /** It is a calendar event, rather than a line that may have strayed in among the games. */
   fromCalendar: boolean;
@@ -64,6 +69,7 @@ export const newEntry = (known: Partial<Entry>): Entry =>
       result: null,
       venue: null,
       division: null,
+      title: null,
       status: null,
       fromCalendar: false,
       isEndless: false,

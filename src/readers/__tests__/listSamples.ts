@@ -30,6 +30,14 @@ export const LISTS = {
     (g) => `1/${g.date} ${g.time} ${g.home === g.opponent ? "at " : ""}${g.opponent} (7-6-1) - ${g.venue}`,
   ),
   "a captain's message": `Hi all,\n\nFees are due Jan 10, and we meet at Sam's after.\n\n${each((g) => `${g.weekday} 1/${g.date} ${g.time} vs ${g.opponent} (${g.venue})`)}\n\nSee you at the rink,\nDana`,
+  "a day's games on one line": each(
+    (g) => `Jan ${g.date}: 6pm Bears vs Wolves (Rink 3), ${g.time} ${g.home} vs ${g.away} (${g.venue})`,
+  ),
+  "one sentence": `We play ${each((g) => `Jan ${g.date} at ${g.time} vs ${g.opponent} at ${g.venue}`, " and ")}.`,
+  "referee duties": each(
+    (g) =>
+      `Jan ${g.date}\n6pm Rink 3: Bears vs Wolves - Night Owls ref\n${g.time} ${g.venue}: ${g.home} vs ${g.away} (Ref: Bears)`,
+  ),
   "date headings": each(
     (g) =>
       `Wednesday, January ${g.date}\n6:15 PM Bears vs Wolves, Rink 3\n${g.time} ${g.home} vs ${g.away}, ${g.venue}`,
@@ -83,6 +91,8 @@ export const PAGES = {
     (g) =>
       `<div><p>Wed Jan ${g.date} - ${g.time}</p><table><tr><td>${g.away}<td>-<tr><td>${g.home}<td>-</table><p>${g.venue}</p></div>`,
   ),
+  "a day's games line by line in one row": `<table><tr><th>Date<th>Time<th>Home<th>Away<th>Rink
+    ${each((g) => `<tr><td>Jan ${g.date}<td>6:15 PM<br>${g.time}<td>Bears<br>${g.home}<td>Wolves<br>${g.away}<td>${g.venue}`)}</table>`,
   "a struck-out time": `<table><tr><th>Date<th>Time<th>Opponent<th>Rink${each((g) => `<tr><td>1/${g.date}/2027<td><del>6:00 PM</del> ${g.time}<td>${g.opponent}<td>${g.venue}`)}</table>`,
   "the same games for wide and narrow screens": `<table><tr><th>Date<th>Time<th>Home<th>Away<th>Rink
     ${each((g) => `<tr><td>1/${g.date}/2027<td>${g.time}<td>${g.home}<td>${g.away}<td>${g.venue}`)}</table>${STANDINGS}

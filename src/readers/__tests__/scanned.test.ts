@@ -87,6 +87,21 @@ describe("a picture", () => {
     ]);
   });
 
+  test.each([
+    ["in one cell", (when, a, b, venue) => `${when} // ${a} // ${b} | ${venue}`],
+    ["on lines of their own", (when, a, b, venue) => `${when} | ${venue}\n${a}\n${b}\n`],
+    ["on either side", (when, a, b, venue) => `${a} | ${when} // ${venue} | ${b}`],
+  ])("of cards with the teams %s tells a plainly named venue from them", async (_, card) => {
+    const cards = [
+      card("Jan 13 · 9:15 PM", "Night Owls", "Otters", "Twin Ponds"),
+      card("Jan 20 · 8:00 PM", "Hawks", "Night Owls", "Rink 1"),
+      card("Jan 27 · 7:30 PM", "Night Owls", "Polar Kings", "Twin Ponds"),
+    ];
+    expect(await gamesScanned("pictures", [`${cards.join("\n")}\nChat`])).toEqual(
+      GAMES.map((game) => game.replace("Rink 2", "Twin Ponds")),
+    );
+  });
+
   test("flags a card with a smudged date", async () => {
     const cards = [
       "Wed, Jan 13 | 9:15 PM\nvs Otters\nRink 2",

@@ -162,6 +162,54 @@ export const TABLES = {
     Jan 13,9:15 PM,Rink 2,Otters,Bears
     Jan 20,8:00 PM,Rink 1,Hawks,Otters
     Jan 27,7:30 PM,Rink 2,Polar Kings,Wolves`,
+  "a row for each team of a game": `
+    Date,Time,Team,Rink
+    1/13/2027,8:00 PM,Bears,Rink 1
+    ,,Hawks,
+    1/13/2027,9:15 PM,Night Owls,Rink 2
+    ,,Otters,
+    1/20/2027,8:00 PM,Hawks,Rink 1
+    ,,Night Owls,
+    1/27/2027,7:30 PM,Polar Kings,Rink 2
+    ,,Night Owls,`,
+  "am and pm in a column of their own, and teams joined by a word": `
+    date,start_time,am_pm,teams,location
+    1/13,9:15,PM,Night Owls and Otters,Rink 2 (Map)
+    1/20,8:00,PM,Hawks and Night Owls,Rink 1 (Map)
+    1/27,7:30,PM,Night Owls and Polar Kings,Rink 2 (Map)`,
+  "a wall calendar": `
+    January 2027
+    Mon,Tue,Wed,Thu,Fri
+    11,12,13,14,15
+    ,,9:15 PM vs Otters (Rink 2),,
+    18,19,"20
+    8:00 PM @ Hawks
+    Rink 1",21,22
+    25,26,27,28,29
+    ,,7:30 PM vs Polar Kings (Rink 2),,`,
+  "teams down the side and dates across the top": `
+    Team,Jan 13,Jan 20,Jan 27
+    Otters,9:15 PM vs Night Owls - Rink 2,7:00 PM vs Bears - Rink 1,BYE
+    Night Owls,9:15 PM vs Otters - Rink 2,8:00 PM vs Hawks - Rink 1,7:30 PM vs Polar Kings - Rink 2`,
+  "a list for each team": `
+    Otters
+    Date,Time,Opponent,Rink
+    1/13/27,9:15 PM,Night Owls,2
+    1/21/27,7:00 PM,Hawks,1
+
+    Night Owls
+    Date,Time,Opponent,Rink
+    1/13/27,9:15 PM,Otters,2
+    1/20/27,8:00 PM,Hawks,1
+    1/27/27,7:30 PM,Polar Kings,2`,
+  "each date under its weekday": `
+    Day,Time,Home,Away,Rink
+    Wednesday,9:15 PM,Night Owls,Otters,2
+    Jan 13,10:30 PM,Bears,Hawks,2
+    Wednesday,8:00 PM,Hawks,Night Owls,1
+    Jan 20,9:15 PM,Bears,Otters,1
+    Wednesday,6:15 PM,Bears,Hawks,2
+    Jan 27,7:30 PM,Night Owls,Polar Kings,2`,
   "standings under the games": `
     Winter League,,,,Printed 12/20/2026 4:12 PM
     Date,Time,Home,Away,Rink

@@ -109,6 +109,16 @@ test("a status cancels or flags its own game, and a legend of statuses none", as
   expect(await opponentsIn(sheet)).toEqual(["Otters cancelled", "Hawks game?", "opponent?", "TBD"]);
 });
 
+test.each([
+  ["Moved to 1/15", "Otters game?"],
+  ["If necessary", "Otters game?"],
+  ["Game cancelled - no ice", "Otters cancelled"],
+  ["Make-up of the 12/9 rainout", "Otters"],
+  ["Rescheduled from 12/2", "Otters"],
+])("a note of %j gives %j", async (note, line) => {
+  expect(await opponentsIn(league([`Night Owls,Otters,${note}`], ",Notes"))).toEqual([line]);
+});
+
 describe("results and stats", () => {
   const extrasIn = async (content) => (await proposalOf(content)).games.map(({ extras }) => extras);
   const WON_THEN_LOST = [

@@ -1,9 +1,17 @@
 import { findDatesAndTimes, type Found, type FoundDate, type FoundTime, inHalf } from "@/lib/reading";
 
 import { type Matchup, type Phrase, phrasesOf } from "./phrases";
-import { CANCELLED, isSmallPrint, leadsToAnotherMoment, POSTPONED } from "./words";
+import {
+  CANCELLED,
+  followsAnotherTime,
+  isMakeUp,
+  isSmallPrint,
+  isUncertain,
+  leadsToAnotherMoment,
+  POSTPONED,
+} from "./words";
 
-export type Status = "cancelled" | "postponed";
+export type Status = "cancelled" | "postponed" | "uncertain";
 
 /** What one cell says, read without regard to where it stands. */
 export type Facts = {
@@ -104,9 +112,12 @@ export function readCell(written: string): Facts {
   if (text.length > LONGEST_CELL) return { ...BLANK, text, phrases: [{ kind: "note", text }] };
 
   const all = /\d|noon|mid/i.test(text) ? findAcrossLines(text) : [];
-  const found = all.filter(({ start, kind }) => {
+  const found = all.filter(({ start, end, kind }) => {
     const before = text.slice(0, start);
-    return !leadsToAnotherMoment(before) && !(kind === "date" && /\bfrom $/i.test(before));
+    return (
+      !leadsToAnotherMoment(before) &&
+      !(kind === "date" ? /\bfrom $/i.test(before) : followsAnotherTime(text.slice(end)))
+    );
   });
   const date = found.find((one) => one.kind === "date") ?? null;
   const clocks = found.filter(
@@ -116,8 +127,17 @@ export function readCell(written: string): Facts {
   const zoneLetters = times[0] ? (ZONE_LETTERS.exec(text.slice(times.at(-1)?.end))?.[1] ?? null) : null;
 
   const rest = withoutSpans(text, date ? [date, ...clocks] : clocks);
-  const marked = STATUS.exec(rest);
-  const status = marked ? (marked[1] || marked[2] || marked[3] ? "cancelled" : "postponed") : null;
+  const marked = isMakeUp(rest) ? null : STATUS.exec(rest);
+  const offersChoice = found.some(({ end }, at) =>
+    /^ or $/i.test(text.slice(end, found[at + 1]?.start ?? end)),
+  );
+  const status = marked
+    ? marked[1] || marked[2] || marked[3]
+      ? "cancelled"
+      : "postponed"
+    : offersChoice || isUncertain(text)
+      ? "uncertain"
+      : null;
   const phrases = (marked ? rest.replace(STATUS, GAP) : rest)
     .split(GAP)
     .flatMap((part) => (part ? phrasesOf(part) : []));

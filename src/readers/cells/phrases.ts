@@ -25,7 +25,7 @@ const SCORE =
 const SCORELINE = /^(\p{L}.*?) (\d{1,3}) ?[-–:] ?(\d{1,3}) (\p{Lu}.{2,})$/u;
 const VENUE_LABEL = /^(?:location|venue|where|facility|field|rink|arena|court|place|lieu|ort|lugar) ?:\s*/i;
 const ASIDE =
-  /^(?:ref(?:eree)?s?|ump(?:ire)?s?|officials?|duty|work(?: team)?|scorekeepers?|snacks?|notes?|div(?:ision)?|league|jerseys?|uniform) ?:/i;
+  /^(?:ref(?:eree)?s?|ump(?:ire)?s?|officials?|duty|work(?: team)?|scorekeepers?|snacks?|notes?|div(?:ision)?|league|jerseys?|uniform) ?:|^(?:arriv(?:e|al)|warm-?ups?|meet)\b/i;
 /** In order of strength, so that "Men at Work vs Owls" parts at "vs". */
 const CONNECTORS = [
   new RegExp(String.raw`(?:^|[\s(-])(?!v\.?\s)${VERSUS}(?:[\s:-]+|$)|\bvs\.|(?<=\d)vs?(?=\d)`, "i"),
@@ -44,7 +44,8 @@ export function kindOfPhrase(text: string): Kind {
   if (/^[#(+-]?\d*[.,]?\d+[.)%]?$/.test(text)) return "number";
   if (SCORE.test(text)) return "score";
   if (isConnector(text)) return "connector";
-  if (text.length > LONGEST_NAME || ASIDE.test(text)) return "note";
+  if (text.length > LONGEST_NAME || /^[^-–,(]+ (?:refs?|umps?|duty)$/i.test(text) || ASIDE.test(text))
+    return "note";
   if (weekdayIn(text) !== null) return "weekday";
   if (isBye(text)) return "bye";
   if (!/[\p{L}?]/u.test(text) || isLabel(text.replace(/^[([](.*)[)\]]$/, "$1").replace(/^[^\p{L}\d]+/u, "")))
@@ -144,6 +145,6 @@ export const isScoreline = (text: string): boolean => SCORELINE.test(text);
 export function looseSidesOf(text: string): string[] | null {
   const scored = SCORELINE.exec(text);
   if (scored) return [`${scored[1]} (${scored[2]})`, `${scored[4]} (${scored[3]})`];
-  const sides = text.split(/^\d+ ?[-x] ?\d+$/.test(text) ? / ?[-x] ?/ : / [-–—x/] /);
-  return sides.length === 2 ? sides : null;
+  const joins = /^\d+ ?[-x] ?\d+$/.test(text) ? [/ ?[-x] ?/] : [/ [-–—x/] /, / (?:and|&) /];
+  return joins.map((join) => text.split(join)).find((sides) => sides.length === 2) ?? null;
 }

@@ -75,9 +75,13 @@ export const isCategory = matcher(
 );
 export const namesAGame = matcher(/\b(?:game|match|play-?offs?|(?:semi|quarter)?-?finals?|championship)\b/i);
 
+/** "Playoffs" or "Game 3", where a team would stand. */
+export const isStage = (text: string): boolean => namesAGame(text) && isLabel(text);
+
 const EVENT =
   anyOf(`practices?, training, try-?outs?, meeting, party, banquet, clinic, work-?out, pictures?, photos?,
-  fundraiser, registration, deadline, bbq, dinner, holiday, birthday, weekend, break, entra[iî]nement, pratique`);
+  fundraiser, registration, deadline, bbq, dinner, holiday, birthday, weekend, break,
+  open (?:skate|gym|play), pick-?up, drop-?in, (?:rain|snow|make-?up) (?:date|day)s?, entra[iî]nement, pratique`);
 /** "Team practice", but not "Party Animals". */
 export const isOtherEvent = matcher(
   new RegExp(
@@ -108,6 +112,13 @@ export const POSTPONED = anyOf(
 export const leadsToAnotherMoment = matcher(
   /\b(?:updated?|printed|generated|revised|published|posted|created|modified|as of|deadline|due|by|was|originally|(?:moved|rescheduled|postponed|changed|make-?up)(?: from| to| of| for| until)|arriv(?:e|al)(?: time)?|warm-?ups?|check-?in|meet|doors|ends?)(?: on| at| by)?[\s:@(-]*$/i,
 );
+export const followsAnotherTime = matcher(
+  /^ ?\(?(?:arriv|warm-?up|check-?in|meet)\w*\)?(?![\s:@-]*(?:at |by )?\d.{0,8}$)/i,
+);
+export const isUncertain = matcher(
+  /\b(?:(?:moved|rescheduled) (?:to|for) (?:\w+day|\D{0,12}\d+)|if (?:necessary|needed|required)|tentative|provisional)\b/i,
+);
+export const isMakeUp = matcher(/\b(?:make[- ]?up|replay|from|if|unless)\b/i);
 export const isSmallPrint = matcher(
   /©|\(c\)|\b(?:copyright|since|est|established|founded|updated|printed|revised|champions)\b/i,
 );

@@ -1,6 +1,6 @@
 import { ALL_LANGUAGES } from "@/lib/reading";
 
-import { type Facts, filledIn, type Line, oneLine, yearsIn } from "../cells/facts";
+import { type Facts, filledIn, type Line, oneLine, soleKindOf, yearsIn } from "../cells/facts";
 import { plain } from "../cells/words";
 import type { Entry } from "../entry";
 
@@ -12,6 +12,8 @@ export type Above = {
   /** From a heading such as "January 2027", for rows that give only the day. */
   month: string | null;
   venue: string | null;
+  /** The last name that stood on a line of its own. */
+  title: string | null;
   day: DayAbove | null;
 };
 
@@ -35,6 +37,7 @@ export const topOfSheet = (sheet: number, fromPicture: boolean, years: readonly 
   years,
   month: null,
   venue: null,
+  title: null,
   day: null,
 });
 
@@ -47,6 +50,7 @@ export function monthIn(text: string): string | null {
 export function noteTitle(above: Above, line: Line): void {
   const cells = filledIn(line);
   if (cells.length > 3) return;
+  if (cells[0] && cells.length === 1 && soleKindOf(cells[0]) === "name") above.title = cells[0].text;
   for (const { text, date } of cells.filter(({ times }) => times.length === 0)) {
     const stated = date?.until?.year ?? date?.date.year;
     const years = stated ? [stated] : yearsIn(text);

@@ -37,6 +37,8 @@ function cutsByDates(sample: Line[]): number[] {
   const starts = columns
     .filter((column) => amountOf(column, "dates") > 0.5 && column.dates >= 0.1)
     .map(({ at }) => at);
+  // Names down the first column are the teams of a grid whose other columns are dates.
+  if (starts[0] === 1 && (columns[0]?.names ?? 0) > 0.8) return [];
   const cuts: number[] = [];
   for (const start of starts.slice(1, 12)) {
     const from = cuts.at(-1) ?? 0;

@@ -104,7 +104,10 @@ export function resolveLegends(entries: Entry[], sheets: Line[][]): Entry[] {
     return Array.from({ length: readings }, (_, reading): Entry => ({
       ...entry,
       basis: "columns",
-      sides: codes.map((code, side) => names[side]?.[reading] ?? names[side]?.[0] ?? `Team ${code}`),
+      sides: codes.map(
+        (code, side) =>
+          names[side]?.[reading] ?? names[side]?.[0] ?? (/^\D\d/.test(code) ? code : `Team ${code}`),
+      ),
       doubts,
     }));
   });

@@ -50,7 +50,9 @@ export function profilesOf(sample: Line[], header: Line | null): Profile[] {
       header: title?.text ?? "",
       role: title ? roleOf(title) : null,
       cells,
-      vocabulary: new Set([...new Set(named)].map(({ text }) => wordsOfName(text))),
+      vocabulary: new Set(
+        [...new Set(named)].flatMap(({ text, matchup }) => matchup?.sides ?? [text]).map(wordsOfName),
+      ),
       dates: shareOf(cells, ({ date }) => date),
       times: shareOf(cells, ({ times }) => times.length),
       matchups: shareOf(cells, ({ matchup }) => matchup),

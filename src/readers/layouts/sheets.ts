@@ -4,6 +4,7 @@ import { BLANK, type Facts, type Line, readCell, yearsIn } from "../cells/facts"
 import { countOf } from "../counting";
 import type { Entry } from "../entry";
 import type { Cell, Grid } from "../grid";
+import { checkLimit } from "../limits";
 import { eachPaced, type Pace, partOf } from "../pace";
 import { type Above, monthIn, startDay, topOfSheet } from "./above";
 import { blocksOf } from "./blocks";
@@ -11,6 +12,7 @@ import { readCards } from "./cards";
 import { resolveLegends } from "./legends";
 import { type Section, sectionsOf } from "./sections";
 import { readTable } from "./tables";
+import { rowsOfGames, withoutMonthGrids } from "./unfolding";
 
 /** Below this, the picture reader's text is flagged. */
 const CLEAR = 0.6;
@@ -20,11 +22,24 @@ const isPageFooter = (row: Cell[]): boolean =>
   countOf(row, ({ text }) => text) <= 3 &&
   row.some(({ text }, at) => /\bpage \d+(?: of \d+)?$/i.test(text) || (at === 0 && /^https?:/.test(text)));
 
+/** Puts an "AM" or "PM" that has a cell of its own with the time before it. */
+function withHalvesJoined(row: Cell[]): Cell[] {
+  const isHalf = (at: number): boolean =>
+    /^ ?[ap]\.?m\.?$/i.test(row[at]?.text ?? "") && /\d$/.test(row[at - 1]?.text ?? "");
+  return row.map((cell, at) =>
+    isHalf(at)
+      ? { text: "" }
+      : isHalf(at + 1)
+        ? { ...cell, text: `${cell.text} ${row[at + 1]?.text}` }
+        : cell,
+  );
+}
+
 /** Pages run on from one another. Worksheets stand alone, and something may be missing between two pictures. */
 function aboveSheet({ name, fromPicture = false }: Grid, sheet: number, last: Above): Above {
   if (name === undefined)
     return fromPicture ? topOfSheet(sheet, true, last.years) : { ...last, sheet, fromPicture };
-  const above = { ...topOfSheet(sheet, fromPicture, yearsIn(name)), month: monthIn(name) };
+  const above = { ...topOfSheet(sheet, fromPicture, yearsIn(name)), month: monthIn(name), title: name };
   const title = readCell(name);
   if (title.date) startDay(above, title, true);
   return above;
@@ -42,9 +57,14 @@ export async function findEntries(grids: Grid[], pace: Pace): Promise<Entry[]> {
 
   for (const [sheet, grid] of grids.entries()) {
     const sheetPace = partOf(pace, sheet, grids.length);
-    const lines: Line[] = [];
+    const written: Line[] = [];
     await eachPaced(grid.rows, partOf(sheetPace, 0, 2), (row) =>
-      lines.push(isPageFooter(row) ? [] : row.map(factsOf)),
+      written.push(isPageFooter(row) ? [] : withHalvesJoined(row).map(factsOf)),
+    );
+    const lines = withoutMonthGrids(written).flatMap(rowsOfGames);
+    checkLimit(
+      "rows",
+      countOf(lines, ({ length }) => length),
     );
     sheets.push(lines);
     above = aboveSheet(grid, sheet, above);

@@ -89,7 +89,7 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
     return cached((text: string): Parted => {
       const cut = cuts[edge](text).find((one) => (one.isGlued ? isGluedAffix : isAffix)(one, text));
       if (!cut) return { name: text };
-      const parts = cut.affix.split(/ [-–—|@] |^@| at | (?=\((?:[WLT] )?\d+ ?[-–])/i).map(unbracketed);
+      const parts = cut.affix.split(/ [-–—|@] |^@|^on | at | (?=\((?:[WLT] )?\d+ ?[-–])/i).map(unbracketed);
       const isVenue = (part: string): boolean =>
         looksLikePlace(part) ||
         (edge === "last" &&

@@ -1,7 +1,15 @@
 import { cached } from "@/lib/memo";
 
 import { trimmed } from "../cells/phrases";
-import { isBye, isOtherEvent, isPlaceholder, looksLikePlace, plain } from "../cells/words";
+import {
+  isBye,
+  isOtherEvent,
+  isPlaceholder,
+  isStage,
+  isUndecided,
+  looksLikePlace,
+  plain,
+} from "../cells/words";
 import { countOf, shareOf } from "../counting";
 import type { Entry } from "../entry";
 import { createParter, isInline } from "./affixes";
@@ -125,10 +133,34 @@ function sortOutEvents(entries: Entry[]): void {
   }
 }
 
+/** Settles which games name both teams, and which only an opponent. */
+function completeSides(entries: Entry[]): void {
+  const pairs = entries.filter(({ sides }) => sides.length === 2);
+  // The opponent stands under Home or under Away, and the other is left blank.
+  const isOneSided = shareOf(pairs, ({ sides }) => sides.includes("")) > 0.9;
+  const isOutnumbered = 2 * pairs.length <= entries.length;
+  for (const entry of pairs) {
+    const [first = ""] = entry.sides;
+    if (isOneSided) entry.sides = entry.sides.filter(Boolean);
+    else if (isInline(entry) && (isStage(first) || (isOutnumbered && isUndecided(first))))
+      entry.sides = entry.sides.slice(1);
+  }
+
+  // A list for each team, under its name.
+  const lone = entries.filter(({ sides, title }) => sides.length === 1 && title && title !== sides[0]);
+  const teamOf = cached((title: string) => title.replace(/^team: | schedule$/gi, ""));
+  const opponents = new Set([...new Set(lone.flatMap(({ sides }) => sides))].map(teamKey));
+  const titles = new Set(lone.map(({ title }) => teamOf(title ?? "")));
+  if (titles.size > lone.length / 2 || countOf(titles, (title) => opponents.has(teamKey(title))) < 2) return;
+  for (const entry of lone)
+    Object.assign(entry, { sides: [teamOf(entry.title ?? ""), ...entry.sides], otherColumns: null });
+}
+
 /** Leaves each side as a team's name alone, and moves what stood beside it to where it belongs. */
 export function tidyNames(entries: Entry[]): void {
   withoutAffixes(entries);
   withoutSeeds(entries);
   withoutScores(entries);
+  completeSides(entries);
   sortOutEvents(entries);
 }

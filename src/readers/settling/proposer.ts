@@ -3,7 +3,7 @@ import { listOf, plural } from "@/lib/text";
 import { dayAt, plusDays } from "@/lib/time";
 
 import { filledIn, oneLine, yearsIn } from "../cells/facts";
-import { isPlaceholder, isUndecided } from "../cells/words";
+import { isPlaceholder, isStage, isUndecided } from "../cells/words";
 import { countOf } from "../counting";
 import type { Entry } from "../entry";
 import type { OpenedSource, ReadingContext } from "../source";
@@ -32,6 +32,10 @@ function doubtsAbout({ entry, opponent, venue }: OwnGame, { answers }: ReadingCo
   const doubts: Doubt[] = entry.basis === "unproven" && !answers.games ? [UNPROVEN] : [];
   if (entry.status === "postponed")
     doubts.push({ about: "game", reason: "It is marked as postponed or rescheduled." });
+  if (entry.status === "uncertain")
+    doubts.push({ about: "game", reason: "The schedule isn't sure that it is played then." });
+  if (opponent && isStage(opponent))
+    doubts.push({ about: "opponent", reason: `The schedule says only “${opponent}”.` });
   if (`${opponent}${venue}`.includes("\ufffd"))
     doubts.push({
       about: opponent?.includes("\ufffd") ? "opponent" : "venue",
@@ -53,7 +57,7 @@ function gameOf(
   const extras = extrasOf(own);
   return {
     ...start,
-    opponent: opponent && (isUndecided(opponent) ? "TBD" : opponent),
+    opponent: opponent && (isUndecided(opponent) || isStage(opponent) ? "TBD" : opponent),
     venue: venue && !isUndecided(venue) && !/^(?:home|away)$/i.test(venue) ? venue : null,
     durationMin: length >= 10 && length <= 8 * 60 ? length : null,
     cancelled: entry.status === "cancelled",

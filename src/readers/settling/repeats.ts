@@ -5,8 +5,11 @@ import { groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
 
 import { teamKey } from "./names";
+import { NO_HALF } from "./starts";
 
 export type Placed = { game: ProposedGame; sheet: number };
+
+const hasStart = ({ game }: Placed): boolean => game.day !== null && game.time !== null;
 
 const flawsOf = ({ game }: Placed): number =>
   2 * game.doubts.length +
@@ -72,33 +75,30 @@ function withoutOverlaps(games: Placed[]): Placed[] {
   return games.filter((one) => !dropped.has(one));
 }
 
+/** A source may list its games twice, once without am or pm. Rows of one log that differ in a score are two games. */
+function withoutCopies(games: Placed[]): Placed[] {
+  const keyOf = cached(teamKey);
+  const isCopy = ({ game, sheet }: Placed, best: Placed): boolean =>
+    (game.time === best.game.time || game.doubts.includes(NO_HALF)) &&
+    (sheet !== best.sheet || !game.extras || !best.game.extras || game.sourceText === best.game.sourceText);
+  const alike = groupBy(
+    games.filter(hasStart),
+    ({ game }) => `${game.day} ${(game.time ?? 0) % 720} ${game.cancelled} ${keyOf(game.opponent ?? "")}`,
+  );
+  const dropped = new Set(
+    [...alike.values()].flatMap((copies) => {
+      const [best, ...others] = copies.sort((a, b) => flawsOf(a) - flawsOf(b)) as [Placed, ...Placed[]];
+      return others.filter((other) => isCopy(other, best));
+    }),
+  );
+  return games.filter((one) => !dropped.has(one));
+}
+
 /** Keeps each game once, and flags different games that start at the same moment. */
 export function withoutRepeats(placed: Placed[], fromPictures: boolean): ProposedGame[] {
-  const games = fromPictures ? withoutOverlaps(placed) : placed;
-  const keyOf = cached(teamKey);
-  const timed = games.filter(({ game }) => game.day !== null && game.time !== null);
-  const dropped = new Set<Placed>();
-  for (const together of groupBy(
-    timed,
-    ({ game }) => `${game.day} ${game.time} ${game.cancelled}`,
-  ).values()) {
-    if (together.length === 1) continue;
-    // Two rows of one table that differ in some other cell, such as the score, are a doubleheader.
-    const kept = [...groupBy(together, ({ game }) => keyOf(game.opponent ?? "")).values()].flatMap(
-      (copies) => {
-        const [best, ...others] = copies.sort((a, b) => flawsOf(a) - flawsOf(b)) as [Placed, ...Placed[]];
-        const isCopy = ({ game, sheet }: Placed): boolean =>
-          sheet !== best.sheet ||
-          !game.extras ||
-          !best.game.extras ||
-          game.sourceText === best.game.sourceText;
-        for (const copy of others.filter(isCopy)) dropped.add(copy);
-        return copies.filter((copy) => !dropped.has(copy));
-      },
-    );
-    if (kept.length > 1)
-      for (const { game } of kept)
-        game.doubts.push({ about: "time", reason: "Another of these games starts at the same time." });
-  }
-  return games.filter((one) => !dropped.has(one)).map(({ game }) => game);
+  const kept = withoutCopies(fromPictures ? withoutOverlaps(placed) : placed);
+  const starts = groupBy(kept.filter(hasStart), ({ game }) => `${game.day} ${game.time} ${game.cancelled}`);
+  for (const { game } of [...starts.values()].filter(({ length }) => length > 1).flat())
+    game.doubts.push({ about: "time", reason: "Another of these games starts at the same time." });
+  return kept.map(({ game }) => game);
 }

@@ -11,6 +11,8 @@ import type { ReadingContext } from "../source";
 import { teamKey } from "./names";
 
 const MOST_ANSWERS = 300;
+/** A source is one team's schedule when that team is in this share of its games. */
+const MOST_GAMES = 0.85;
 
 /** `key` is that of its side in its games. */
 type Team = { name: string; key: string; games: Entry[] };
@@ -100,21 +102,22 @@ function findTeam(
   const keys = names.map(looseKey);
   const alike = only(teams.filter(({ name }) => keys.includes(looseKey(name))));
   if (alike) return { team: alike };
-  const everPresent = only(teams.filter(({ games }) => games.length >= Math.max(2, 0.85 * pairs.length)));
+  const everPresent = only(
+    teams.filter(({ games }) => games.length >= Math.max(2, MOST_GAMES * pairs.length)),
+  );
   return { team: everPresent, isGuess: true };
 }
 
-/** Other spellings of the team: a slip, a stray score, a division run into its name. They are rare, and never play it. */
+/** Other spellings of the team: a slip, a stray score, a division run into its name. They never play it. */
 function aliasesOf(team: Team, { teams }: League): Team[] {
   const own = new Set(team.games);
+  const isRare = ({ games }: Team): boolean => games.length <= Math.max(1, own.size / 3);
   return teams.filter(
     (other) =>
       other.key !== team.key &&
-      other.games.length <= Math.max(1, team.games.length / 3) &&
       !other.games.some((game) => own.has(game)) &&
       (isMisspelling(other.name, team.name) ||
-        holdsWords(other.name, team.name) ||
-        holdsWords(team.name, other.name)),
+        (isRare(other) && (holdsWords(other.name, team.name) || holdsWords(team.name, other.name)))),
   );
 }
 
@@ -172,33 +175,48 @@ function chooseUnsorted({ pairs }: League, { answers }: ReadingContext): Choice 
   };
 }
 
+/** The games that name one team, which is the opponent unless the source shows that it may not be. */
+function lonesOf({ singles, pairs }: League, ownKey: string, holdsOthers: boolean): OwnGame[] {
+  const isOwn = cached((name: string) => teamKey(name) === ownKey);
+  const listsEveryTeam = singles.some(({ sides, basis }) => basis === "columns" && sides.some(isOwn));
+  return singles.flatMap((entry) => {
+    const [name = ""] = entry.sides;
+    const isStray = entry.basis !== "opponents" && singles.length < pairs.length && !isOwn(name);
+    if (isStray && holdsOthers) return [];
+    const opponent = name && !isOwn(name) ? name : null;
+    const isDoubtful = opponent && (listsEveryTeam || (isStray && !entry.fromCalendar));
+    const doubts: Doubt[] = isDoubtful
+      ? [{ about: "game", reason: "Your team isn't named in this row." }]
+      : [];
+    return [{ entry, us: null, opponent, venue: entry.venue, doubts }];
+  });
+}
+
 /** Picks the player's games out of a source, or asks which team is theirs. */
 export function chooseGames(league: League, context: ReadingContext): Choice {
   const { pairs, singles, teams } = league;
   const { team, isGuess } = findTeam(league, context);
-  const ownKeys = [team?.key, teamKey(context.teamName)];
-  const alone = singles.map((entry): OwnGame => {
-    const [name = ""] = entry.sides;
-    return {
-      entry,
-      us: null,
-      opponent: name && !ownKeys.includes(teamKey(name)) ? name : null,
-      venue: entry.venue,
-      doubts: [],
-    };
-  });
   const isUnsorted =
     countOf(pairs, ({ basis }) => basis === "unsorted") > (pairs.length + singles.length) / 2;
   if (isGuess && isUnsorted && context.answers.opponents !== "both") return chooseUnsorted(league, context);
 
   if (!team) {
-    const mustAsk = teams.length > 0 && pairs.length > singles.length;
-    return {
-      games: mustAsk ? [] : alone,
-      listedAs: null,
-      questions: mustAsk ? [teamQuestion(league, context.teamName)] : [],
-      notices: [],
-    };
+    const listsOpponents =
+      singles.length >= pairs.length || singles.some(({ basis }) => basis === "opponents");
+    if (listsOpponents || teams.length === 0)
+      return {
+        games: lonesOf(league, teamKey(context.teamName), false),
+        listedAs: null,
+        questions: [],
+        notices: [],
+      };
+    const notices =
+      teams.length > MOST_ANSWERS
+        ? [
+            "There are too many teams to list. If yours is missing, give it the league's name for it and import again.",
+          ]
+        : [];
+    return { games: [], listedAs: null, questions: [teamQuestion(league, context.teamName)], notices };
   }
   const misspelt = aliasesOf(team, league).flatMap((alias) =>
     gamesOf(alias, [
@@ -206,18 +224,9 @@ export function chooseGames(league: League, context: ReadingContext): Choice {
     ]),
   );
   const own = [...gamesOf(team, []), ...misspelt];
-  const holdsOthers = own.length < 0.85 * pairs.length;
-  const stray: Doubt = { about: "game", reason: "Your team isn't named in this row." };
-  const isStray = ({ entry }: OwnGame): boolean => !entry.fromCalendar && singles.length < pairs.length;
-  const others =
-    holdsOthers && singles.length < pairs.length
-      ? alone.filter(({ entry, opponent }) => entry.sides.length > 0 && opponent === null)
-      : alone;
+  const holdsOthers = own.length < MOST_GAMES * pairs.length;
   return {
-    games: [
-      ...own,
-      ...others.map((game) => (game.opponent && isStray(game) ? { ...game, doubts: [stray] } : game)),
-    ],
+    games: [...own, ...lonesOf(league, team.key, holdsOthers)],
     listedAs: team.name,
     questions: holdsOthers ? [{ ...teamQuestion(league, team.name), assumed: team.name }] : [],
     notices: isGuess ? [`This is the schedule of “${team.name}”.`] : [],

@@ -31,7 +31,11 @@ function runsOfNames(marks: Mark[], mayHoldTime: boolean): number[][] {
     const isBreak = mark.gives
       ? mark.gives === "date" || !mayHoldTime
       : canBeTeam(mark) || mark.kind === "venue" || isMatchup(mark);
-    if (mark.kind === "name" && (!last || mark.line - last.line <= 4)) run.push(index);
+    if (
+      mark.kind === "name" &&
+      (!last || (mark.line - last.line <= 4 && (run.length === 1 || mark.paragraph === last.paragraph)))
+    )
+      run.push(index);
     else if (mark.kind === "name") runs.push([index]);
     else if (last && isBreak) runs.push([]);
   });

@@ -30,7 +30,8 @@ function dealVenues(cards: Card[], times: (Mark | undefined)[], mayBeCropped: bo
       : cards.map(({ anchor, before, after }) =>
           [...after, ...before].find(({ kind, line }) => kind === "name" && line - anchor.line === offset),
         );
-  return named.map((mark, index) => mark ?? unnamed[index]);
+  const all = named.map((mark, index) => mark ?? unnamed[index]);
+  return shareOf(all, Boolean) > 0.5 ? all : named;
 }
 
 function handsOf(
@@ -169,6 +170,7 @@ export async function readCards(lines: Line[], above: Above, pace: Pace): Promis
       sharesDate: dating.sharesDate,
       kind: anchor.kind === "bye" || anchor.kind === "event" ? anchor.kind : "game",
       years: anchor.years,
+      title: anchor.title,
       sides,
       basis: sides.length === 1 && !isProven ? "unproven" : isAt ? "at" : "versus",
       result: hand.result?.text ?? null,

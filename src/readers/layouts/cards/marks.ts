@@ -11,6 +11,7 @@ export type Mark = Phrase & {
   paragraph: number;
   cell: Facts;
   years: readonly number[];
+  title: string | null;
   /** On a note that stands for its cell's date, time or status. A smudge gives a date that can't be read. */
   gives?: "date" | "time" | "status";
   /** A matchup with no "vs" or "at" to show for it. */
@@ -31,7 +32,7 @@ export async function marksOf(written: Line[], above: Above, pace: Pace): Promis
     if (!cells.some(({ matchup }) => matchup)) noteTitle(above, cells);
     for (const cell of cells) {
       const add = (phrase: Phrase, gives?: Mark["gives"]): unknown =>
-        marks.push({ line, paragraph, cell, years: above.years, gives, ...phrase });
+        marks.push({ line, paragraph, cell, years: above.years, title: above.title, gives, ...phrase });
       const note: Phrase = { kind: "note", text: "" };
       const isUnread =
         cell.unclear &&

@@ -30,10 +30,11 @@ function withCell(
  */
 export function headingsAfter(
   line: Line,
-  { slots }: Plan,
+  { slots, isByTeam }: Plan,
   headings: ColumnHeading[],
   isSecondLine: boolean,
 ): ColumnHeading[] | null {
+  if (isByTeam) return null;
   const isTitle = (cell: Facts | undefined): boolean =>
     Boolean(cell && /[\p{L}\d]/u.test(cell.text) && !/team|opponent/i.test(roleOf(cell) ?? ""));
   const cells = slots.map((columns) => line.slice(columns[0] ?? 0, (columns.at(-1) ?? -1) + 1).find(isTitle));

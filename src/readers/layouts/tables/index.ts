@@ -1,5 +1,5 @@
-import { filledIn, type Line } from "../../cells/facts";
-import { countOf } from "../../counting";
+import { type Facts, filledIn, type Line } from "../../cells/facts";
+import { countOf, shareOf } from "../../counting";
 import type { Entry } from "../../entry";
 import { eachPaced, type Pace } from "../../pace";
 import type { Above } from "../above";
@@ -7,6 +7,7 @@ import { isDated } from "../profiles";
 import type { Section } from "../sections";
 import { withDatesOnTop } from "./centredDates";
 import { type Plan, planOf } from "./plan";
+import { withRowPairsJoined } from "./rowPairs";
 import { readRow, startWalk } from "./rows";
 import { realigned } from "./rowValues";
 
@@ -14,7 +15,9 @@ import { realigned } from "./rowValues";
 function isTable(lines: Line[], { slots, form }: Plan): boolean {
   if (
     slots.length > 1 &&
-    lines.some((line) => countOf(line, ({ matchup }) => matchup?.sides.length === 2) > 1)
+    lines.some(
+      (line) => countOf(line, ({ matchup }) => matchup && (matchup.sides.length === 2 || !matchup.isAt)) > 1,
+    )
   )
     return true;
   const holdsTeams = (line: Line): boolean =>
@@ -27,6 +30,9 @@ function isTable(lines: Line[], { slots, form }: Plan): boolean {
     );
   const isGame = lines.map((line) => holdsTeams(line) && filledIn(line).length > 1);
   const games = lines.filter((_, index) => isGame[index]);
+  const isWholeCard = (cell: Facts): boolean =>
+    isDated(cell) && countOf(cell.phrases, ({ kind }) => kind === "name") > 1;
+  if (shareOf(games, (line) => line.some(isWholeCard)) > 0.5) return false;
   const among = lines.slice(isGame.indexOf(true), isGame.lastIndexOf(true) + 2);
   const others = countOf(among, (line) => !isHeading(line)) - games.length;
   return others < 0.6 * games.length && countOf(games, (line) => line.some(isDated)) >= 0.3 * games.length;
@@ -40,7 +46,10 @@ export async function readTable(
 ): Promise<Entry[] | null> {
   const draft = planOf(written, header);
   if (!draft) return null;
-  const lines = written.map((line) => realigned(line, draft));
+  const lines = withRowPairsJoined(
+    written.map((line) => realigned(line, draft)),
+    draft,
+  );
   const plan = lines.some((line, index) => line !== written[index]) ? planOf(lines, header) : draft;
   if (!plan || !(header || isTable(lines, plan))) return null;
 

@@ -33,7 +33,11 @@ export function pairingIn(line: Line, columns: number[], plan: Plan): Pairing | 
   }
   if (!first || second) return { kind: "game", sides: cells.map(nameIn), basis: plan.basis, cells };
   const pairing = { ...pairingInCell(first, plan), cells };
-  const owner = plan.isByTeam && pairing.sides.length === 1 ? plan.headers[columns[0] ?? 0] : undefined;
+  const rowTitle =
+    plan.slots.length > 1 && first.matchup && soleKindOf(cellAt(line, 0)) === "name"
+      ? line[0]?.text
+      : undefined;
+  const owner = pairing.sides.length === 1 && (plan.isByTeam ? plan.headers[columns[0] ?? 0] : rowTitle);
   return owner
     ? { ...pairing, sides: [isPlaceholder(owner) ? `${owner} team` : owner, ...pairing.sides] }
     : pairing;

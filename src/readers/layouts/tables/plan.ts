@@ -1,7 +1,7 @@
 import { type Line, oneLine } from "../../cells/facts";
 import { bestOf, commonest, shareOf } from "../../counting";
 import { type Role, saysUtc } from "../headers";
-import { isDated, type Profile, profilesOf, sampleOf } from "../profiles";
+import { isDated, overlapOf, type Profile, profilesOf, sampleOf } from "../profiles";
 import { type TeamColumns, teamColumnsOf } from "./teamColumns";
 
 /** What each column of a table is for, by its index. */
@@ -20,8 +20,8 @@ export type Plan = TeamColumns &
     others: Map<number, string>;
     /** The width of a whole row. */
     width: number;
-    /** Its matchups share their cells with their venues. */
-    hasVenuesInSlots: boolean;
+    /** Its venues share their cells with its matchups or times. */
+    hasVenuesInCells: boolean;
     /** Its stamps end in Z, but it prints the same clock time beside them. */
     hasLocalStamps: boolean;
     /** The share of rows that fill each in. A table that leaves many blank means "as above". */
@@ -130,8 +130,12 @@ export function planOf(lines: Line[], header: Line | null): Plan | null {
     shareOf(sample, (line) => clocks.slice(0, 2).every(({ at }) => line[at]?.times.length)) > 0.5;
   const end = withRole("end") ?? (isEnd ? clocks[1] : undefined);
   const times = clocks.filter((column) => column !== end);
+  const namesTeams = ({ vocabulary }: Profile): boolean =>
+    [...taken].some((at) => overlapOf(vocabulary, columns[at]?.vocabulary ?? new Set()) > 0.5);
   const venues = venueColumnsOf(
-    free.filter((column) => column !== date),
+    free.filter(
+      (column) => column !== date && (column.role === "venue" || column.places >= 0.4 || !namesTeams(column)),
+    ),
     header !== null,
   );
   const points = pointsColumnsOf(columns, teams.slots);
@@ -174,10 +178,10 @@ export function planOf(lines: Line[], header: Line | null): Plan | null {
         .map((column) => [column.at, oneLine(column.header)]),
     ),
     width: commonest(sample.filter((line) => date && line[date.at]?.date).map((line) => line.length)) ?? 0,
-    hasVenuesInSlots: columns.some(
-      ({ at, cells }) =>
-        taken.has(at) &&
-        cells.some(({ matchup, phrases }) => matchup && phrases.some(({ kind }) => kind === "place")),
+    hasVenuesInCells: columns.some(({ cells }) =>
+      cells.some(
+        (cell) => (cell.matchup ?? isDated(cell)) && cell.phrases.some(({ kind }) => kind === "place"),
+      ),
     ),
     hasLocalStamps: printsStampsAgain(sample, date, columns),
     filled: {

@@ -4,7 +4,7 @@ import { DAY, utcDay } from "@/lib/time";
 
 import { BLANK, type Facts, type Line, oneLine, readCell, soleKindOf, type Status } from "../../cells/facts";
 import { kindOfPhrase, trimmed } from "../../cells/phrases";
-import { isUndecided, NUMBERED_PLACE } from "../../cells/words";
+import { isConnector, isUndecided, NUMBERED_PLACE } from "../../cells/words";
 import { type Above, monthIn } from "../above";
 import { saysUtc } from "../headers";
 import type { Plan } from "./plan";
@@ -86,7 +86,7 @@ export function venueIn(line: Line, columns: number[], { headers }: Plan): strin
   const parts: string[] = [];
   for (const at of columns.slice(0, 2)) {
     const cell = cellAt(line, at);
-    const text = trimmed(nameIn(cell).replace(/^(?:@|at )/i, ""));
+    const text = trimmed(nameIn(cell).replace(/^(?:@|at )| ?[([](?:map|directions)[)\]].*/gi, ""));
     if (
       !text ||
       isUndecided(text) ||
@@ -105,8 +105,9 @@ export function venueIn(line: Line, columns: number[], { headers }: Plan): strin
 }
 
 /** A cell's text as one name, without the lines that a page puts around it, such as a record or a link. */
-export const nameIn = cachedPer(({ text }: Facts): string => {
-  if (!text.includes("\n")) return /[\p{L}\d?]/u.test(text) ? text : "";
+export const nameIn = cachedPer(({ text, status, phrases }: Facts): string => {
+  if (status) return phrases.map((phrase) => (phrase.kind === "matchup" ? text : phrase.text)).join(" ");
+  if (!text.includes("\n")) return /[\p{L}\d?]/u.test(text) && !isConnector(text) ? text : "";
   const lines = [...new Set(text.split("\n"))];
   const kinds = lines.map(kindOfPhrase);
   const words = lines.filter((_, index) => !/label|score|number|connector|note/.test(kinds[index] ?? ""));

@@ -2,7 +2,7 @@ import { isZone } from "@/lib/time";
 
 import { BLANK, type Facts, filledIn, type Line, oneLine, soleKindOf, yearsIn } from "../../cells/facts";
 import { weekdayIn } from "../../cells/phrases";
-import { isBye, isOtherEvent, isTotal } from "../../cells/words";
+import { isBye, isOtherEvent, isTotal, NUMBERED_PLACE } from "../../cells/words";
 import { atEachStart, type Entry, newEntry, unclearParts } from "../../entry";
 import { checkLimit } from "../../limits";
 import {
@@ -120,9 +120,11 @@ function venueOf(
 ): string | null {
   const columns = columnsFor(plan.venues, plan, slot);
   const phrases = beside.flatMap((cell) => cell?.phrases ?? []);
+  const own = venueIn(line, columns, plan);
+  if (own && above.venue && NUMBERED_PLACE.exec(own)?.index === 0) return `${above.venue} ${own}`;
   return (
-    venueIn(line, columns, plan) ??
-    (phrases.find(isPlace) ?? phrases.find(({ kind }) => kind === "name" && plan.hasVenuesInSlots))?.text ??
+    own ??
+    (phrases.find(isPlace) ?? phrases.find(({ kind }) => kind === "name" && plan.hasVenuesInCells))?.text ??
     headings[slot]?.venue ??
     (columns.length === 0
       ? above.venue
@@ -177,6 +179,7 @@ function readSlot(walk: Walk, row: Row, slot: number, pairing: Pairing): Entry[]
     division: division || null,
     status: statusIn(line, plan, slot) ?? (above.day?.isHeading ? above.day.cell.status : null),
     key: key || null,
+    title: above.title,
     sheet: above.sheet,
     cells: line,
     otherColumns: plan.slots.length === 1 ? plan.others : null,

@@ -20,8 +20,11 @@ const inPairs = (columns: Profile[]): number[][] =>
 const named = (slots: number[][], basis: Entry["basis"] = "columns"): TeamColumns | null =>
   slots.length > 0 ? { slots, form: "names", basis } : null;
 
-const singles = (columns: Profile[], form: TeamColumns["form"]): TeamColumns | null =>
-  columns.length > 0 ? { slots: columns.map(({ at }) => [at]), form, basis: "columns" } : null;
+const singles = (
+  columns: Profile[],
+  form: TeamColumns["form"],
+  basis: Entry["basis"] = "columns",
+): TeamColumns | null => (columns.length > 0 ? { slots: columns.map(({ at }) => [at]), form, basis } : null);
 
 function byHeaders(columns: Profile[]): TeamColumns | null {
   const headed = columns.filter(({ role }) => role === "team" || role === "ownTeam" || role === "opponent");
@@ -39,6 +42,7 @@ function byHeaders(columns: Profile[]): TeamColumns | null {
   return singles(
     having("opponent").filter(({ header }) => header === opponent.header),
     opponent.matchups >= 0.6 ? "matchups" : "names",
+    "opponents",
   );
 }
 
