@@ -1,3 +1,5 @@
+import { PlayerError } from "@/lib/errors";
+
 export type Box = { left: number; top: number; right: number; bottom: number };
 
 /** A run of text. Its box runs from the top of its capitals to its baseline, whatever letters it has. */
@@ -22,6 +24,15 @@ export type Page = {
   /** Where a picture's view of a longer page ends. Absent for a PDF's own text. */
   view?: { top: number; bottom: number };
 };
+
+const MOST_PIECES = 5_000;
+
+/** Keeps a photo of gravel, or a page of specks, from being read for minutes. */
+export function checkPieces(count: number): void {
+  if (count > MOST_PIECES) {
+    throw new PlayerError(`A page is over the limit of ${MOST_PIECES.toLocaleString("en-US")} pieces of text. Crop it to the schedule.`);
+  }
+}
 
 /** The height of a capital, as a share of the font size. */
 export const CAP_HEIGHT = 0.72;

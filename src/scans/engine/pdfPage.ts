@@ -2,7 +2,7 @@ import { OPS, type PageViewport, type PDFPageProxy, Util } from "pdfjs-dist/lega
 
 import { groupBy } from "@/lib/lists";
 
-import { around, type Box, CAP_HEIGHT, heightOf, type Page, type Piece, widthOf } from "../page";
+import { around, type Box, CAP_HEIGHT, checkPieces, heightOf, type Page, type Piece, widthOf } from "../page";
 
 type Matrix = [number, number, number, number, number, number];
 type Run = { str: string; transform: number[]; width: number; fontName: string };
@@ -83,6 +83,7 @@ export async function textOf(page: PDFPageProxy): Promise<Page | null> {
   const runs = items.flatMap((item) => ("str" in item && item.str.trim() ? [item] : []));
   const viewport = page.getViewport({ scale: 1, rotation: rotationOf(runs) });
   const pieces = runs.flatMap((run) => piecesOf(run, viewport));
+  checkPieces(pieces.length);
   const { rules, pictured, curves, hidesText } = await drawingOf(page, viewport);
 
   const count = (pattern: RegExp): number => pieces.filter(({ text }) => pattern.test(text)).length;

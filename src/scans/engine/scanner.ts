@@ -31,7 +31,7 @@ export function createScanner(platform: Platform): Scanner {
       step(0);
       const sheet = await load(index);
       const page =
-        "pieces" in sheet ? sheet : readPicture(sheet, await (recognizer ??= loadRecognizer(platform)), step);
+        "pieces" in sheet ? sheet : readPicture(sheet, await (recognizer ??= loadRecognizer(platform.loadFile)), step);
       grids.push(gridOf(page));
     }
     return grids;
@@ -49,7 +49,7 @@ export function createScanner(platform: Platform): Scanner {
       const { pageCount, load, close } = await openPdf(bytes, platform);
       try {
         if (pageCount > LIMITS.pages) {
-          throw new PlayerError(`This PDF has ${pageCount} pages, and the limit is ${LIMITS.pages} pages.`);
+          throw new PlayerError(`This PDF is over the limit of ${LIMITS.pages} pages.`);
         }
         return await readAll({ noun: "page", count: pageCount, load }, watch);
       } finally {

@@ -16,7 +16,7 @@ function portableGraymap({ width, height, data }: Gray): Uint8Array {
   return file;
 }
 
-export async function loadRecognizer({ loadFile }: Platform): Promise<Recognizer> {
+export async function loadRecognizer(loadFile: Platform["loadFile"]): Promise<Recognizer> {
   const packed = new Blob([await loadFile("eng.traineddata.gz")]).stream();
   const [model, { FS, TessBaseAPI }] = await Promise.all([
     new Response(packed.pipeThrough(new DecompressionStream("gzip"))).arrayBuffer(),

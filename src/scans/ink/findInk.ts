@@ -1,4 +1,4 @@
-import { heightOf, quantile, widthOf } from "../page";
+import { checkPieces, heightOf, quantile, widthOf } from "../page";
 import { type Blob, blobsOf } from "./blobs";
 import { type Edges, edgesOf, outlinesOf } from "./edges";
 import { type Gray, scaled } from "./gray";
@@ -55,5 +55,6 @@ export function findInk(picture: Gray): Ink {
   const { gray, letterHeight } = seen;
   const { drawing, marks } = separate(seen);
   const strips = stripsOf(marks, drawing.mask, letterHeight);
+  checkPieces(strips.length);
   return { gray, strips, drawing, letterHeight };
 }

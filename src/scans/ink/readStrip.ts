@@ -52,7 +52,7 @@ function attempt(
   const score = Math.min(...(spelt.length > 0 ? spelt : words).map((word) => word.score));
   const spare = proof.shapes - found.reduce((sum, word) => sum + word.text.length, 0);
   const lostAFigure = spare > 0 && /\d|\bI+$/.test(text);
-  return [{ text, spare, score: looksMisread(text) ? score / 2 : lostAFigure ? 0.7 * score : score }];
+  return [{ text, spare, score: lostAFigure || looksMisread(text) ? score / 2 : score }];
 }
 
 function isSure(best: Attempt, agreeing: number, dissenting: readonly Attempt[]): boolean {

@@ -23,7 +23,7 @@ const MISREADINGS = [
   // Letters among figures and figures among letters: 1O:3O, 0tters.
   /\p{Ll}\d\p{Ll}|\d[OoIl]+[\d:]|[\d:][OoIl]+\b|\b[01](?!st|am|pm)\p{Ll}{2}/u,
   // A time that lost its colon, and a date whose slash became a figure.
-  /\d{3} ?[ap]\.?m\b|\d{3}:|:\d{3}|\b\d{3}\/|\/(\d{3}|\d{5,})\b/i,
+  /\d{3} ?[ap]\.?m\b|\b\d{3}:|:\d{3}|\b\d{3}\/|\/(\d{3}|\d{5,})\b/i,
 ];
 
 export const looksMisread = (text: string): boolean => MISREADINGS.some((pattern) => pattern.test(text));

@@ -15,7 +15,7 @@ import {
 export type Line = Box & { phrases: Piece[] };
 
 /** Gaps in ems: the narrowest that is a space, the widest that can only be one, and the widest that may be one. */
-const [LETTER_GAP, WORD_GAP, WIDEST_SPACE] = [0.12, 0.36, 1];
+const [LETTER_GAP, WORD_GAP, WIDEST_SPACE] = [0.12, 0.36, 0.9];
 
 /** Two pieces as one, which is as doubtful as the more doubtful of them. */
 export function joined(first: Piece, between: string, second: Piece): Piece {
