@@ -30,7 +30,9 @@ const MOST_PIECES = 5_000;
 /** Keeps a photo of gravel, or a page of specks, from being read for minutes. */
 export function checkPieces(count: number): void {
   if (count > MOST_PIECES) {
-    throw new PlayerError(`A page is over the limit of ${MOST_PIECES.toLocaleString("en-US")} pieces of text. Crop it to the schedule.`);
+    throw new PlayerError(
+      `A page is over the limit of ${MOST_PIECES.toLocaleString("en-US")} pieces of text. Crop it to the schedule.`,
+    );
   }
 }
 

@@ -2,7 +2,15 @@ import type { Page } from "@playwright/test";
 import { format } from "date-fns";
 
 import { button, choose, expect, launchWithTeam, test, text } from "./support/app";
-import { type Fixture, LAYOUTS, leaguePage, photograph, printedPdf, scannedPdf, screenshot } from "./support/leaguePictures";
+import {
+  type Fixture,
+  LAYOUTS,
+  leaguePage,
+  photograph,
+  printedPdf,
+  scannedPdf,
+  screenshot,
+} from "./support/leaguePictures";
 import { applyButton, applyReview, editRow, reviewRows, tickOf } from "./support/review";
 import { choosePdf, choosePictures } from "./support/scans";
 import { openImport } from "./support/sources";
@@ -31,8 +39,13 @@ test.beforeEach(async ({ page }) => {
   await openImport(page);
 });
 
-test("acceptance check 3: a row with an unreadable date is flagged, and saved only after an edit", async ({ page, browser }) => {
-  const picture = await screenshot(browser, LAYOUTS["ruled table"](GAMES), { css: "tr:nth-child(3) time{filter:blur(3px)}" });
+test("acceptance check 3: a row with an unreadable date is flagged, and saved only after an edit", async ({
+  page,
+  browser,
+}) => {
+  const picture = await screenshot(browser, LAYOUTS["ruled table"](GAMES), {
+    css: "tr:nth-child(3) time{filter:blur(3px)}",
+  });
   await choosePictures(page, picture);
   await untilRead(page);
   const unreadable = reviewRows(page, /^vs Blue Herons, no date/);
@@ -62,12 +75,24 @@ for (const layout of ["ruled table", "cards"] as const) {
 
 test("overlapping screenshots give each game once", async ({ page, browser }) => {
   const [body, css] = [LAYOUTS.cards(GAMES), "h2{margin-bottom:470px} body{padding-bottom:800px}"];
-  await choosePictures(page, await screenshot(browser, body, { css }), await screenshot(browser, body, { css, scroll: 560 }));
+  await choosePictures(
+    page,
+    await screenshot(browser, body, { css }),
+    await screenshot(browser, body, { css, scroll: 560 }),
+  );
   await expectEveryGameTicked(page);
 });
 
-test("a PDF is read across a page break, by a reader that loads only then and fetches nothing", async ({ page, browser }) => {
-  const pdf = await printedPdf(browser, leaguePage(LAYOUTS["ruled table"](GAMES), { css: "table{width:340px} tr:nth-child(4){break-before:page}" }));
+test("a PDF is read across a page break, by a reader that loads only then and fetches nothing", async ({
+  page,
+  browser,
+}) => {
+  const pdf = await printedPdf(
+    browser,
+    leaguePage(LAYOUTS["ruled table"](GAMES), {
+      css: "table{width:340px} tr:nth-child(4){break-before:page}",
+    }),
+  );
   const requested: string[] = [];
   page.context().on("request", (request) => requested.push(request.url()));
   await choosePdf(page, pdf);
@@ -78,7 +103,9 @@ test("a PDF is read across a page break, by a reader that loads only then and fe
 });
 
 test("a crooked scan in a PDF is read", async ({ page, browser }) => {
-  const scan = await photograph(browser, LAYOUTS["ruled table"](GAMES), "rotate(2deg)", { css: "td,th{font-size:17px}" });
+  const scan = await photograph(browser, LAYOUTS["ruled table"](GAMES), "rotate(2deg)", {
+    css: "td,th{font-size:17px}",
+  });
   await choosePdf(page, await scannedPdf(browser, [scan]));
   await expectEveryGameTicked(page);
 });
@@ -94,7 +121,10 @@ test("a long read shows its progress, and Cancel ends it", async ({ page, browse
   await expect.poll(() => page.workers().length).toBe(workers);
 });
 
-test("a PDF that is too long or damaged, and a picture that is too large, are refused by name", async ({ page, browser }) => {
+test("a PDF that is too long or damaged, and a picture that is too large, are refused by name", async ({
+  page,
+  browser,
+}) => {
   const long = await printedPdf(browser, `<p style="break-before:page">Week</p>`.repeat(51));
   await choosePdf(page, long);
   await expect(text(page, /limit of 50 pages/)).toBeVisible();

@@ -5,7 +5,13 @@ import { DOUBTED } from "../page";
 
 /** Reads ink of this many shapes with an engine that gives these answers in turn. */
 function read(shapes: number, answers: [string, number][], mayStartWithIcon = false) {
-  const proof = { gray: blank(60, 20), box: { left: 0, top: 0, right: 60, bottom: 20 }, shade: 0, contrast: 255, shapes };
+  const proof = {
+    gray: blank(60, 20),
+    box: { left: 0, top: 0, right: 60, bottom: 20 },
+    shade: 0,
+    contrast: 255,
+    shapes,
+  };
   let looks = 0;
   const { text, confidence } = readStrip(proof, mayStartWithIcon, () => {
     const [answer, score] = answers[looks++ % answers.length];
@@ -19,12 +25,23 @@ test("a clear reading that accounts for every shape needs one look", () => {
 });
 
 test("a reading that lost a figure gives way to one that did not, however sure the engine was", () => {
-  expect(read(5, [["Jan 1", 96], ["Jan 11", 93], ["Jan 11", 90]])).toMatchObject({ text: "Jan 11", sure: true });
+  expect(
+    read(5, [
+      ["Jan 1", 96],
+      ["Jan 11", 93],
+      ["Jan 11", 90],
+    ]),
+  ).toMatchObject({ text: "Jan 11", sure: true });
   expect(read(5, [["Jan 1", 96]])).toMatchObject({ sure: false });
 });
 
 test("readings that keep disagreeing are doubted", () => {
-  expect(read(4, [["Jan 13", 90], ["Jan 18", 90]])).toMatchObject({ sure: false });
+  expect(
+    read(4, [
+      ["Jan 13", 90],
+      ["Jan 18", 90],
+    ]),
+  ).toMatchObject({ sure: false });
 });
 
 test("an icon before the text is left out, and an at sign is not", () => {
@@ -42,12 +59,14 @@ test.each([
   ["Los Llamas U12", "Los Llamas U12"],
 ])("%s is read as %s", (slip, right) => expect(mended(slip)).toBe(right));
 
-test.each(["1110 PM", "9115 AM", "115/27", "1O:30", "0tters", "Rink |", "Riverside Uni..."])("%s looks misread", (text) =>
-  expect(looksMisread(text)).toBe(true),
+test.each(["1110 PM", "9115 AM", "115/27", "1O:30", "0tters", "Rink |", "Riverside Uni..."])(
+  "%s looks misread",
+  (text) => expect(looksMisread(text)).toBe(true),
 );
 
-test.each(["11:10pm", "1/15/2027", "1st Round", "49ers", "P22 South", "Jan 13, 2027: Otters"])("%s looks right", (text) =>
-  expect(looksMisread(text)).toBe(false),
+test.each(["11:10pm", "1/15/2027", "1st Round", "49ers", "P22 South", "Jan 13, 2027: Otters"])(
+  "%s looks right",
+  (text) => expect(looksMisread(text)).toBe(false),
 );
 
 test("a rare spelling of a common name is odd, and sister teams are not", () => {

@@ -21,7 +21,10 @@ const TABLE = [
 let recognize: Recognizer;
 
 beforeAll(async () => {
-  GlobalFonts.registerFromPath(require.resolve("@expo-google-fonts/open-sans/400Regular/OpenSans_400Regular.ttf"), "League");
+  GlobalFonts.registerFromPath(
+    require.resolve("@expo-google-fonts/open-sans/400Regular/OpenSans_400Regular.ttf"),
+    "League",
+  );
   recognize = await loadRecognizer((name) => readFile(require.resolve(FILES[name])));
 });
 
@@ -66,7 +69,12 @@ test.each<[string, Style]>([
 test("a page on its side is turned upright", () => expect(read(turned(table()))).toEqual(TABLE));
 
 test("a blurred date is a doubted cell, not a gap", () => {
-  expect(read(table({ blurred: "Jan 20" }))).toEqual([TABLE[0], TABLE[1], ["doubted", ...TABLE[2].slice(1)], TABLE[3]]);
+  expect(read(table({ blurred: "Jan 20" }))).toEqual([
+    TABLE[0],
+    TABLE[1],
+    ["doubted", ...TABLE[2].slice(1)],
+    TABLE[3],
+  ]);
 });
 
 test("pictures of any size with only shapes in them hold no dates or times", () => {

@@ -31,7 +31,9 @@ export function createScanner(platform: Platform): Scanner {
       step(0);
       const sheet = await load(index);
       const page =
-        "pieces" in sheet ? sheet : readPicture(sheet, await (recognizer ??= loadRecognizer(platform.loadFile)), step);
+        "pieces" in sheet
+          ? sheet
+          : readPicture(sheet, await (recognizer ??= loadRecognizer(platform.loadFile)), step);
       grids.push(gridOf(page));
     }
     return grids;

@@ -1,3 +1,4 @@
+import { toBase64 } from "@exodus/bytes/base64.js";
 import loadTesseract from "tesseract.js-core/tesseract-core-simd-lstm";
 
 import type { Gray } from "../ink/gray";
@@ -7,6 +8,7 @@ import type { Platform } from "./platform";
 const LSTM_ONLY = 1;
 const SINGLE_LINE = 7;
 const RAW_LINE = 13;
+const MOST_REMEMBERED = 500;
 
 function portableGraymap({ width, height, data }: Gray): Uint8Array {
   const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
@@ -28,8 +30,8 @@ export async function loadRecognizer(loadFile: Platform["loadFile"]): Promise<Re
   api.SetVariable("tessedit_do_invert", "0");
   api.SetVariable("user_defined_dpi", "300");
 
-  return (line, raw) => {
-    FS.writeFile("/input", portableGraymap(line));
+  function recognize(file: Uint8Array, raw: boolean): ReturnType<Recognizer> {
+    FS.writeFile("/input", file);
     api.SetPageSegMode(raw ? RAW_LINE : SINGLE_LINE);
     api.SetImageFile(1, 0);
     api.Recognize(null);
@@ -38,5 +40,16 @@ export async function loadRecognizer(loadFile: Platform["loadFile"]): Promise<Re
       .split("\n")
       .map((row) => row.split("\t").slice(10))
       .flatMap(([score, text]) => (text?.trim() ? [{ text: text.trim(), score: Number(score) }] : []));
+  }
+
+  // A screenshot repeats its team names, times and icons to the pixel.
+  const remembered = new Map<string, ReturnType<Recognizer>>();
+  return (line, raw) => {
+    const file = portableGraymap(line);
+    const key = `${raw} ${toBase64(file)}`;
+    const words = remembered.get(key) ?? recognize(file, raw);
+    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+    remembered.set(key, words);
+    return words;
   };
 }

@@ -15,6 +15,9 @@ export type Proof = {
   shapes: number;
 };
 
+/** A pixel of a proof that is darker than this is ink. */
+const INKED = 165;
+
 /** The lightness behind each column of a box, from the pixels just above and below it. */
 function groundOf({ width, height, data }: Gray, drawn: Gray, box: Box): number[] {
   const reach = 2 * heightOf(box);
@@ -69,10 +72,24 @@ function withUnderline({ width, data }: Gray, box: Box): Box {
   return { ...box, bottom };
 }
 
+/** The box without its blank rows, or an underline too short to have been taken for a rule. */
+function trimmed({ left, top, right, bottom }: Box, { width, height, data }: Gray): Box {
+  const rows = Array.from({ length: height }, (_, y) => y).filter((y) => {
+    const inked = data.subarray(y * width, (y + 1) * width).filter((level) => level < INKED).length;
+    return inked > 0 && !(inked > 0.93 * (width - 2) && y > 0.75 * height && width > 1.5 * height);
+  });
+  return {
+    left,
+    right,
+    top: top + (rows[0] ?? 0),
+    bottom: rows.length > 0 ? top + rows.at(-1)! + 1 : bottom,
+  };
+}
+
 /** The dot of an i and the halves of a colon lie over one another, and count once. */
 function countShapes(gray: Gray): number {
   const sheet = onMargin(gray, 1);
-  const blobs = blobsOf({ ...sheet, data: sheet.data.map((level) => (level < 165 ? 1 : 0)) })
+  const blobs = blobsOf({ ...sheet, data: sheet.data.map((level) => (level < INKED ? 1 : 0)) })
     .filter((blob) => blob.pixels.length > 2)
     .sort((a, b) => a.left - b.left);
   const isOver = (a: Box, b: Box): boolean =>
@@ -99,22 +116,19 @@ export function proofOf(found: Ink, strip: Box): Proof {
   const strongest = quantile(peaks, 0.95);
 
   const gray = blank(width, height);
-  let [top, bottom] = [height, 0];
+
   for (let x = 0; x < width; x++) {
     // A gray word beside a black one gets full contrast too.
     const full = Math.max(1, 0.4 * strongest, ...peaks.subarray(Math.max(0, x - height), x + height));
     for (let y = 0; y < height; y++) {
       const cover = ink[y * width + x]! / full;
       gray.data[y * width + x] = 255 * (1 - (cover - 0.08) / 0.87);
-      if (cover < 0.4) continue;
-      top = Math.min(top, y);
-      bottom = Math.max(bottom, y + 1);
     }
   }
-  const inked = top < bottom ? { top: box.top + top, bottom: box.top + bottom } : box;
+
   return {
     gray,
-    box: { left: box.left, right: box.right, top: inked.top, bottom: inked.bottom },
+    box: trimmed(box, gray),
     shade: median(ground) + sign * strongest,
     contrast: strongest,
     shapes: countShapes(gray),

@@ -81,7 +81,11 @@ export function readStrip(
     best = agreeing.sort((a, b) => worth(b) - worth(a))[0] ?? best;
     if (isSure(best, agreeing.length, others.flat()))
       return { text: best.text, confidence: Math.max(0.75, best.score / 100) };
-    if (index > 0 && best.score < 25) break;
+    if (
+      index > 0 &&
+      (best.score < 25 || (proof.shapes <= 2 && !attempts.some(({ text }) => /[\p{L}\d@]/u.test(text))))
+    )
+      break;
   }
   return { text: best.text, confidence: (DOUBTED * best.score) / 100 };
 }

@@ -14,8 +14,10 @@ import {
 /** Phrases that sit side by side, from left to right. A phrase is words with ordinary spaces between them. */
 export type Line = Box & { phrases: Piece[] };
 
-/** Gaps in ems: the narrowest that is a space, the widest that can only be one, and the widest that may be one. */
-const [LETTER_GAP, WORD_GAP, WIDEST_SPACE] = [0.12, 0.36, 0.9];
+/** Gaps in ems: the narrowest that is a space, and the widest that can only be one. */
+const [LETTER_GAP, WORD_GAP] = [0.12, 0.36];
+/** The widest gap that may be a space, in ordinary type and in a typewriter's. */
+const [WIDEST_SPACE, WIDEST_TYPED_SPACE] = [0.66, 1];
 
 /** Two pieces as one, which is as doubtful as the more doubtful of them. */
 export function joined(first: Piece, between: string, second: Piece): Piece {
@@ -65,14 +67,14 @@ function joinAlong(
 }
 
 /** Whether the lines nearby have two separate cells where these two pieces are. */
-function straddleGutter(a: Piece, b: Piece, nearby: readonly Piece[][]): boolean {
+function straddleGutter(a: Piece, b: Piece, nearby: readonly Piece[][], widestSpace: number): boolean {
   const x = (a.right + b.left) / 2;
   let lead = 0;
   for (const line of nearby) {
     const next = line.findIndex((piece) => piece.right > x);
     const [before, after] = [line[next - 1], line[next]];
     if (after && after.left < x) lead--;
-    else if (after && (!before || gapBetween(before, after) > WIDEST_SPACE)) {
+    else if (after && (!before || gapBetween(before, after) > widestSpace)) {
       if (before && overlapX(before, a) > 0 && overlapX(after, b) > 0) lead++;
       else if (Math.abs(after.left - b.left) < emOf(b) / 6) lead += 0.5;
     }
@@ -86,12 +88,17 @@ export function linesOf({ pieces, rules }: Page): Line[] {
   const tight = rough.map((line, index) =>
     joinAlong(line, walls[index]!, (a, b) => Math.abs(gapBetween(a, b)) < WORD_GAP),
   );
+  const isTyped = tight.flat().filter(({ text }) => text.includes(" ")).length < tight.flat().length / 12;
+  const widestSpace = isTyped ? WIDEST_TYPED_SPACE : WIDEST_SPACE;
   return tight.map((line, index) => {
     const nearby = tight.slice(Math.max(0, index - 20), index + 20);
     const phrases = joinAlong(line, walls[index]!, (a, b) => {
       const isSameSize = Math.max(emOf(a), emOf(b)) < 1.5 * Math.min(emOf(a), emOf(b));
       return (
-        isSameSize && b.left > a.right && gapBetween(a, b) <= WIDEST_SPACE && !straddleGutter(a, b, nearby)
+        isSameSize &&
+        b.left > a.right &&
+        gapBetween(a, b) <= widestSpace &&
+        !straddleGutter(a, b, nearby, widestSpace)
       );
     });
     return { ...around(phrases), phrases };

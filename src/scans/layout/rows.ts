@@ -111,7 +111,7 @@ function rowsIn(run: Run, gaps: readonly Gap[], sheet: Sheet): Run[] {
 
 /** Whether a line of the row could lie just out of the picture's view, with no rule to show that the row has ended. */
 function isAtEdge(cells: readonly Piece[], em: number, { view, rules }: Sheet): boolean {
-  if (!view) return false;
+  if (!view || cells.length < 2) return false;
   const row = around(cells);
   const isOpen = (top: number, bottom: number): boolean =>
     bottom - top < em &&
