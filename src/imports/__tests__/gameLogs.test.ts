@@ -50,6 +50,11 @@ describe("which column is which", () => {
     expect((await reading(sheetOf("PA|AB", "5|4"), "baseball")).labels).toEqual({ AB: "At-bats" });
   });
 
+  it("takes a goalie's GA beside GF as both a stat and their score", async () => {
+    const { logs } = await reading(sheetOf("GF|GA|SV|SA", "5|3|27|30"));
+    expect(logs[0]).toMatchObject({ result: "W", theirScore: 3, stats: { goalsAgainst: 3 } });
+  });
+
   it("leaves out a running total, whichever way the rows run", async () => {
     const lines = ["1|1", "3|2", "3|0", "4|1", "6|2", "7|1", "8|1"];
     for (const ordered of [lines, [...lines].reverse()])

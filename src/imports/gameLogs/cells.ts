@@ -61,7 +61,7 @@ function finished({ forfeit, scoresInOneCell, ...log }: Building): ImportedLog {
 
 /** The log in a row's cells. Blanks stay unknown, and a row with nothing else has no log. */
 export function readLog(
-  { role, meanings }: LogPlan,
+  { role, meanings, alsoTheirScore }: LogPlan,
   cells: Readonly<Record<string, string>> = {},
 ): LogReading {
   const filled = Object.entries(cells).filter(([header, cell]) => meanings.has(header) && !isBlank(cell));
@@ -78,5 +78,7 @@ export function readLog(
         reason: `Couldn't read “${cell.slice(0, 40)}” under ${header}, so it stays unknown.`,
       });
   }
+  const against = filled.find(([header]) => header === alsoTheirScore);
+  if (against && log.ourScore !== null && log.theirScore === null) take(log, "theirScore", ...against);
   return { log: doubts.length < filled.length ? finished(log) : null, doubts };
 }

@@ -31,7 +31,12 @@ export type Meaning = LogPart | Stat;
 export type Column = { header: string; cells: string[] };
 
 /** Which column is which stat or result. A column that is not in `meanings` is left out. */
-export type LogPlan = { role: Role; meanings: ReadonlyMap<string, Meaning> };
+export type LogPlan = {
+  role: Role;
+  meanings: ReadonlyMap<string, Meaning>;
+  /** A goalie's GA beside GF is both their own stat and the other team's score. */
+  alsoTheirScore?: string;
+};
 
 const COUNT = { type: "count" } as const;
 const SAT_OUT = /^\s*(dnp|did not (play|dress)|didn['’]?t play|inactive|absent|injured|scratch(ed)?)\b/i;
@@ -141,7 +146,7 @@ export function planFor(sport: Sport, role: Role, columns: readonly Column[]): L
   const results = free.has("ourScore") || free.has("theirScore") ? columns.filter(holdsResults) : [];
   if (results[0] && !results.some(({ header }) => meanings.has(header)))
     meanings.set(results[0].header, "outcome");
-  return { role, meanings };
+  return { role, meanings, alsoTheirScore: free.has("theirScore") ? theirs?.header : undefined };
 }
 
 /** A pitcher's sheet also has at-bats and doubles, so a role's main stats count for more than how many columns fit. */
@@ -170,7 +175,8 @@ export function withMeaning(plan: LogPlan, header: string, meaning: Meaning | nu
   const others = [...plan.meanings].filter(
     ([name, held]) => name !== header && (held !== meaning || isShared(held)),
   );
-  return { ...plan, meanings: new Map(meaning ? [...others, [header, meaning]] : others) };
+  const alsoTheirScore = header === plan.alsoTheirScore ? undefined : plan.alsoTheirScore;
+  return { ...plan, alsoTheirScore, meanings: new Map(meaning ? [...others, [header, meaning]] : others) };
 }
 
 /** A league's scores don't say whether the player was there. Their own stats do. */
