@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Button, Checkbox, Icon, Text, Touchable } from "@/components/ui";
+import { Button, Checkbox, Icon, Text } from "@/components/ui";
 import { useFormats } from "@/lib/hooks";
 import type { Tables, Team } from "@/records";
 
@@ -56,13 +56,6 @@ export function ReviewLine({ row, tables, team, caution, ticked, actions, onEdit
   const entry = row.kind === "added" || row.kind === "changed" ? row.entry : null;
   const flagged = entry !== null && row.doubts.length > 0;
   const confidence = entry && (flagged ? "Low" : "High");
-  const face = <RowFace {...text} confidence={confidence} />;
-  const spoken = [
-    text.facts,
-    ...text.changes.map(({ before, after }) => `${before} becomes ${after}`),
-    text.log,
-    text.hint,
-  ];
 
   return (
     <View role="group" aria-label={text.name} className={flagged ? "bg-gold-tint" : "bg-card"}>
@@ -78,17 +71,7 @@ export function ReviewLine({ row, tables, team, caution, ticked, actions, onEdit
             onChange={(value) => (entry && !row.tickable ? onEdit(entry) : actions.tick([row], value))}
           />
         )}
-        {entry ? (
-          <Touchable
-            label={[`Edit ${text.title}`, ...spoken, `${confidence} confidence`].filter(Boolean).join(", ")}
-            onPress={() => onEdit(entry)}
-            className="flex-1"
-          >
-            {face}
-          </Touchable>
-        ) : (
-          <View className="flex-1">{face}</View>
-        )}
+        <RowFace {...text} confidence={confidence} onEdit={entry && (() => onEdit(entry))} />
       </View>
       {(flagged || caution || row.move) && (
         <View className={clsx("gap-2 px-4 pb-3", !row.move && "-mt-1")}>

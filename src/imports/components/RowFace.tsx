@@ -1,22 +1,23 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { DateStamp, Icon, Pill, Text } from "@/components/ui";
+import { DateStamp, Icon, Pill, Text, Touchable } from "@/components/ui";
 import { useFormats, useToday } from "@/lib/hooks";
 import { partsOf } from "@/lib/time";
 
 import type { RowText } from "../wording";
 
-type Props = RowText & { confidence: "High" | "Low" | null };
+type Props = RowText & { confidence: "High" | "Low" | null; onEdit: (() => void) | null };
 
-export function RowFace({ day, title, facts, changes, log, hint, confidence }: Props): ReactElement {
+export function RowFace({ day, title, facts, changes, log, hint, confidence, onEdit }: Props): ReactElement {
   const formats = useFormats();
   const thisYear = partsOf(useToday()).year;
   const { year = thisYear, date = "?" } = day ? partsOf(day) : {};
-  return (
+  const month = day ? formats.day(day, "month") : "Date";
+  const face = (
     <View className="min-h-16 flex-row items-center gap-3 py-2.5 pr-4">
       <View className="items-center">
-        <DateStamp above={day ? formats.day(day, "month") : "Date"} date={date} />
+        <DateStamp above={month} date={date} />
         {year !== thisYear && <Text variant="caption">{year}</Text>}
       </View>
       <View className="flex-1">
@@ -56,5 +57,28 @@ export function RowFace({ day, title, facts, changes, log, hint, confidence }: P
         ) : null}
       </View>
     </View>
+  );
+  if (!onEdit) return <View className="flex-1">{face}</View>;
+
+  // In the order shown, so that voice control finds the row by its words.
+  const stamp = [month, date, year !== thisYear && year].filter(Boolean).join(" ");
+  const words = [
+    `Edit ${stamp}`,
+    title,
+    confidence,
+    ...changes.map(({ before, after }) => `${before} → ${after}`),
+    facts,
+    log,
+    hint,
+  ];
+  return (
+    <Touchable
+      label={words.filter(Boolean).join(", ")}
+      accessibilityHint={`${confidence} confidence`}
+      onPress={onEdit}
+      className="flex-1"
+    >
+      {face}
+    </Touchable>
   );
 }
