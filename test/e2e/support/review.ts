@@ -36,6 +36,6 @@ export async function reviewSheet(page: Page, lines: string[], team?: string) {
   await button(page, "Add games").click();
   await button(sheet(page), /^Import/).click();
   await choose(button(page, /^Choose a file/), { name: "schedule.csv", content: lines.join("\n") });
-  if (team) await sheet(page).getByText(team).click();
+  if (team) await sheet(page).getByText(team, { exact: true }).click();
   await page.getByRole("heading", { name: /^Review / }).waitFor();
 }
