@@ -56,7 +56,7 @@ export const formulaText = (rate: Rate, games: LoggedGames): string =>
 const hasInitials = ({ abbr }: Rate): boolean => /^[A-Z]+$/.test(abbr);
 
 /** "12 goals", ".357 AVG", "58.5% game win rate". */
-export function figurePhrase(figure: Figure): string {
+export function figurePhrase(figure: Pick<Figure, "measure" | "value">): string {
   const { measure, value } = figure;
   if (isRate(measure)) {
     const name = measure.display === "percent" ? measure.label.replace("%", "rate") : measure.label;

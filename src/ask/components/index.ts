@@ -1,1 +1,1 @@
-export const AskScreen = (): null => null;
+export { AskScreen } from "./AskScreen";

@@ -6,7 +6,7 @@ import { waitingGames } from "@/games";
 import { useMoment } from "@/lib/hooks";
 import { useTables } from "@/records/hooks";
 
-function NextStep(): ReactElement {
+export function NextStep(): ReactElement {
   const navigation = useNavigation();
   const tables = useTables();
   const { recent, older } = waitingGames(tables, useMoment().now);

@@ -1,0 +1,46 @@
+import { dayOf } from "@/games";
+import { groupBy } from "@/lib/lists";
+import { cached } from "@/lib/memo";
+import { type Formats, weekdayOf } from "@/lib/time";
+import { type Group, groupGames, type LoggedGame, type LoggedGames } from "@/stats";
+
+import type { Context, Split } from "../query";
+
+const weekdayKey = cached((day: string) => String((weekdayOf(day) + 6) % 7));
+
+type Reader = { key: (logged: LoggedGame) => string; name: (logged: LoggedGame, formats: Formats) => string };
+
+/** The splits that Stats has no screen for. */
+const READERS = {
+  sport: { key: ({ sport }) => sport.id, name: ({ sport }) => sport.name },
+  month: {
+    key: ({ game }) => dayOf(game).slice(0, 7),
+    name: ({ game }, formats) => formats.day(dayOf(game), "monthAndYear"),
+  },
+  weekday: {
+    key: ({ game }) => weekdayKey(dayOf(game)),
+    name: ({ game }, formats) => formats.day(dayOf(game), "weekdayLong"),
+  },
+  day: { key: ({ game }) => dayOf(game), name: ({ game }, formats) => formats.day(dayOf(game), "short") },
+} satisfies Partial<Record<Split, Reader>>;
+
+const isOwn = (by: Split): by is keyof typeof READERS => by in READERS;
+
+export function groupsOf(games: LoggedGames, by: Split, { tables, formats }: Context): readonly Group[] {
+  if (isOwn(by)) {
+    const reader: Reader = READERS[by];
+    // Writing a date is slow, and few of the names are ever shown.
+    return [...groupBy(games, reader.key)].map(([key, members]) => ({
+      key,
+      games: members,
+      get name(): string {
+        return reader.name(members[0] as LoggedGame, formats);
+      },
+    }));
+  }
+  const groups = groupGames(tables, games, by);
+  const teamOf = (group: Group): string | undefined => group.games[0]?.team.name;
+  return by === "season" && new Set(groups.map(teamOf)).size > 1
+    ? groups.map((group) => ({ ...group, name: `${teamOf(group)} ${group.name}` }))
+    : groups;
+}

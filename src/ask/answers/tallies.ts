@@ -1,0 +1,200 @@
+import { capitalize, listOf, plural } from "@/lib/text";
+import { DASH, rolesOf } from "@/sports";
+import {
+  countsTowards,
+  figureCaption,
+  figureOf,
+  figurePhrase,
+  figureText,
+  formulaText,
+  gameNoun,
+  isRate,
+  knownHeadlines,
+  leastIn,
+  type LoggedGames,
+  type Measure,
+  perGameText,
+  recordedText,
+  shortLabel,
+  winLossNote,
+  winLossOf,
+  winLossText,
+  winRateText,
+} from "@/stats";
+
+import type { Narrowed } from "../filters";
+import { isTeamStat, isTotal, RECORD, statOf } from "../measures";
+import type { Context, Query, Tally } from "../query";
+import {
+  type Finding,
+  gamesText,
+  gameText,
+  latestFirst,
+  lineText,
+  namesFor,
+  notRecorded,
+  within,
+} from "./answer";
+import { groupsOf } from "./groups";
+
+const HEADLINES = 6;
+const LONGEST_NAME = 16;
+
+/** A figure as a number, alone, with what it counts, and as a heading. */
+type Told = { value: number | null; text: string; phrase: string; caption: string };
+
+/** Inside a sentence: "batting average", "ERA". */
+export const nameOf = (measure: Measure): string =>
+  isRate(measure)
+    ? (measure.label.length > LONGEST_NAME ? shortLabel(measure) : measure.label).replace(
+        /^\p{Lu}(?!\p{Lu})/u,
+        (letter) => letter.toLowerCase(),
+      )
+    : measure.many;
+
+function told(measure: Measure, games: LoggedGames, perGame: boolean, { scope }: Context): Told {
+  const figure = figureOf(measure, games);
+  if (measure === RECORD) {
+    const text = winLossText(winLossOf(games)) ?? DASH;
+    return { value: figure.value, text, phrase: text, caption: "Record" };
+  }
+  if (!isRate(measure) && (perGame || measure.aggregate === "avg") && measure.type !== "bool") {
+    const [text, each] = [perGameText(figure), `${measure.many} a ${gameNoun(scope.sport)[0]}`];
+    return { value: figure.perGame, text, phrase: `${text} ${each}`, caption: capitalize(each) };
+  }
+  return {
+    value: figure.value,
+    text: figureText(figure),
+    phrase: figurePhrase(figure),
+    caption: figureCaption(figure),
+  };
+}
+
+/** A query's first figure over some games, with all of them in its phrase. */
+export function tallied(
+  { measures, perGame, filters }: Query & Tally,
+  games: LoggedGames,
+  context: Context,
+): Told {
+  const all = measures.map((measure) => told(measure, games, perGame, context));
+  const phrases = all.map(({ value, phrase }) =>
+    value !== null ? phrase : games.length > 0 ? "not recorded" : "no games",
+  );
+  if (all[0]) return { ...all[0], phrase: listOf([...new Set(phrases)]) };
+  const nouns = namesFor(
+    filters.filter(({ noun }) => noun),
+    context,
+  );
+  return {
+    value: games.length,
+    text: String(games.length),
+    phrase: plural(games.length, ...nouns),
+    caption: capitalize(nouns[1]),
+  };
+}
+
+/** The games that went into a figure. For a feat, those that had one. */
+export const gamesBehind = (
+  measure: Measure | undefined,
+  games: LoggedGames,
+): Pick<Finding, "games" | "measure"> => ({
+  measure: measure === RECORD || (measure && !isRate(measure) && measure.feat) ? undefined : measure,
+  games: latestFirst(
+    games.filter((logged) => {
+      if (!measure || isRate(measure)) return !measure || countsTowards(measure, logged);
+      return measure.feat ? leastIn(measure, logged) : leastIn(measure, logged) !== null;
+    }),
+  ),
+});
+
+/** A pitcher's wins and losses are not the team's, and either may be meant. */
+export function decisionsText(games: LoggedGames): string {
+  const pitchers = games.map(({ sport, team, log }) =>
+    rolesOf(sport, team, log.roles).find((role) => role.id === "pitcher"),
+  );
+  const pitcher = pitchers.find(Boolean);
+  const [wins, losses] = ["pitchingWins", "pitchingLosses"].map((key) => {
+    const stat = statOf(pitcher, key);
+    return (stat && figureOf(stat, games).value) ?? 0;
+  });
+  if (wins || losses)
+    return ` Those are the team's results; your own record as pitcher is ${wins}-${losses}.`;
+  return pitchers.every(Boolean)
+    ? " Those are the team's results; your own decisions as pitcher aren't recorded."
+    : "";
+}
+
+function record({ filters }: Query, games: LoggedGames, context: Context): Finding {
+  const winLoss = winLossOf(games);
+  const sports = groupsOf(games, "sport", context).filter((group) => winLossOf(group.games).decided > 0);
+  const parts =
+    sports.length > 1
+      ? sports.map(({ name, games: own }) => ({ ...told(RECORD, own, false, context), caption: name }))
+      : [];
+  const bySport =
+    parts.length > 0
+      ? `: ${listOf(parts.map(({ text, caption }) => `${text} in ${caption.toLowerCase()}`))}`
+      : "";
+  return {
+    kind: "answer",
+    sentence: `Your record${within(filters)} is ${winLossText(winLoss)}${bySport}.${decisionsText(games)}`,
+    figures: [{ ...told(RECORD, games, false, context), caption: "Won-lost-tied" }, ...parts],
+    notes: [`${gamesText(winLoss.decided, context)} recorded`, winRateText(games), winLossNote(winLoss)],
+    ...gamesBehind(RECORD, games),
+  };
+}
+
+export function figures(query: Query<"figures">, { games }: Narrowed, context: Context): Finding {
+  const { measures, perGame, filters } = query;
+  const known = measures.filter((measure) => told(measure, games, perGame, context).value !== null);
+  const missing = listOf(measures.filter((measure) => !known.includes(measure)).map(nameOf), "or");
+  const [first] = known;
+  if (!first) return notRecorded(measures[0] === RECORD ? "the result" : missing, games.length, context);
+  if (first === RECORD && measures.length === 1) return record(query, games, context);
+
+  const all = known.map((measure) => told(measure, games, perGame, context));
+  const isTeams = known.every(isTeamStat);
+  const verb =
+    known.every(isTotal) && perGame ? (isTeams ? "averages" : "average") : isTeams ? "has" : "have";
+  const claim =
+    known.length === 1 && isRate(first)
+      ? `Your ${nameOf(first)}${within(filters)} is ${all[0]?.text}`
+      : `${isTeams ? "Your team" : "You"} ${verb} ${listOf(all.map(({ phrase, caption }) => (caption === "Record" ? `a ${phrase} record` : isTeams ? phrase.replace("team ", "") : phrase)))}${within(filters)}`;
+  const recorded = known.map((measure) => recordedText(figureOf(measure, games), context.scope.sport));
+  return {
+    kind: "answer",
+    sentence: `${claim}.${missing && ` Not recorded: ${missing}.`}${known.includes(RECORD) ? decisionsText(games) : ""}`,
+    figures: all,
+    notes: [
+      ...(new Set(recorded).size === 1
+        ? recorded.slice(0, 1)
+        : known.map((measure, index) => `${shortLabel(measure)}: ${recorded[index]}`)),
+      known.length === 1 && isRate(first) && first.abbr !== "" && formulaText(first, games),
+    ],
+    ...gamesBehind(first, games),
+  };
+}
+
+export function summary({ filters }: Query<"summary">, { games }: Narrowed, context: Context): Finding {
+  const { role } = context.scope;
+  const headlines = role ? knownHeadlines(role, games, HEADLINES) : [];
+  const results = winLossText(winLossOf(games));
+  const phrases = [...headlines.map(figurePhrase), ...(results ? [`a ${results} record`] : [])];
+  if (phrases.length === 0) return notRecorded("your stats or the result", games.length, context);
+  return {
+    kind: "answer",
+    sentence:
+      games[0] && games.length === 1
+        ? `That was ${gameText(games[0], context)}.${lineText(games[0])}`
+        : `You have ${listOf(phrases)}${within(filters)}.`,
+    figures: headlines.map((figure) => ({ text: figureText(figure), caption: figureCaption(figure) })),
+    notes: [
+      gamesText(games.length, context),
+      ...headlines.map(
+        (figure) =>
+          figure.recorded < games.length && `${shortLabel(figure.measure)}: ${figure.recorded} recorded`,
+      ),
+    ],
+    games: latestFirst(games),
+  };
+}

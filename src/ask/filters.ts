@@ -1,0 +1,216 @@
+import { dayOf, numberInDay, RESULTS, wallTimeOf } from "@/games";
+import { groupBy } from "@/lib/lists";
+import { cached } from "@/lib/memo";
+import { listOf } from "@/lib/text";
+import { type TimeOfDay, weekdayOf } from "@/lib/time";
+import { statPhrase } from "@/sports";
+import {
+  figurePhrase,
+  isRate,
+  leastIn,
+  type LoggedGame,
+  type LoggedGames,
+  type Measure,
+  type StreakTest,
+  valueIn,
+} from "@/stats";
+
+import { type Context, type Filter, OUTCOMES } from "./query";
+
+export const isOutcome = ({ kind }: Filter): boolean => OUTCOMES.some((outcome) => outcome === kind);
+
+/** One test that gives `decisive` settles it. Failing that, one unknown leaves it unknown. */
+const combined =
+  (filters: readonly Filter[], decisive: boolean): StreakTest =>
+  (logged) => {
+    let verdict: boolean | null = !decisive;
+    for (const { test } of filters) {
+      const holds = test(logged);
+      if (holds === decisive) return decisive;
+      if (holds === null) verdict = null;
+    }
+    return verdict;
+  };
+
+/** "vs Otters or Hawks", "with 3+ hits and 2+ RBI". */
+export function joined(filters: readonly Filter[], word: "and" | "or"): Filter {
+  const [first] = filters as [Filter];
+  if (filters.length === 1) return first;
+  const lead = `${first.label.split(" ")[0]} `;
+  const labels = filters.map(({ label }, index) =>
+    index > 0 && label.startsWith(lead) ? label.slice(lead.length) : label,
+  );
+  return { kind: first.kind, label: listOf(labels, word), test: combined(filters, word === "or") };
+}
+
+function oppositeLabel({ label, noun, kind }: Filter): string {
+  if (noun) return `without a ${noun[0]}`;
+  if (label.startsWith("with 1+ ") && !label.includes(" and "))
+    return `with no ${label.slice(5).replace(/\b1\+ /g, "")}`;
+  if (label.startsWith("with ") && !label.startsWith("with no ")) return label.replace("with", "without");
+  return kind === "opponent" ? label.replace("vs", "vs everyone but") : `not ${label}`;
+}
+
+export const opposite = (filter: Filter): Filter => ({
+  kind: filter.kind,
+  label: oppositeLabel(filter),
+  negated: !filter.negated,
+  test: (logged) => {
+    const holds = filter.test(logged);
+    return holds === null ? null : !holds;
+  },
+});
+
+const result = (letter: string, ...noun: [string, string]): Filter => ({
+  kind: "result",
+  label: `in ${noun[1]}`,
+  noun,
+  test: ({ log }) => log.result && RESULTS[log.result].letter === letter,
+});
+
+export const WON = result("W", "win", "wins");
+export const LOST = result("L", "loss", "losses");
+export const TIED = result("T", "tie", "ties");
+
+export const isResult = (filter: Filter): boolean => filter === WON || filter === LOST || filter === TIED;
+
+export const FORFEITED: Filter = {
+  kind: "decider",
+  label: "by forfeit",
+  test: ({ log }) => log.result && log.result.startsWith("forfeit"),
+};
+
+const BOUNDS = {
+  atLeast: { words: "at least", holds: (gap) => gap >= 0 },
+  over: { words: "more than", holds: (gap) => gap > 0 },
+  atMost: { words: "at most", holds: (gap) => gap <= 0 },
+  under: { words: "under", holds: (gap) => gap < 0 },
+  exactly: { words: "exactly", holds: (gap) => gap === 0 },
+} satisfies Record<string, { words: string; holds: (gap: number) => boolean }>;
+
+export type Bound = keyof typeof BOUNDS;
+
+export const boundText = (bound: Bound, amount: string): string =>
+  bound === "atLeast" && /^\d+( |$)/.test(amount)
+    ? amount.replace(/^\d+/, "$&+")
+    : `${BOUNDS[bound].words} ${amount}`;
+
+/** A total with a blank part is still known to be past a limit that its entered parts have passed. */
+export function threshold(measure: Measure, bound: Bound, limit: number): Filter {
+  const { holds } = BOUNDS[bound];
+  const amount = isRate(measure) ? figurePhrase({ measure, value: limit }) : statPhrase(measure, limit);
+  return {
+    kind: "condition",
+    label: `with ${boundText(bound, amount)}`,
+    test: (logged) => {
+      const value = valueIn(measure, logged);
+      if (value !== null) return holds(value - limit);
+      const least = isRate(measure) || measure.signed ? null : leastIn(measure, logged);
+      return least !== null && least >= limit && holds(least - limit) === holds(1) ? holds(1) : null;
+    },
+  };
+}
+
+/** Games with any of a stat. */
+export const withAny = (measure: Measure): Filter => ({
+  ...threshold(measure, "over", 0),
+  label: `with 1+ ${isRate(measure) ? measure.label : measure.many}`,
+  ...(!isRate(measure) && measure.feat && { label: `in ${measure.many}`, noun: [measure.one, measure.many] }),
+});
+
+export type Decider = "overtime" | "shootout" | "either" | "regulation";
+
+/** Imports often leave this out, so it is unknown for a player who has no game marked either way. */
+export function decided(how: Decider, { scope }: Context): Filter {
+  const isKept = scope.games.some(({ log }) => log.decidedIn);
+  const overtime = scope.sport?.deciders.overtime?.toLowerCase() ?? "overtime";
+  const names = {
+    overtime,
+    shootout: "a shootout",
+    either: `${overtime} or a shootout`,
+    regulation: "regulation",
+  };
+  return {
+    kind: "decider",
+    label: `in ${names[how]}`,
+    test: ({ log }) =>
+      !isKept ? null : how === "either" ? log.decidedIn !== null : (log.decidedIn ?? "regulation") === how,
+  };
+}
+
+export function onWeekdays(weekdays: readonly number[], name: string): Filter {
+  const isOne = cached((day: string) => weekdays.includes(weekdayOf(day)));
+  return { kind: "weekday", label: `on ${name}`, test: ({ game }) => isOne(dayOf(game)) };
+}
+
+/** From one local start time up to but not including another. */
+export const starting = (from: TimeOfDay, until: TimeOfDay, words: string): Filter => ({
+  kind: "start",
+  label: `starting ${words}`,
+  test: ({ game }) =>
+    game.timeKnown ? wallTimeOf(game).time >= from && wallTimeOf(game).time < until : null,
+});
+
+export const inDoubleheader = ({ tables }: Context, number?: number): Filter => ({
+  kind: "slot",
+  label: number ? `in game ${number} of a doubleheader` : "in doubleheaders",
+  test: ({ game }) => (number ? numberInDay(tables, game) === number : numberInDay(tables, game) !== null),
+});
+
+/** Games whose team's game before went a certain way. */
+export function following(outcome: Filter, { scope }: Context): Filter {
+  const previous = new Map<LoggedGame, LoggedGame | undefined>();
+  for (const games of groupBy(scope.games, ({ team }) => team).values())
+    games.forEach((logged, index) => previous.set(logged, games[index - 1]));
+  return {
+    kind: "slot",
+    label: `after a ${outcome.noun?.[0] ?? `game ${outcome.label}`}`,
+    test: (logged) => {
+      const before = previous.get(logged);
+      return before ? outcome.test(before) : false;
+    },
+  };
+}
+
+export const windowOf = (label: string, pick: Filter["pick"]): Filter => ({
+  kind: "window",
+  label,
+  pick,
+  test: () => true,
+});
+
+export const atEnd = (end: "first" | "last", count: number): Filter =>
+  windowOf(`in your ${end} ${count === 1 ? "game" : `${count} games`}`, (games) =>
+    end === "first" ? games.slice(0, count) : games.slice(Math.max(0, games.length - count)),
+  );
+
+export type Narrowed = {
+  games: LoggedGames;
+  /** The games in which the outcomes were looked for and are known. */
+  among: LoggedGames;
+  /** The games left out only because something was not recorded. */
+  blanks: LoggedGames;
+};
+
+function sift(games: LoggedGames, filters: readonly Filter[]): Narrowed {
+  if (filters.length === 0) return { games, among: games, blanks: [] };
+  const test = combined(filters, false);
+  const sifted: Record<keyof Narrowed, LoggedGame[]> = { games: [], among: [], blanks: [] };
+  for (const logged of games) {
+    const holds = test(logged);
+    (holds === null ? sifted.blanks : sifted.among).push(logged);
+    if (holds) sifted.games.push(logged);
+  }
+  return sifted;
+}
+
+export function narrow(games: LoggedGames, filters: readonly Filter[]): Narrowed {
+  const isLate = (filter: Filter): boolean => isOutcome(filter) !== Boolean(filter.swapsSide);
+  const early = sift(
+    games,
+    filters.filter((filter) => !filter.pick && !isLate(filter)),
+  );
+  const windowed = filters.reduce((left, { pick }) => pick?.(left) ?? left, early.games);
+  const late = sift(windowed, filters.filter(isLate));
+  return { ...late, blanks: [...early.blanks, ...late.blanks] };
+}

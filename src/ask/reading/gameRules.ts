@@ -1,0 +1,177 @@
+import { listOf } from "@/lib/text";
+import { setsWonAndLost } from "@/sports";
+import { groupGames } from "@/stats";
+
+import { atEnd, boundText, decided, inDoubleheader, joined, LOST, threshold, WON } from "../filters";
+import { MARGIN, statOf } from "../measures";
+import type { Filter } from "../query";
+import { PART_OF_A_GAME } from "./meanings";
+import { seasonsSoFar } from "./periods";
+import { filterTerm, type Pass, type Phrase, refusal, rule, SETTING, type Term, term } from "./terms";
+import { isStatName } from "./vocabulary";
+
+const FEW_OPPONENTS = 16;
+
+function byMargin(found: Phrase): Term {
+  const { bound = "exactly", number } = found.get("amount");
+  const amount = bound === "exactly" ? String(number) : boundText(bound, String(number));
+  return filterTerm({ ...threshold(MARGIN, bound, number), kind: "decider", label: `decided by ${amount}` });
+}
+
+/** Either way round, since players say "we lost 5-3". */
+function byScore(found: Phrase): Term {
+  const [first, second] = found.get("scoreline");
+  const test: Filter["test"] = ({ log }) => {
+    const { won, lost } =
+      log.sets.length > 0 ? setsWonAndLost(log.sets) : { won: log.ourScore, lost: log.theirScore };
+    const fits = (ours: number, theirs: number): boolean =>
+      (ours === first && theirs === second) || (ours === second && theirs === first);
+    return won === null || lost === null
+      ? null
+      : fits(won, lost) || log.sets.some(({ our, their }) => fits(our, their));
+  };
+  return filterTerm({ kind: "decider", label: `with a ${first}–${second} score`, test });
+}
+
+/** Words whose part depends on their neighbours. These run before dates are read. */
+export const WORD_RULES: Pass[] = [
+  rule(
+    "(^) measure|unknown (howMany|howOften|howLong|how|what|who|when|where|did)",
+    (found) => found.terms[0]?.text === "so" && [],
+  ),
+  rule(
+    "measure|unknown (result|record)",
+    (found, { scope }) =>
+      found.terms[0]?.text === "so" && Boolean(scope.sport?.deciders.shootout) && term("extra", "shootout"),
+  ),
+  rule(
+    "(me|we) record (number|bound|measure|unit|not|first|last|ordinal|$)",
+    (found, _, question) => /^(i|we)$/.test(found.terms[0]?.text ?? "") && question.has("did") && [],
+  ),
+  rule("(did) (me|we) record", (found) => /^(i|we)$/.test(found.terms[1]?.text ?? "") && []),
+  rule("(extreme) unit (result|game|not|with)", (found) => found.says("unit", /^run$/) && term("streak")),
+  rule("followUp (number)", (found) => found.says("followUp", /only|just/) && term("bound", "exactly")),
+  rule(
+    "bound (did|me|we|career|last|first|this|$)",
+    (found) => found.says("bound", /^(over|exactly)$/) && [],
+  ),
+  rule("(measure|unit) boundAfter (measure|unit)", () => term("and")),
+  rule(
+    "first|last|ordinal measure",
+    (found) => found.says("measure", /^(inning|minute|at.bat|pitch)$/) && PART_OF_A_GAME,
+  ),
+  // "What am I hitting?" is about the season under way.
+  rule(
+    "(what|how) (did) (me) bat current? ($)",
+    (found, reading) =>
+      found.says("did", /^am$/) &&
+      seasonsSoFar(reading).length > 0 && [...found.only("bat"), term("this"), term("span", "season")],
+  ),
+  rule("batters", (_, __, question) =>
+    question.all("measure").some(({ key }) => /Thrown$|^walksAllowed/.test(key)) ? [] : term("unknown"),
+  ),
+  rule(
+    "backToBack game?",
+    (_, __, question) => !question.has("record", "average") && [term("number", 2), term("streak")],
+  ),
+  rule("vs unknown unknown*", (found, { tables, scope }) => {
+    const name = found
+      .only("unknown")
+      .map(({ text }) => text)
+      .join(" ");
+    const opponents = groupGames(tables, scope.games, "opponent").map((group) => group.name);
+    const hint =
+      opponents.length > 0 && opponents.length <= FEW_OPPONENTS
+        ? ` You have played ${listOf(opponents.sort())}.`
+        : "";
+    return (
+      !isStatName(name) && refusal(`You have no opponent called “${name}”.${hint}`, "Our record by opponent")
+    );
+  }),
+  rule("with (partner|team|sport|role|opponent)", () => []),
+  rule("(partner) split", (found) => found.get("split") === "partner" && []),
+  rule("(did|times|that) opponent (score|hit|result|measure|me|we|did|$)", (found) => [
+    term("they"),
+    ...found.only("opponent"),
+  ]),
+];
+
+/** Turns the words that pick out games by their place, score or ending into filters. */
+export const GAME_RULES: Pass[] = [
+  rule("to", (found) => found.says("to", /^-$/) && []),
+  rule("they opponent? result", (found) => [
+    ...found.only("opponent"),
+    filterTerm(found.get("result") === WON ? LOST : found.get("result") === LOST ? WON : found.get("result")),
+  ]),
+  rule("first|ordinal game doubleheader", (found, reading) =>
+    filterTerm(inDoubleheader(reading, found.find("ordinal") ?? 1)),
+  ),
+  rule("game number doubleheader", (found, reading) =>
+    filterTerm(inDoubleheader(reading, found.get("number"))),
+  ),
+  rule("doubleheader", (found, reading, question) => {
+    const before = question.terms[question.terms.indexOf(found.terms[0] as Term) - 1];
+    if (before?.tag === "howMany" || question.has("sweep")) return null;
+    const asOne =
+      question.has("extreme") &&
+      !question.has("single", "game") &&
+      found.says("doubleheader", /(er|bill|dh)$/);
+    return [filterTerm(inDoubleheader(reading)), ...(asOne ? [term("split", "day")] : [])];
+  }),
+  rule(
+    "extra or|and|per extra",
+    (_, __, question) => !question.has("better", "compare") && term("extra", "either"),
+  ),
+  rule("to? extra", (found, reading, question) => {
+    const how = found.get("extra");
+    const mayGoFurther =
+      how === "overtime" &&
+      reading.scope.sport?.deciders.shootout &&
+      !question.has("decider") &&
+      question.all("extra").length === 1;
+    return filterTerm(
+      mayGoFurther
+        ? {
+            ...decided("either", reading),
+            otherwise: { ...decided(how, reading), label: "in overtime itself" },
+          }
+        : decided(how, reading),
+    );
+  }),
+  rule("number last (game|result)", (found) => [...found.only("last"), ...found.only("number")]),
+  rule("during|for|from? first|last|until|after number sport|role? game|result", (found) => {
+    const [count, result] = [found.get("number"), found.find("result")];
+    if (!Number.isInteger(count) || count < 1) return null;
+    const window = atEnd(found.has("last") ? "last" : "first", count);
+    return [
+      ...found.only("sport", "role"),
+      filterTerm(window),
+      ...(result ? [filterTerm({ ...result, swapsSide: true })] : []),
+    ];
+  }),
+  rule("(howMany) window", (found) => [term("game"), ...found.only("window")]),
+  rule(
+    "game number ($)",
+    (found, _, question) =>
+      !question.has("by", "result") && [term("ordinal", found.get("number")), term("game")],
+  ),
+  rule("number for number", (found, { scope }) => {
+    const stats = [statOf(scope.role, "hits"), statOf(scope.role, "atBats")];
+    const parts = found
+      .all("number")
+      .flatMap((count, index) => (stats[index] ? threshold(stats[index], "exactly", count) : []));
+    return parts.length === 2 ? filterTerm(joined(parts, "and")) : term("unknown");
+  }),
+  rule("by? outcome? scoreline", byScore),
+  rule("(number) measure|unit|hit|game boundAfter", (found) => found.terms.slice(1).reverse()),
+  rule("bound? number times? boundAfter? times?", (found) =>
+    term("amount", { bound: found.find("bound", "boundAfter"), number: found.get("number") }),
+  ),
+  rule("by amount unit?", byMargin),
+  rule("amount unit (result)", (found) => found.says("unit", /[^s]$/) && byMargin(found)),
+  rule("amount unit (game)", (found) => {
+    const { bound, number } = found.get("amount");
+    return number === 1 && !bound && byMargin(found);
+  }),
+  rule(`(${SETTING}) game (measure|unit|record|average|summary)`, () => []),
+];
