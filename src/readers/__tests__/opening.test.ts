@@ -1,5 +1,5 @@
 import { utils, write } from "@e965/xlsx";
-import { zipSync } from "fflate";
+import { strToU8, zipSync } from "fflate";
 
 import { PlayerError } from "@/lib/errors";
 
@@ -88,6 +88,18 @@ test.each([
   ["50,000 rows", () => [fileOf(`<table>${"<tr><td>a<td>b".repeat(LIMITS.rows + 1)}`)]],
   ["50,000 rows", () => [fileOf(calendarOf(Array(LIMITS.rows + 1).fill("UID:a")))]],
   ["500 columns", () => [fileOf("a,".repeat(600))]],
+  [
+    "2,000,000 cells",
+    () => [
+      fileOf(
+        zipSync({
+          "content.xml": strToU8(
+            `<table:table-row table:number-rows-repeated="999999"><table:table-cell table:number-columns-repeated="999">`,
+          ),
+        }),
+      ),
+    ],
+  ],
   ["100 MB", () => [fileOf(zipClaiming(LIMITS.unpackedBytes + 1))]],
   ["500 levels", () => [fileOf("<div>".repeat(600))]],
   ["500 levels", () => [fileOf("BEGIN:VCALENDAR\n".repeat(600))]],

@@ -40,7 +40,7 @@ export function profilesOf(sample: Line[], header: Line | null): Profile[] {
   const width = Math.max(header?.length ?? 0, ...sample.map(({ length }) => length));
   return Array.from({ length: width }, (_, at) => {
     const filled = sample.flatMap((line) => (line[at] && /[^\s_–—-]/.test(line[at].text) ? [line[at]] : []));
-    const decided = filled.filter(({ text }) => !isUndecided(text));
+    const decided = filled.filter((cell) => !isUndecided(cell.text) && soleKindOf(cell) !== "bye");
     const cells = decided.length > 0 ? decided : filled;
     const sole = (kind: string): number => shareOf(cells, (cell) => soleKindOf(cell) === kind);
     const named = cells.filter(holdsName);

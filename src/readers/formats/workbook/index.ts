@@ -1,5 +1,4 @@
 import { type CellObject, read, SSF, utils, type WorkBook, type WorkSheet } from "@e965/xlsx";
-import { unzipSync, zipSync } from "fflate";
 
 import { PlayerError } from "@/lib/errors";
 import { cached } from "@/lib/memo";
@@ -11,31 +10,16 @@ import { eachPaced, type Pace, partOf } from "../../pace";
 import { kindOf } from "../kinds";
 import { createRowAdder } from "../rows";
 import { recordsOfXls } from "./xls";
+import { checkRepeatedCells, unpacked } from "./zip";
 
 const MINUTES_A_DAY = 1440;
 const NOT_A_WORKBOOK =
   "Laceup can't open this kind of file. Save it as a PDF or a spreadsheet, or copy its text and paste it.";
 
-/**
- * Unpacks within the limit and packs again without compression, leaving out pictures. The spreadsheet library's
- * own unpacking has no limit, and can loop for ever on a damaged file. Empty if it is no workbook.
- */
-function unpacked(bytes: Uint8Array): Uint8Array {
-  let total = 0;
-  const files = unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      if (!/(\.(xml|rels|bin|rdf|iwa)|^mimetype)$/i.test(name)) return false;
-      checkLimit("unpackedBytes", (total += originalSize));
-      return true;
-    },
-  });
-  const isWorkbook = Object.keys(files).some((name) => /^(xl\/|content\.xml|index\/)/i.test(name));
-  return isWorkbook ? zipSync(files, { level: 0 }) : new Uint8Array();
-}
-
 function parse(bytes: Uint8Array): WorkBook {
   try {
     const kind = kindOf(bytes);
+    if (kind === "text") checkRepeatedCells(bytes);
     const safe = kind === "zip" ? unpacked(bytes) : kind === "oldWorkbook" ? recordsOfXls(bytes) : bytes;
     if (safe.length === 0) throw new PlayerError(NOT_A_WORKBOOK);
     return read(safe, {

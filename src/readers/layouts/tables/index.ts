@@ -33,6 +33,7 @@ function isTable(lines: Line[], { slots, form }: Plan): boolean {
   const isWholeCard = (cell: Facts): boolean =>
     isDated(cell) && countOf(cell.phrases, ({ kind }) => kind === "name") > 1;
   if (shareOf(games, (line) => line.some(isWholeCard)) > 0.5) return false;
+  if (games.length < 0.6 * countOf(lines, (line) => line.some(({ times }) => times.length > 0))) return false;
   const among = lines.slice(isGame.indexOf(true), isGame.lastIndexOf(true) + 2);
   const others = countOf(among, (line) => !isHeading(line)) - games.length;
   return others < 0.6 * games.length && countOf(games, (line) => line.some(isDated)) >= 0.3 * games.length;

@@ -145,7 +145,8 @@ function readSlot(walk: Walk, row: Row, slot: number, pairing: Pairing): Entry[]
 
   const repeatsStart = sides.length === 2 && plan.filled.time < 0.75 && isBlank(line, plan.times);
   const start = ownStart ?? (repeatsStart ? walk.ditto.start : undefined);
-  const venue = venueOf(walk, line, slot, [matchupCell, ownStart]);
+  const place = venueOf(walk, line, slot, [matchupCell, ownStart]);
+  const venue = plan.slots.length > 1 && place === sides[0] ? null : place;
   walk.ditto = { start, venue };
 
   const { date, sharesDate, doubts } = datingOf(
