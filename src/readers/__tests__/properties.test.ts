@@ -43,6 +43,8 @@ const TIME_STYLES = [
   (time) => `${isoTime(time - 720).replace(/^0/, "")}p`,
 ];
 
+const dayOf = (week) => plusDays("2027-01-13", 7 * week);
+
 const game = fc.record({
   opponent: fc.constantFrom(...TEAMS),
   others: fc.shuffledSubarray(TEAMS, { minLength: 2, maxLength: 2 }),
@@ -67,7 +69,6 @@ test("a league's sheet gives the same games however it is saved", async () => {
     fc.array(game, { minLength: 1, maxLength: 12 }),
     saving,
     async (games, style) => {
-      const dayOf = (week) => plusDays("2027-01-13", 7 * week);
       const rows = games.flatMap(({ opponent, others, isHome, time, venue }, week) => {
         const date = style.date({ day: dayOf(week), ...partsOf(dayOf(week)) });
         const own = [
@@ -94,6 +95,40 @@ test("a league's sheet gives the same games however it is saved", async () => {
         ({ opponent, time, venue }, week) => `${dayOf(week)} ${isoTime(time)} ${opponent} @ ${venue}`,
       );
       expect(found.map((line) => line.toLowerCase())).toEqual(wanted.map((line) => line.toLowerCase()));
+    },
+  );
+  await fc.assert(property, { seed: SEED, numRuns: RUNS });
+});
+
+const arranging = fc.record({
+  order: fc.shuffledSubarray(["date", "time", "teams", "venue"], { minLength: 4 }),
+  joins: fc.array(fc.constantFrom("\n", "\n", "\t", " · "), { minLength: 3, maxLength: 3 }),
+  between: fc.constantFrom("\n", "\n\n"),
+  namesBoth: fc.boolean(),
+  hasTitle: fc.boolean(),
+  date: fc.constantFrom(...DATE_STYLES),
+  time: fc.constantFrom(...TIME_STYLES),
+});
+
+test("cards give the same games whatever the order of their parts", async () => {
+  const property = fc.asyncProperty(
+    fc.array(game, { minLength: 3, maxLength: 9 }),
+    arranging,
+    async (games, style) => {
+      const cards = games.map(({ opponent, isHome, time, venue }, week) => {
+        const parts = {
+          date: style.date({ day: dayOf(week), ...partsOf(dayOf(week)) }),
+          time: style.time(time),
+          teams: `${style.namesBoth ? "Night Owls " : ""}${isHome || week === 1 ? "vs" : "at"} ${opponent}`,
+          venue: `${venue} Gym`,
+        };
+        return style.order.map((part, at) => parts[part] + (style.joins[at] ?? "")).join("");
+      });
+      const page = [...(style.hasTitle ? ["Winter schedule"] : []), ...cards].join(style.between);
+      const wanted = games.map(
+        ({ opponent, time, venue }, week) => `${dayOf(week)} ${isoTime(time)} ${opponent} @ ${venue} Gym`,
+      );
+      expect([page, ...(await gamesIn(page))]).toEqual([page, ...wanted]);
     },
   );
   await fc.assert(property, { seed: SEED, numRuns: RUNS });

@@ -103,7 +103,12 @@ describe("a picture", () => {
   });
 
   test("of cards is not taken for a table because a crest was read as text", async () => {
-    const cards = ["| vs Otters\n| Jan 13 - 9:15 PM", "| at Hawks\n| Jan 20 - 8:00 PM", "| vs Polar Kings\n| Jan 27 - 7:30 PM", "PK 2/3 | vs Bears"];
+    const cards = [
+      "| vs Otters\n| Jan 13 - 9:15 PM",
+      "| at Hawks\n| Jan 20 - 8:00 PM",
+      "| vs Polar Kings\n| Jan 27 - 7:30 PM",
+      "PK 2/3 | vs Bears",
+    ];
     expect((await gamesScanned("pictures", [cards.join("\n\n")])).slice(0, 3)).toEqual(WITHOUT_VENUES);
   });
 

@@ -77,7 +77,12 @@ function startsAmong(text: string, found: FoundTime[]): FoundTime[] {
 }
 
 /** "Jan" over "13" is a date, but not the "2" that ends "Rink 2" over "May 5". */
-function findAcrossLines(text: string): Found[] {
+function findAcrossLines(written: string): Found[] {
+  // "Rink 1 - 2:15 PM" is no game from one until a quarter past two.
+  const text = written.replace(
+    /(?<=\p{L}(?<!\b(?:at|from|\w+day)) #?[\d.]{1,3}) [-–] (?=\d\d?(?::\d| ?[ap]m))/giu,
+    " | ",
+  );
   const found = findDatesAndTimes(oneLine(text));
   const isWhole = ({ start, end }: Found): boolean =>
     !text.slice(start, end).includes("\n") || start === 0 || text[start - 1] === "\n";
@@ -104,6 +109,7 @@ export function readCell(written: string): Facts {
     .trim()
     .slice(0, 4 * LONGEST_CELL)
     .replace(/[\u200b\u200e\u200f\u2060\ufeff\u00ad]/g, "")
+    .replace(/\t/g, "\n")
     .replace(/(?:[^\S\n]|[\0-\x08\x0e-\x1f])+/g, " ")
     .replace(/ ?\n\s*/g, "\n")
     .replace(/^="(.*)"$|^'(?=[\d=+@-])/, "$1")

@@ -34,6 +34,9 @@ const CONNECTORS = [
   /(?:^|\s)at(?:\s|$)/i,
 ];
 
+/** In "Bates Park · vs Otters" the park is not one of the teams. */
+const SET_APART = new RegExp(String.raw`(?: [|·•–—-]|,) (?=(?:${VERSUS}|at|@) [^|·•–—-])`, "i");
+
 export const trimmed = (text: string): string =>
   text.replace(/^[\s,;:*•·>|_=–—-]+/, "").replace(/[\s,;:*•·>›|_=(–—-]+$/, "");
 
@@ -70,6 +73,8 @@ function phrasesAround(piece: string): Phrase[] {
   }
   return phraseOf(text);
 }
+
+export const isMatchup = ({ kind }: Phrase): boolean => kind === "matchup";
 
 export const canBeTeam = (phrase: Phrase | undefined): boolean =>
   phrase?.kind === "name" || phrase?.kind === "place" || phrase?.kind === "bye" || phrase?.kind === "event";
@@ -123,6 +128,9 @@ export function joinMatchups<Item extends Phrase>(phrases: Item[]): Item[] {
 
 /** The phrases of a text that holds no date or time. */
 export function phrasesOf(text: string): Phrase[] {
+  const apart = SET_APART.exec(text);
+  if (apart && !CONNECTORS.some((pattern) => pattern.test(text.slice(0, apart.index))))
+    return [text.slice(0, apart.index), text.slice(apart.index + apart[0].length)].flatMap(phrasesOf);
   const pieces = text.replace(/:\s*\n/g, ": ").split(/[\n\t]| [|·•] /);
   return joinMatchups(
     pieces.flatMap((piece): Phrase[] => {

@@ -50,11 +50,14 @@ function withoutCommasInDates(line: string): string {
 /** The lines as a table with commas, when nearly all have as many parts, with or without the commas in dates. */
 function asCommaTable(text: string, lines: string[]): string | null {
   const tight = (line: string): string => line.replace(/, +"/g, ',"');
-  const ways = [tight, (line: string) => withoutCommasInDates(tight(line))]
-    .map((tidy) => ({ tidy, ...fitOf(lines.map(tidy).join("\n"), ",") }))
-    .filter(({ even, cut, width }) => width >= 3 && cut >= 0.5 && even >= 0.85 * cut);
+  const ways = [tight, (line: string) => withoutCommasInDates(tight(line))].map((tidy) => ({
+    tidy,
+    ...fitOf(lines.map(tidy).join("\n"), ","),
+  }));
   const best = bestOf(ways.reverse(), ({ even }) => even);
-  return best ? text.replace(/.+/g, best.tidy) : null;
+  const isTable =
+    best && ways.every(({ cut }) => cut >= 0.5) && best.width >= 3 && best.even >= 0.85 * best.cut;
+  return isTable ? text.replace(/.+/g, best.tidy) : null;
 }
 
 function eachDelimitedRow(text: string, delimiter: string, add: (texts: string[]) => void): void {

@@ -1,13 +1,11 @@
 import { BLANK, type Facts, filledIn, type Line, readCell } from "../cells/facts";
-import { weekdayIn } from "../cells/phrases";
+import { isMatchup, weekdayIn } from "../cells/phrases";
 import { countOf } from "../counting";
 import { monthIn } from "./above";
 
 const BETWEEN_PARTS = /(?<=\n|[;,] |\.\s(?=\p{Lu}))|(?= (?:and|then) \S{2,9} \d)/u;
 
 const partOf = (cell: Facts, text: string): Facts => ({ ...readCell(text), unclear: cell.unclear });
-
-const isMatchup = ({ kind }: { kind: string }): boolean => kind === "matchup";
 
 /** A new game starts where a date, a time or a matchup comes round again. */
 function gamesIn(cell: Facts): Facts[] {

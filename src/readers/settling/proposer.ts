@@ -21,7 +21,7 @@ const ENDLESS_WEEKS = 52;
 const UNPROVEN: Doubt = { about: "game", reason: "Nothing shows that this is a game." };
 const UNPROVEN_QUESTION: Question = {
   id: "games",
-  text: "Some rows don't look like games. Are they?",
+  text: "Nothing shows that some of these rows are games. Are they?",
   answers: [
     { value: "yes", label: "Yes" },
     { value: "no", label: "No, leave them out" },

@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein";
 
-import type { ProposedGame } from "@/imports";
+import type { Doubt, ProposedGame } from "@/imports";
 import { groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
 
@@ -26,8 +26,11 @@ function readAlike(a: string, b: string): boolean {
 
 /** Nothing that both state differs, and they share enough to be one game seen in two pictures. */
 function isSameSight({ game: a }: Placed, { game: b }: Placed): boolean {
+  // A doubt that both have, such as a missing year, says nothing against either's reading.
+  const isShared = ({ reason }: Doubt): boolean =>
+    [a, b].every(({ doubts }) => doubts.some((doubt) => doubt.reason === reason));
   const sure = <Value>(game: ProposedGame, about: string, value: Value): Value | null =>
-    game.doubts.some((doubt) => doubt.about === about && /read|one above/.test(doubt.reason)) ? null : value;
+    game.doubts.some((doubt) => doubt.about === about && !isShared(doubt)) ? null : value;
   const [x, y] = [a, b].map(
     (game) =>
       [

@@ -1,5 +1,6 @@
+import { isMatchup } from "../../cells/phrases";
 import { commonest, shareOf } from "../../counting";
-import { isMatchup, linesOf, type Mark } from "./marks";
+import { linesOf, type Mark } from "./marks";
 
 /** The most lines between a game and a part of its card. */
 export const REACH = 8;

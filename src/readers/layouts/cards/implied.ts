@@ -1,7 +1,7 @@
-import { canBeTeam, isScoreline, looseSidesOf, withScore } from "../../cells/phrases";
+import { canBeTeam, isMatchup, isScoreline, looseSidesOf, withScore } from "../../cells/phrases";
 import { bestOf, countOf, shareOf } from "../../counting";
 import { recurOnBothSides, wordsOfName } from "../profiles";
-import { isMatchup, linesOf, type Mark } from "./marks";
+import { linesOf, type Mark } from "./marks";
 
 const asMatchup = (mark: Mark, sides: string[]): Mark => ({
   ...mark,

@@ -188,7 +188,10 @@ export async function readCards(lines: Line[], above: Above, pace: Pace): Promis
           : []),
       ],
       sheet: above.sheet,
-      cells: lines.slice(hand.first, hand.last + 1).flat(),
+      cells: [
+        ...(date || !above.day ? [] : [above.day.cell]),
+        ...lines.slice(hand.first, hand.last + 1).flat(),
+      ],
     });
     entries.push(...atEachStart(entry, start));
   });

@@ -21,8 +21,6 @@ export type Mark = Phrase & {
 export const linesOf = (marks: Mark[], holds: (mark: Mark) => unknown): Set<number> =>
   new Set(marks.filter(holds).map(({ line }) => line));
 
-export const isMatchup = ({ kind }: Mark): boolean => kind === "matchup";
-
 /** What the lines say, in reading order. */
 export async function marksOf(written: Line[], above: Above, pace: Pace): Promise<Mark[]> {
   const marks: Mark[] = [];

@@ -8,7 +8,7 @@ import type { Section } from "../sections";
 import { withDatesOnTop } from "./centredDates";
 import { type Plan, planOf } from "./plan";
 import { withRowPairsJoined } from "./rowPairs";
-import { readRow, startWalk } from "./rows";
+import { readRow, startWalk, type Walk } from "./rows";
 import { realigned } from "./rowValues";
 
 /** Without a header, lines are a table when most of those among the games are games, with their dates or times. */
@@ -39,6 +39,13 @@ function isTable(lines: Line[], { slots, form }: Plan): boolean {
   return others < 0.6 * games.length && countOf(games, (line) => line.some(isDated)) >= 0.3 * games.length;
 }
 
+/** No date stands over the first game, and one stands under the last. */
+function hasDatesBelow({ entries, above }: Walk): boolean {
+  return (
+    entries[0]?.date === null && above.day !== null && above.day.isHeading && above.day.played.size === 0
+  );
+}
+
 /** The games of a section that is a table, or null if it is not one. */
 export async function readTable(
   { header, overHeader, lines: written }: Section,
@@ -56,7 +63,7 @@ export async function readTable(
 
   const walk = startWalk(plan, header ? [overHeader, header] : [], { ...above });
   await eachPaced(withDatesOnTop(lines, plan, above), pace, (line) => readRow(walk, line));
-  if (!walk.entries.some(({ date, time }) => date ?? time)) return null;
+  if (!walk.entries.some(({ date, time }) => date ?? time) || (!header && hasDatesBelow(walk))) return null;
   Object.assign(above, walk.above);
   return walk.entries;
 }

@@ -1,7 +1,7 @@
 import { isZone } from "@/lib/time";
 
-import { BLANK, type Facts, filledIn, type Line, oneLine, soleKindOf, yearsIn } from "../../cells/facts";
-import { weekdayIn } from "../../cells/phrases";
+import { BLANK, type Facts, filledIn, type Line, oneLine, yearsIn } from "../../cells/facts";
+import { type Phrase, weekdayIn } from "../../cells/phrases";
 import { isBye, isOtherEvent, isTotal, NUMBERED_PLACE } from "../../cells/words";
 import { atEachStart, type Entry, newEntry, unclearParts } from "../../entry";
 import { checkLimit } from "../../limits";
@@ -45,7 +45,7 @@ export type Walk = {
 
 type Row = { line: Line; dateCell: Facts };
 
-const isPlace = ({ kind }: { kind: string | null }): boolean => kind === "place" || kind === "venue";
+const isPlace = ({ kind }: Phrase): boolean => kind === "place" || kind === "venue";
 
 const isBlank = (line: Line, columns: number[]): boolean =>
   columns.every((at) => /^["”〃]?$/.test(cellAt(line, at).text));
@@ -75,11 +75,11 @@ function readOtherLine(walk: Walk, { line, dateCell }: Row): void {
 
   const date = dateCell.date ? dateCell : cells.slice(0, 2).find(canHeadDay);
   const start = headings ? undefined : cells.find(({ times }) => times.length > 0);
+  if (!headings && cells.length <= (date ? 2 : 1))
+    above.venue = cells.flatMap(({ phrases }) => phrases).find(isPlace)?.text ?? above.venue;
   if (date || start) walk.ditto = { start };
   if (date) startDay(above, date, true);
   else if (isSmudge(line) || dateCell.unclear) above.day = null;
-  else if (!headings && cells.length === 1 && isPlace({ kind: soleKindOf(first) }))
-    above.venue = first.phrases[0]?.text ?? null;
   else if (cells.length <= 2 && cells.some(({ status }) => status) && previous.length === 1)
     previous[0]?.doubts.push({
       about: "game",
@@ -145,7 +145,7 @@ function readSlot(walk: Walk, row: Row, slot: number, pairing: Pairing): Entry[]
 
   const repeatsStart = sides.length === 2 && plan.filled.time < 0.75 && isBlank(line, plan.times);
   const start = ownStart ?? (repeatsStart ? walk.ditto.start : undefined);
-  const place = venueOf(walk, line, slot, [matchupCell, ownStart]);
+  const place = venueOf(walk, line, slot, [matchupCell, ownStart, dateCell]);
   const venue = plan.slots.length > 1 && place === sides[0] ? null : place;
   walk.ditto = { start, venue };
 
@@ -182,7 +182,10 @@ function readSlot(walk: Walk, row: Row, slot: number, pairing: Pairing): Entry[]
     key: key || null,
     title: above.title,
     sheet: above.sheet,
-    cells: line,
+    cells:
+      ownDate || !date || !above.day
+        ? line
+        : [...plan.headers.map((_, at) => cellAt(line, at)), above.day.cell],
     otherColumns: plan.slots.length === 1 ? plan.others : null,
   });
   if (above.fromPicture)
