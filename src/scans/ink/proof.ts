@@ -15,8 +15,8 @@ export type Proof = {
   shapes: number;
 };
 
-/** A pixel of a proof that is darker than this is ink. */
-const INKED = 165;
+/** A pixel of a proof that is darker than these is solid ink, or at least holds the parts of a letter together. */
+const [INKED, HAIRLINE] = [165, 215];
 
 /** The lightness behind each column of a box, from the pixels just above and below it. */
 function groundOf({ width, height, data }: Gray, drawn: Gray, box: Box): number[] {
@@ -89,7 +89,7 @@ function trimmed({ left, top, right, bottom }: Box, { width, height, data }: Gra
 /** The dot of an i and the halves of a colon lie over one another, and count once. */
 function countShapes(gray: Gray): number {
   const sheet = onMargin(gray, 1);
-  const blobs = blobsOf({ ...sheet, data: sheet.data.map((level) => (level < INKED ? 1 : 0)) })
+  const blobs = blobsOf({ ...sheet, data: sheet.data.map((level) => (level < HAIRLINE ? 1 : 0)) })
     .filter((blob) => blob.pixels.length > 2)
     .sort((a, b) => a.left - b.left);
   const isOver = (a: Box, b: Box): boolean =>

@@ -74,10 +74,10 @@ export function readStrip(
   let best: Attempt = { text: "", score: 0, spare: 0 };
   for (const [index, look] of LOOKS.entries()) {
     attempts.push(...attempt(proof, look, mayStartWithIcon, recognize));
-    const groups = groupBy(attempts, ({ text }) => text.replace(/^@|[\s,.·'’-]/g, ""));
+    const groups = groupBy(attempts, ({ text }) => text.replace(/^@|[,.·'’-]| (?!\d)|(?<!\d) /g, ""));
     const [agreeing = [], ...others] = [...groups.values()].sort((a, b) => total(b) - total(a));
     // Spaces and signs are more often lost than made up.
-    const worth = ({ score, text }: Attempt): number => score + 10 * text.split(/[ @]/).length;
+    const worth = ({ score, text }: Attempt): number => score + 10 * text.split(/@| (?!\p{Ll})/u).length;
     best = agreeing.sort((a, b) => worth(b) - worth(a))[0] ?? best;
     if (isSure(best, agreeing.length, others.flat()))
       return { text: best.text, confidence: Math.max(0.75, best.score / 100) };

@@ -55,10 +55,14 @@ function isFrame(blob: Blob, { width, data }: Gray, letterHeight: number): boole
 
 export function findDrawing(edges: Edges, outlines: Gray, blobs: Blob[], letterHeight: number): Drawing {
   const { width, height } = outlines;
-  const rules = [
-    ...straightEdges(edges, false, 4 * letterHeight),
-    ...straightEdges(edges, true, 3.5 * letterHeight),
-  ];
+  const level = straightEdges(edges, false, 4 * letterHeight);
+  const meetsLevel = (x: number, y: number): boolean =>
+    level.some((rule) => Math.abs(rule.top - y) <= 2 && rule.left <= x && rule.right > x);
+  // An upright little taller than a letter is a rule only if its ends are joined to others.
+  const upright = straightEdges(edges, true, 1.5 * letterHeight).filter(
+    (edge) => heightOf(edge) / letterHeight >= 3.5 - [edge.top, edge.bottom].filter((y) => meetsLevel(edge.left, y)).length,
+  );
+  const rules = [...level, ...upright];
   const frames = blobs.filter((blob) => isFrame(blob, outlines, letterHeight));
   const mask = blank(width, height);
   for (const { left, top, right, bottom } of rules) {

@@ -6,6 +6,7 @@ const MENDS: [RegExp, (found: string) => string][] = [
   [/(?<![\p{L}\d'’])[l|](?=[bcdfgkmnprstvz]\p{Ll})/gu, () => "I"],
   [/(?<=\p{L} )[Il|]{2,3}(?![\p{L}\d])/gu, (strokes) => "I".repeat(strokes.length)],
   [/\bFn\b/g, () => "Fri"],
+  [/(?<=\d)(?=vs\b)|(?<=\d ?[ap]m) ?\| ?/gi, () => " "],
   [/\bvs\b/gi, () => "vs"],
   [/(?<=\p{Lu}\p{Ll}{2,},?)(?=\d)/gu, () => " "],
   [/(?<=^| )(vs\.?|@)(?=\p{Lu}\p{Ll})/gu, (marker) => `${marker} `],
@@ -22,6 +23,8 @@ const MISREADINGS = [
   /^[|![\]]( |$)| [|![\]l]$/,
   // Letters among figures and figures among letters: 1O:3O, 0tters.
   /\p{Ll}\d\p{Ll}|\d[OoIl]+[\d:]|[\d:][OoIl]+\b|\b[01](?!st|am|pm)\p{Ll}{2}/u,
+  // A letter stuck to a word that stands alone: Svs 4, 6:15 PMID.
+  /\b\w?\p{L}vs\b|\d ?[AP]M\p{L}/u,
   // A time that lost its colon, and a date whose slash became a figure.
   /\d{3} ?[ap]\.?m\b|\b\d{3}:|:\d{3}|\b\d{3}\/|\/(\d{3}|\d{5,})\b/i,
 ];
