@@ -18,6 +18,7 @@ export const DOUBTED = 0.5;
 
 /** Positioned text, with y growing downwards. */
 export type Page = {
+  width: number;
   pieces: Piece[];
   /** Ruled lines and the edges of shaded areas. */
   rules: Box[];

@@ -17,7 +17,7 @@ const line = (baseline: number, texts: string[], more: Partial<Piece> = {}) =>
 const ruleAt = (y: number): Box => ({ left: -5, right: 400, top: y, bottom: y });
 
 const rowsOf = (pieces: Piece[][], more: Partial<Page> = {}) =>
-  gridOf({ pieces: pieces.flat(), rules: [], ...more }).rows;
+  gridOf({ width: 200, pieces: pieces.flat(), rules: [], ...more }).rows;
 const textsOf = (...page: Parameters<typeof rowsOf>) =>
   rowsOf(...page).map((row) => row.map(({ text }) => text));
 
@@ -108,6 +108,23 @@ test("a card's date tile is one date, and its name and venue keep their lines", 
     at(200, 27, "9:15 PM"),
   ];
   expect(textsOf([card])).toEqual([["JAN 13", "vs Otters\nRink 2", "9:15 PM"]]);
+});
+
+test("a game written as a sentence is joined up where it wraps, but short lines stay apart", () => {
+  const column = (texts: string[]) =>
+    textsOf(texts.map((text, index) => line(20 + 13 * index, [text]))).flat();
+  expect(
+    column(["January 12 at 10:00 pm vs Sons of", "Pitches (Court 3)", "January 19 at 8:05 pm vs Jets"]),
+  ).toEqual(["January 12 at 10:00 pm vs Sons of Pitches (Court 3)", "January 19 at 8:05 pm vs Jets"]);
+  const cards = [
+    "Jan 12 vs Jets",
+    "Rink 1",
+    "Jan 19 vs Riverside United",
+    "Rink 2",
+    "Jan 26 vs Elks",
+    "Rink 1",
+  ];
+  expect(column(cards)).toEqual(cards);
 });
 
 test("blocks side by side keep their own columns", () => {

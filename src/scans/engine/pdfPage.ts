@@ -91,5 +91,7 @@ export async function textOf(page: PDFPageProxy): Promise<Page | null> {
   const isGarbled = count(/[\p{Cc}\p{Co}\uFFFD]{2}/u) > pieces.length / 4;
   // Text hidden behind a scan is another program's OCR, which says nothing of its doubts.
   const isScan = pictured > 0.15 && (hidesText || count(/\d/) < 4);
-  return isGarbled || isScan || (curves > 500 && count(/\d/) < 4) ? null : { pieces, rules };
+  return isGarbled || isScan || (curves > 500 && count(/\d/) < 4)
+    ? null
+    : { width: viewport.width, pieces, rules };
 }

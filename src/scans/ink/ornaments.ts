@@ -20,7 +20,8 @@ export function isOrnament(ink: Ink, { box, shapes }: Proof, text: string, isDou
   if (!/[\p{L}\d@&|![\]]/u.test(text) && (!isDoubted || aspect < 2.6)) return true;
   if (isDoubted && size < 0.4) return true;
   if (aspect >= 2.6 || /^(vs?\.?|at|@|\d\d+)$/.test(text)) return false;
-  if (/^\d$/.test(text)) return size > 1.3 && (isDoubted || aspect > 0.85);
+  const isFigureShaped = aspect > 0.22 && aspect < (isDoubted ? 0.6 : 0.85);
+  if (/^\d$/.test(text)) return size > 1.3 && !isFigureShaped;
   const isShort = text.replace(/[^\p{L}\d]/gu, "").length <= 2;
   if (isShort && (size > 1.3 || /^\p{Ll}$/u.test(text) || isInBadge(ink, box))) return true;
   // An upright stroke or two of a letter's height may be the 1 of "Rink 1", wrapped onto its own line.
@@ -38,7 +39,9 @@ export function statusBarOf(pieces: readonly Piece[], { width, height }: Gray): 
     pieces,
   );
   const text = bar.map((piece) => piece.text).join(" ");
-  return !text.includes("%") && findDatesAndTimes(text).some(({ kind }) => kind === "date") ? [] : bar;
+  const isGame =
+    /\p{L}{3} \p{L}{3}|\bvs\b/u.test(text) || findDatesAndTimes(text).some(({ kind }) => kind === "date");
+  return isGame && !text.includes("%") ? [] : bar;
 }
 
 const TAB_NAMES =

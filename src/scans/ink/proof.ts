@@ -97,11 +97,17 @@ function countShapes(gray: Gray): number {
   return blobs.filter((blob, index) => index === 0 || !isOver(blobs[index - 1]!, blob)).length;
 }
 
-function onMargin({ width, height, data }: Gray, margin: number): Gray {
-  const sheet = blank(width + 2 * margin, height + 2 * margin);
+function onMargin({ width, height, data }: Gray, margin: number, copies: number = 1): Gray {
+  const advance = width + Math.floor(margin / 2);
+  const sheet = blank(width + (copies - 1) * advance + 2 * margin, height + 2 * margin);
   sheet.data.fill(255);
   for (let y = 0; y < height; y++) {
-    sheet.data.set(data.subarray(y * width, (y + 1) * width), (y + margin) * sheet.width + margin);
+    for (let copy = 0; copy < copies; copy++) {
+      sheet.data.set(
+        data.subarray(y * width, (y + 1) * width),
+        (y + margin) * sheet.width + margin + copy * advance,
+      );
+    }
   }
   return sheet;
 }
@@ -135,8 +141,8 @@ export function proofOf(found: Ink, strip: Box): Proof {
   };
 }
 
-/** The proof with its ink this many pixels high and `stretch` times as wide, on a white margin. */
-export function printed({ gray, box }: Proof, height: number, stretch: number): Gray {
+/** Copies of the proof with its ink this many pixels high and `stretch` times as wide, on a white margin. */
+export function printed({ gray, box }: Proof, height: number, stretch: number, copies: number): Gray {
   const scale = height / Math.max(heightOf(box), gray.height / 2);
-  return onMargin(scaled(gray, scale * stretch, scale), Math.round(height / 3));
+  return onMargin(scaled(gray, scale * stretch, scale), Math.round(height / 3), copies);
 }

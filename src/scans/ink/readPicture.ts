@@ -71,7 +71,7 @@ export function readPicture(picture: Gray, recognize: Recognizer, onStep: (fract
     const share = legibility(ink, (strip) => read(ink, strip));
     if (share > (best?.share ?? 0)) best = { ink, share };
   }
-  if (!best) return { pieces: [], rules: [], view: { top: 0, bottom: picture.height } };
+  if (!best) return { width: picture.width, pieces: [], rules: [], view: { top: 0, bottom: picture.height } };
 
   const { ink } = best;
   const { gray, strips, drawing, letterHeight } = ink;
@@ -94,6 +94,7 @@ export function readPicture(picture: Gray, recognize: Recognizer, onStep: (fract
   const statusBar = statusBarOf(all, gray);
   const bars = [...statusBar, ...tabBarOf(all, gray)];
   return {
+    width: gray.width,
     pieces: all.filter((piece) => !bars.includes(piece)),
     rules: drawing.rules,
     view: { top: statusBar[0] ? statusBar[0].top + statusBar[0].bottom : 0, bottom: gray.height },

@@ -1,6 +1,6 @@
 import { groupBy } from "@/lib/lists";
 
-import { DOUBTED } from "../page";
+import { DOUBTED, heightOf, widthOf } from "../page";
 import type { Gray } from "./gray";
 import { printed, type Proof } from "./proof";
 import { looksMisread, mended } from "./spelling";
@@ -14,8 +14,10 @@ export type Recognizer = (line: Gray, raw: boolean) => Word[];
 /** `spare` is how many more separate shapes the ink has than the text has characters. */
 type Attempt = Word & { spare: number };
 
+type Look = { height: number; stretch: number; raw: boolean };
+
 /** The ways in which a strip is shown to the engine. A misreading seldom survives a change of size or shape. */
-const LOOKS = [
+const LOOKS: Look[] = [
   { height: 30, stretch: 1.1, raw: false },
   { height: 42, stretch: 1.35, raw: false },
   { height: 24, stretch: 1.2, raw: true },
@@ -36,15 +38,24 @@ function withoutIcons(words: Word[], mayStartWithIcon: boolean): Word[] {
   );
 }
 
-function attempt(
-  proof: Proof,
-  look: (typeof LOOKS)[number],
-  mayStartWithIcon: boolean,
-  recognize: Recognizer,
-): Attempt[] {
-  const line = printed(proof, look.height, look.stretch);
-  let found = recognize(line, look.raw);
-  if (found.length === 0 && proof.shapes <= 3 && !look.raw) found = recognize(line, true);
+/** The engine learnt from whole lines and takes a lone 1 for a 4, so a lone shape is shown three times over. */
+function wordsIn(proof: Proof, { height, stretch, raw }: Look, recognize: Recognizer): Word[] {
+  if (proof.shapes === 1 && widthOf(proof.box) < 0.95 * heightOf(proof.box)) {
+    const words = recognize(printed(proof, height, stretch, 3), raw);
+    const letters = words.map(({ text }) => text).join("");
+    const score = new Set(letters).size === 1 ? Math.min(...words.map((word) => word.score)) : 0;
+    return letters ? [{ text: letters.charAt(letters.length / 2), score }] : [];
+  }
+  const line = printed(proof, height, stretch, 1);
+  const words = recognize(line, raw);
+  const [only] = words;
+  if (proof.shapes === 2 && words.length === 1 && only?.text === "1")
+    return [{ text: "11", score: only.score / 2 }];
+  return words.length === 0 && proof.shapes <= 3 && !raw ? recognize(line, true) : words;
+}
+
+function attempt(proof: Proof, look: Look, mayStartWithIcon: boolean, recognize: Recognizer): Attempt[] {
+  const found = wordsIn(proof, look, recognize);
   const words = withoutIcons(found, mayStartWithIcon);
   if (words.length === 0) return [];
   const text = mended(words.map((word) => word.text).join(" "));

@@ -1,4 +1,6 @@
-import { type Box, heightOf, middleX, middleY, widthOf } from "../page";
+import { groupBy } from "@/lib/lists";
+
+import { type Box, heightOf, middleX, middleY, overlapY, widthOf } from "../page";
 import type { Blob } from "./blobs";
 import type { Edges } from "./edges";
 import { blank, type Gray } from "./gray";
@@ -37,6 +39,20 @@ function straightEdges({ across, down, noise }: Edges, upright: boolean, shortes
   return found;
 }
 
+/** An upright edge little taller than a letter is a rule only where it joins others, or lines up with one. */
+function uprightRules(edges: Edges, level: readonly Box[], letterHeight: number): Box[] {
+  const meetsLevel = (x: number, y: number): boolean =>
+    level.some((rule) => Math.abs(rule.top - y) <= 2 && rule.left <= x && rule.right > x);
+  const isSure = (edge: Box): boolean =>
+    heightOf(edge) / letterHeight >=
+    3.5 - [edge.top, edge.bottom].filter((y) => meetsLevel(edge.left, y)).length;
+  const candidates = straightEdges(edges, true, 1.4 * letterHeight);
+  const sure = groupBy(candidates.filter(isSure), ({ left }) => left);
+  return candidates.filter((edge) =>
+    sure.get(edge.left)?.some((rule) => overlapY(rule, edge) > -12 * letterHeight),
+  );
+}
+
 /** The outline of a pill, a badge or a card. It is hollow like an O, but larger, wider or with something inside. */
 function isFrame(blob: Blob, { width, data }: Gray, letterHeight: number): boolean {
   const [across, down] = [widthOf(blob), heightOf(blob)];
@@ -56,13 +72,7 @@ function isFrame(blob: Blob, { width, data }: Gray, letterHeight: number): boole
 export function findDrawing(edges: Edges, outlines: Gray, blobs: Blob[], letterHeight: number): Drawing {
   const { width, height } = outlines;
   const level = straightEdges(edges, false, 4 * letterHeight);
-  const meetsLevel = (x: number, y: number): boolean =>
-    level.some((rule) => Math.abs(rule.top - y) <= 2 && rule.left <= x && rule.right > x);
-  // An upright little taller than a letter is a rule only if its ends are joined to others.
-  const upright = straightEdges(edges, true, 1.5 * letterHeight).filter(
-    (edge) => heightOf(edge) / letterHeight >= 3.5 - [edge.top, edge.bottom].filter((y) => meetsLevel(edge.left, y)).length,
-  );
-  const rules = [...level, ...upright];
+  const rules = [...level, ...uprightRules(edges, level, letterHeight)];
   const frames = blobs.filter((blob) => isFrame(blob, outlines, letterHeight));
   const mask = blank(width, height);
   for (const { left, top, right, bottom } of rules) {

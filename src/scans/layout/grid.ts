@@ -4,10 +4,11 @@ import type { Page } from "../page";
 import { columnsOf } from "./columns";
 import { linesOf } from "./lines";
 import { rowsOf } from "./rows";
+import { unwrapped } from "./sentences";
 
 /** Sets positioned text in rows and columns. */
 export function gridOf(page: Page): Grid {
-  const found = rowsOf({ ...page, lines: linesOf(page) });
+  const found = rowsOf({ ...page, lines: unwrapped(linesOf(page), page.width) });
   const columns = columnsOf(found);
   const rows = found.map((row, rowIndex) => {
     const places = columns[rowIndex]!;

@@ -57,9 +57,8 @@ function roomFor(stack: Stack, row: readonly Stack[], { lines, rules }: Sheet): 
     Math.min(Math.abs(box.left - stack.left), Math.abs(middleX(box) - middleX(stack))) < em / 2;
   const widest = Math.max(...nearby.filter((phrase) => isAligned(phrase) && isAlone(phrase)).map(widthOf));
   if (stack.phrases.some((phrase) => phrase.left - stack.left > em / 3)) return widest;
-  const next = row[row.indexOf(stack) + 1];
-  const beyond = next && nearby.filter((phrase) => phrase.left >= stack.right && overlapX(phrase, next) > 0);
-  return Math.max(widest, (beyond ? around(beyond).left : around(nearby).right) - stack.left - 2.5 * em);
+  const beyond = around(nearby.filter((phrase) => phrase.left >= stack.left + widest)).left;
+  return Math.max(widest, Math.min(beyond, around(nearby).right) - stack.left - 2.5 * em);
 }
 
 const looksAlike = (a: Piece, b: Piece): boolean =>
@@ -68,7 +67,7 @@ const looksAlike = (a: Piece, b: Piece): boolean =>
   Math.abs(emOf(a) / emOf(b) - 1) < 0.16;
 
 /** Whether a line is where it is only because its first word did not fit on the line above. */
-function isOverflow(upper: Piece, lower: Piece, room: number): boolean {
+export function isOverflow(upper: Piece, lower: Piece, room: number): boolean {
   const firstWord = (widthOf(lower) * lower.text.search(/\s|$/)) / lower.text.length;
   return looksAlike(upper, lower) && widthOf(upper) + 0.6 * emOf(upper) + firstWord > room;
 }

@@ -1,4 +1,6 @@
-import type { Browser } from "@playwright/test";
+import { readFileSync } from "node:fs";
+
+import type { Browser, Page } from "@playwright/test";
 import { addDays, format, set } from "date-fns";
 
 import { seededRandom } from "../../../dev/sample/random";
@@ -65,7 +67,7 @@ export const LAYOUTS = {
     <style>section{background:var(--card);border:1px solid #8884;border-radius:14px;padding:12px 14px;margin:12px 0;line-height:1.45} time{color:var(--accent);font-weight:600;font-size:13px}</style>
     ${each(games, (game, when) => `<section>${date(when("EEEE, MMMM d"))}<br><b>${versus(game)}</b><br><small>${CLOCK}${when("h:mm a")} &emsp;${PIN}${game.venue}</small></section>`)}`,
   "list with date tiles": (games: Fixture[]) => `
-    <style>section{display:flex;gap:14px;align-items:center;padding:11px 0;border-bottom:1px solid #8884} time{width:46px;padding:5px 0;text-align:center;border-radius:9px;background:var(--card);font-size:11px} time b{display:block;font-size:21px} div{flex:1;line-height:1.35} em{font:600 13px inherit;font-style:normal;font-size:13px;background:#0b6e4f;color:#fff;border-radius:20px;padding:5px 10px}</style>
+    <style>section{display:flex;gap:14px;align-items:center;padding:11px 0;border-bottom:1px solid #8884} time{width:46px;padding:5px 0;text-align:center;border-radius:9px;background:var(--card);font-size:11px} time b{display:block;font-size:21px} div{flex:1;line-height:1.35} em{font-style:normal;font-size:13px;background:#0b6e4f;color:#fff;border-radius:20px;padding:5px 10px}</style>
     ${each(games, (game, when) => `<section>${date(`${when("MMM").toUpperCase()}<b>${when("d")}</b>`)}<div><b>${versus(game)}</b><br><small>${game.venue}</small></div><em>${when("h:mm a")}</em><small>›</small></section>`)}`,
   "list under date headings": (games: Fixture[]) => `
     <style>time{display:block;background:var(--card);margin:0 -12px;padding:6px 12px;font-size:13px;font-weight:700} section{display:flex;gap:16px;padding:10px 0;font-size:15px;line-height:1.35} span{width:72px}</style>
@@ -75,17 +77,29 @@ export const LAYOUTS = {
 export type Layout = keyof typeof LAYOUTS;
 export type Look = { dark?: boolean; font?: string; density?: number; scroll?: number; css?: string };
 
+/** A typeface of our own, so that the pictures are the same on every machine. */
+const FONTS = ["400Regular", "700Bold"]
+  .map((style) => {
+    const file = readFileSync(
+      require.resolve(`@expo-google-fonts/open-sans/${style}/OpenSans_${style}.ttf`),
+      "base64",
+    );
+    return `@font-face{font-family:League;font-weight:${parseInt(style)};src:url(data:font/ttf;base64,${file})}`;
+  })
+  .join("");
 const LIGHT = "--page:#fff;--card:#f1f2f6;--ink:#16181d;--faint:#70757f;--accent:#0a58ca;--wash:#ffd9a0";
 const DARK = "--page:#000;--card:#1c1c1e;--ink:#f2f2f2;--faint:#8e8e93;--accent:#5aa9ff;--wash:#3b1560";
 
-export const leaguePage = (
-  body: string,
-  { dark, font = "sans-serif", css = "" }: Look = {},
-) => `<!doctype html>
-  <style>:root{${dark ? DARK : LIGHT}} body{margin:0;padding:40px 12px;min-height:100vh;box-sizing:border-box;background:var(--page);color:var(--ink);font:16px ${font}} table{border-collapse:collapse;width:100%} small{color:var(--faint);font-size:13px}</style>
+export const leaguePage = (body: string, { dark, font = "League", css = "" }: Look = {}) => `<!doctype html>
+  <style>${FONTS} :root{${dark ? DARK : LIGHT}} body{margin:0;padding:40px 12px;min-height:100vh;box-sizing:border-box;background:var(--page);color:var(--ink);font:16px ${font}} table{border-collapse:collapse;width:100%} small{color:var(--faint);font-size:13px}</style>
   <h2>Winter 2027 Schedule</h2>${body}<style>${css}</style>`;
 
 const STATUS_BAR = `<header style="position:fixed;inset:0 0 auto;padding:14px 28px;background:var(--page);display:flex;justify-content:space-between"><b>9:41</b><i style="width:24px;height:11px;border-radius:3px;background:var(--ink)"></i></header>`;
+
+async function show(page: Page, html: string) {
+  await page.setContent(html);
+  await page.evaluate("document.fonts.ready");
+}
 
 /** A phone's screenshot of a league's page. */
 export async function screenshot(browser: Browser, body: string, look: Look = {}) {
@@ -93,7 +107,7 @@ export async function screenshot(browser: Browser, body: string, look: Look = {}
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: look.density ?? 3,
   });
-  await page.setContent(leaguePage(body + STATUS_BAR, look));
+  await show(page, leaguePage(body + STATUS_BAR, look));
   await page.evaluate((top) => scrollTo(0, top), look.scroll ?? 0);
   return page.screenshot().finally(() => page.close());
 }
@@ -102,13 +116,13 @@ export async function screenshot(browser: Browser, body: string, look: Look = {}
 export async function photograph(browser: Browser, body: string, transform: string, look: Look = {}) {
   const page = await browser.newPage({ viewport: { width: 800, height: 1000 }, deviceScaleFactor: 2 });
   const css = `html{background:#6b5b4a;overflow:hidden} body{margin:50px;padding:40px;min-height:900px;transform:${transform};filter:blur(.45px);background:linear-gradient(115deg,#eee9dd,#a9a59c)} ${look.css ?? ""}`;
-  await page.setContent(leaguePage(body, { ...look, css }));
+  await show(page, leaguePage(body, { ...look, css }));
   return page.screenshot({ type: "jpeg", quality: 70 }).finally(() => page.close());
 }
 
 export async function printedPdf(browser: Browser, html: string) {
   const page = await browser.newPage();
-  await page.setContent(html);
+  await show(page, html);
   return page.pdf({ printBackground: true }).finally(() => page.close());
 }
 
