@@ -23,7 +23,10 @@ function check(copy: Copy | undefined, seen: number): void {
 
 /** Undefined for a key that has never written. */
 export async function findCopy({ pool, keyHash, seen }: Access): Promise<Copy | undefined> {
-  const { rows } = await pool.query<Copy>(`SELECT ${COPY} FROM copies WHERE key_hash = $1`, [keyHash, seen]);
+  const { rows } = await pool.query<Copy>(
+    { name: "find copy", text: `SELECT ${COPY} FROM copies WHERE key_hash = $1` },
+    [keyHash, seen],
+  );
   check(rows[0], seen);
   return rows[0];
 }
@@ -40,8 +43,11 @@ export const writeToCopy = (
 ): Promise<Receipt> =>
   inTransaction(pool, async (client) => {
     const { rows } = await client.query(
-      `INSERT INTO copies (key_hash) VALUES ($1) ON CONFLICT (key_hash) DO UPDATE SET head = copies.head
+      {
+        name: "lock copy",
+        text: `INSERT INTO copies (key_hash) VALUES ($1) ON CONFLICT (key_hash) DO UPDATE SET head = copies.head
        RETURNING ${COPY}, greatest(head + 1, floor(extract(epoch FROM clock_timestamp()) * 1000))::bigint AS next`,
+      },
       [keyHash, seen],
     );
     const copy = rows[0] as Copy & { next: number };
@@ -53,13 +59,16 @@ export const writeToCopy = (
       if (bytes > 0 && copy[kind] + bytes > quota[kind]) throw new Refusal("storage_full");
     }
     await client.query(
-      `WITH moved AS (
+      {
+        name: "move head",
+        text: `WITH moved AS (
          UPDATE copies
          SET head = $2, writes = writes + 1, record_bytes = record_bytes + $3, media_bytes = media_bytes + $4
          WHERE id = $1 RETURNING id, writes % ${RECEIPTS_KEPT}, head
        )
        INSERT INTO receipts (copy_id, slot, received_at) SELECT * FROM moved
        ON CONFLICT (copy_id, slot) DO UPDATE SET received_at = excluded.received_at`,
+      },
       [copy.id, copy.next, growth.recordBytes ?? 0, growth.mediaBytes ?? 0],
     );
     return receiptOf(copy.head, copy.next);

@@ -60,35 +60,39 @@ export async function keyedRoutes(
   app.addHook("onRequest", async (_request, reply) => void reply.header("cache-control", "no-store"));
 
   app.removeContentTypeParser("text/plain");
-  app.addContentTypeParser(OCTET_STREAM, { parseAs: "buffer" }, (_request, body, done) => done(null, body));
-  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null, undefined));
-
-  app.post<Route>("/sync/push", async (request) => {
-    const { body } = request;
-    if (body === undefined || Buffer.isBuffer(body)) throw new Refusal("unsupported_type");
-    return pushRecords(accessOf(request), readPush(body));
-  });
+  app.post<Route>("/sync/push", async (request) => pushRecords(accessOf(request), readPush(request.body)));
   app.get<Route>("/sync/pull", async (request) =>
     pullRecords(accessOf(request), readPosition("since", request.query)),
   );
-  app.delete<Route>("/sync", async (request, reply) => {
-    await eraseCopy(accessOf(request));
-    return reply.code(204).send();
-  });
-  app.post<Route>("/sync/resume", async (request, reply) => {
-    await resumeCopy(accessOf(request));
-    return reply.code(204).send();
+
+  await app.register(async (media) => {
+    media.addContentTypeParser(OCTET_STREAM, { parseAs: "buffer" }, (_request, body, done) =>
+      done(null, body),
+    );
+    media.put<Route>("/media/:id", { bodyLimit: WIRE_LIMITS.mediaBytes }, async (request) => {
+      if (!Buffer.isBuffer(request.body)) throw new Refusal("unsupported_type");
+      return putMedia(accessOf(request), readMediaId(request.params.id), request.body);
+    });
+    media.get<Route>("/media/:id", async (request, reply) => {
+      const bytes = await getMedia(accessOf(request), readMediaId(request.params.id));
+      return reply.type(OCTET_STREAM).send(bytes);
+    });
   });
 
-  app.put<Route>("/media/:id", { bodyLimit: WIRE_LIMITS.mediaBytes }, async (request) => {
-    if (!Buffer.isBuffer(request.body)) throw new Refusal("unsupported_type");
-    return putMedia(accessOf(request), readMediaId(request.params.id), request.body);
+  // Clients send these with whatever content type they use elsewhere.
+  await app.register(async (bodiless) => {
+    bodiless.removeAllContentTypeParsers();
+    bodiless.addContentTypeParser("*", (_request, _body, done) => done(null));
+    bodiless.delete<Route>("/media/:id", async (request) =>
+      deleteMedia(accessOf(request), readMediaId(request.params.id)),
+    );
+    bodiless.delete<Route>("/sync", async (request, reply) => {
+      await eraseCopy(accessOf(request));
+      return reply.code(204).send();
+    });
+    bodiless.post<Route>("/sync/resume", async (request, reply) => {
+      await resumeCopy(accessOf(request));
+      return reply.code(204).send();
+    });
   });
-  app.get<Route>("/media/:id", async (request, reply) => {
-    const bytes = await getMedia(accessOf(request), readMediaId(request.params.id));
-    return reply.type(OCTET_STREAM).send(bytes);
-  });
-  app.delete<Route>("/media/:id", async (request) =>
-    deleteMedia(accessOf(request), readMediaId(request.params.id)),
-  );
 }

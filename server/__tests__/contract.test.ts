@@ -224,7 +224,8 @@ describe.each(Object.entries(SERVERS))("%s", (_name, start) => {
     const pullHavingSeen = () => client.http.get("/sync/pull", { params: { seen } });
     expect((await pullHavingSeen()).status).toBe(200);
 
-    expect((await client.http.delete("/sync")).status).toBe(204);
+    const emptyJson = { data: "", headers: { "Content-Type": "application/json" }, transformRequest: [] };
+    expect((await client.http.delete("/sync", emptyJson)).status).toBe(204);
     expect(refusal(await client.push(wireRecord("a")))).toEqual([410, "erased"]);
     expect(refusal(await client.putMedia("photo", randomBytes(10)))).toEqual([410, "erased"]);
     expect(refusal(await pullHavingSeen())).toEqual([410, "erased"]);

@@ -76,6 +76,6 @@ export function createApi(server: CreateAxiosDefaults): SyncApi {
     deleteMedia: (caller, id) =>
       call(caller, { method: "DELETE", url: `/media/${id}` }).then(receiptSchema.parse),
     erase: (caller) => call(caller, { method: "DELETE", url: "/sync" }),
-    resume: (caller) => call(caller, { method: "POST", url: "/sync/resume", data: {} }),
+    resume: (caller) => call(caller, { method: "POST", url: "/sync/resume" }),
   };
 }

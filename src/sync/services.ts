@@ -3,7 +3,7 @@ import type { CreateAxiosDefaults } from "axios";
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 /** AES-256-GCM under one key. A sealed message is the 12-byte nonce, the ciphertext and the 16-byte tag. */
-export type Aes = {
+type Aes = {
   seal: (plain: Uint8Array, nonce: Bytes, boundTo: Bytes) => Promise<Uint8Array>;
   /** Rejects when the message, or what it is bound to, has been changed. */
   open: (sealed: Bytes, boundTo: Bytes) => Promise<Uint8Array>;

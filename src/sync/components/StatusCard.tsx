@@ -17,7 +17,7 @@ export function StatusCard(): ReactElement {
     <BandCard>
       <View role="status" className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
         <IconTile large {...LOOKS[state]} />
-        <View className="shrink grow basis-36">
+        <View className="shrink">
           <Text variant="headline">{headline}</Text>
           {status.syncedAt !== null && (
             <Text variant="detail" weight="semibold" tone="gold">

@@ -54,7 +54,7 @@ export function SyncScreen(): ReactElement {
   if (mode === "noServer") return <NoServerPage />;
   const isOn = mode === "on";
   return (
-    <DetailPage title="Sync" subtitle="The same games on phone and tablet">
+    <DetailPage title="Sync">
       <Columns
         first={
           <>
