@@ -166,6 +166,16 @@ describe("a PDF", () => {
     expect(await gamesScanned("pdf", [first, second])).toEqual(GAMES);
   });
 
+  test("reads a poster whose cells have run together", async () => {
+    const page = `
+      JAN 13 vs Otters | | 9:15PM | Rink 2
+      JAN 20 | AT Hawks 8:00PM | | Rink 1
+      JAN 27 vs Polar Kings | | 7:30PM Rink 2
+      FEB 3 vs Bears | | 7:30PM | Rink 1
+      FEB 10 AT Foxes | | 7:30PM | Rink 1`;
+    expect((await gamesScanned("pdf", [page])).slice(0, 3)).toEqual(GAMES);
+  });
+
   test("reads a date printed in the middle of its rows", async () => {
     const page = `
       Date | Time | Home | Away | Rink

@@ -47,8 +47,12 @@ function withoutCommasInDates(line: string): string {
   );
 }
 
-/** The lines as a table with commas, when nearly all have as many parts, with or without the commas in dates. */
+/**
+ * The lines as a table with commas, when nearly all have as many parts, with or without the commas in dates.
+ * A list of matchups needs no columns.
+ */
 function asCommaTable(text: string, lines: string[]): string | null {
+  if (lines.some((line) => /\bvs?\.? [^,]/i.test(line))) return null;
   const tight = (line: string): string => line.replace(/, +"/g, ',"');
   const ways = [tight, (line: string) => withoutCommasInDates(tight(line))].map((tidy) => ({
     tidy,

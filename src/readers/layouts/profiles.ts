@@ -21,7 +21,7 @@ export type Profile = Record<
 
 export const isDated = (cell: Facts): boolean => cell.date !== null || cell.times.length > 0;
 
-export const holdsName = (cell: Facts): boolean =>
+const holdsName = (cell: Facts): boolean =>
   cell.matchup !== null ||
   cell.phrases.some(
     (phrase) => canBeTeam(phrase) && !/^(?:[WLTD]|OTL|win|won|loss|lost|tie|draw)$/i.test(phrase.text),

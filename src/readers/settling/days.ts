@@ -124,6 +124,7 @@ export function settleDays(
   days.forEach(({ day, doubts }, index) => {
     const date = entries[index]?.date;
     const doubt = (reason: string): unknown => doubts.push({ about: "date", reason });
+    if (!date && written[index]?.sharesDate) doubt("This row has no date of its own.");
     if (!date) return;
     if (!day) doubt("That date isn't in this year's calendar.");
     else if (date.order === "either" && !known) doubt("The day and the month could be either way round.");

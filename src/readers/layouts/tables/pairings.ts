@@ -22,7 +22,11 @@ function pairingInCell(cell: Facts, { form, basis }: Plan): Omit<Pairing, "cells
 }
 
 export function pairingIn(line: Line, columns: number[], plan: Plan): Pairing | null {
-  const cells = columns.map((at) => cellAt(line, at));
+  const cells = columns.map(
+    (at) =>
+      (plan.isRagged && !line[at]?.matchup ? line.find(({ matchup }) => matchup) : undefined) ??
+      cellAt(line, at),
+  );
   const isHeading = (cell: Facts): boolean =>
     isDated(cell) && cell.phrases.every(({ kind }) => kind === "label");
   if (cells.some(isHeading)) return null;

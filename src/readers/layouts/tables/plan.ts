@@ -22,6 +22,8 @@ export type Plan = TeamColumns &
     width: number;
     /** Its venues share their cells with its matchups or times. */
     hasVenuesInCells: boolean;
+    /** It is a list of matchups with no header, as on a poster, where a cell may have run into its neighbour. */
+    isRagged: boolean;
     /** Its stamps end in Z, but it prints the same clock time beside them. */
     hasLocalStamps: boolean;
     /** The share of rows that fill each in. A table that leaves many blank means "as above". */
@@ -183,11 +185,11 @@ export function planOf(lines: Line[], header: Line | null): Plan | null {
         (cell) => (cell.matchup ?? isDated(cell)) && cell.phrases.some(({ kind }) => kind === "place"),
       ),
     ),
+    isRagged: !header && teams.form === "matchups" && teams.slots.length === 1,
     hasLocalStamps: printsStampsAgain(sample, date, columns),
     filled: {
-      date: shareOf(
-        games,
-        (line) => date && line[date.at]?.text && (line[date.at]?.date || date.dates === 0),
+      date: shareOf(games, (line) =>
+        date?.dates === 0 ? line[date.at]?.text : line.some((cell) => cell.date),
       ),
       time: filledShare(times),
       venue: filledShare(venues),

@@ -34,7 +34,7 @@ export function dateCellOf(line: Line, plan: Plan, above: Above): Facts {
 }
 
 /** In a column of times, 7, 1930, 19.30 and a spreadsheet's fraction of a day are times too. */
-export const asTime = cachedPer((cell: Facts): Facts => {
+const asTime = cachedPer((cell: Facts): Facts => {
   if (cell.times.length > 0 || !/^\d/.test(cell.text) || soleKindOf(cell) === "score") return cell;
   const span = { kind: "time", start: 0, end: cell.text.length, offset: null } as const;
   if (/^0\.\d+$/.test(cell.text)) {

@@ -119,7 +119,16 @@ function venueOf(
   beside: (Facts | undefined)[],
 ): string | null {
   const columns = columnsFor(plan.venues, plan, slot);
-  const phrases = beside.flatMap((cell) => cell?.phrases ?? []);
+  const phrases = beside
+    .flatMap((cell) => cell?.phrases ?? [])
+    .map((phrase): Phrase => {
+      const isWhere =
+        phrase.kind === "matchup" &&
+        phrase !== beside[0]?.matchup &&
+        phrase.isAt &&
+        phrase.sides.length === 1;
+      return isWhere ? { kind: "venue", text: phrase.sides.join() } : phrase;
+    });
   const own = venueIn(line, columns, plan);
   if (own && above.venue && NUMBERED_PLACE.exec(own)?.index === 0) return `${above.venue} ${own}`;
   return (
@@ -137,7 +146,9 @@ function venueOf(
 function readSlot(walk: Walk, row: Row, slot: number, pairing: Pairing): Entry[] {
   const [{ plan, above }, { line, dateCell }, { sides, basis, cells }] = [walk, row, pairing];
   const matchupCell = cells.length === 1 && cells[0]?.matchup ? cells[0] : undefined;
-  const ownDate = [dateCell, matchupCell].find((cell) => cell?.date);
+  const ownDate = (plan.date === undefined && plan.isRagged ? line : [dateCell, matchupCell]).find(
+    (cell) => cell?.date,
+  );
   const ownStart = matchupCell?.times.length
     ? matchupCell
     : (startIn(line, plan, slot, dateCell) ?? walk.headings[slot]?.time);
