@@ -44,10 +44,20 @@ test("readings that keep disagreeing are doubted", () => {
   ).toMatchObject({ sure: false });
 });
 
+test("a colon that is sometimes read as a point is no disagreement", () => {
+  expect(
+    read(4, [
+      ["8.00", 85],
+      ["8:00", 80],
+    ]),
+  ).toEqual({ text: "8:00", sure: true, looks: 2 });
+});
+
 test("an icon before the text is left out, and an at sign is not", () => {
   expect(read(6, [["9 Rink 2", 95]], true).text).toBe("Rink 2");
   expect(read(7, [["@ Otters", 95]], true).text).toBe("@ Otters");
   expect(read(4, [["9 Jan", 95]]).text).toBe("9 Jan");
+  expect(read(3, [["7 am", 95]], true).text).toBe("7 am");
 });
 
 test.each([

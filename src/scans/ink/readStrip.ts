@@ -27,10 +27,13 @@ const LOOKS: Look[] = [
 
 /** The score that makes a reading sure, by how many more attempts gave it than gave a rival. */
 const SURE_BY_LEAD = [Infinity, 90, 75, 55];
+const HOPELESS = 25;
 
 /** A pin or a clock before the text comes out as a stray letter or sign, and an arrow after it as a bracket. */
 function withoutIcons(words: Word[], mayStartWithIcon: boolean): Word[] {
-  const icon = mayStartWithIcon ? /^(?!@$|\d\d).{1,2}$/u : /^[^\p{L}\d@&#|![\]]{1,2}$/u;
+  // Beside small letters alone, any figure is tall: 7 am.
+  const hasCapitals = words.slice(1).some(({ text }) => /[\p{Lu}\d]/u.test(text));
+  const icon = mayStartWithIcon && hasCapitals ? /^(?!@$|\d\d).{1,2}$/u : /^[^\p{L}\d@&#|![\]]{1,2}$/u;
   return words.filter(
     ({ text }, index) =>
       words.length === 1 ||
@@ -48,6 +51,7 @@ function wordsIn(proof: Proof, { height, stretch, raw }: Look, recognize: Recogn
   }
   const line = printed(proof, height, stretch, 1);
   const words = recognize(line, raw);
+  // Two narrow strokes side by side are read as one.
   const [only] = words;
   if (proof.shapes === 2 && words.length === 1 && only?.text === "1")
     return [{ text: "11", score: only.score / 2 }];
@@ -65,6 +69,13 @@ function attempt(proof: Proof, look: Look, mayStartWithIcon: boolean, recognize:
   const lostAFigure = spare > 0 && /\d|\bI+$/.test(text);
   return [{ text, spare, score: lostAFigure || looksMisread(text) ? score / 2 : score }];
 }
+
+/** Readings agree when they differ only in spaces and small signs, so long as they part the same figures. */
+const gistOf = ({ text }: Attempt): string =>
+  text.replace(/(?<=\d)[ ,.:·-]+(?=\d)/g, "_").replace(/^@|[ ,.:·'’-]/g, "");
+
+/** Spaces, at signs and the upper dots of colons are more often lost than made up. */
+const worth = ({ score, text }: Attempt): number => score + 10 * text.split(/@|\d:\d| (?!\p{Ll})/u).length;
 
 function isSure(best: Attempt, agreeing: number, dissenting: readonly Attempt[]): boolean {
   const lead = agreeing - dissenting.filter(({ score }) => score > best.score - 25).length;
@@ -85,18 +96,14 @@ export function readStrip(
   let best: Attempt = { text: "", score: 0, spare: 0 };
   for (const [index, look] of LOOKS.entries()) {
     attempts.push(...attempt(proof, look, mayStartWithIcon, recognize));
-    const groups = groupBy(attempts, ({ text }) => text.replace(/^@|[,.·'’-]| (?!\d)|(?<!\d) /g, ""));
+    const groups = groupBy(attempts, gistOf);
     const [agreeing = [], ...others] = [...groups.values()].sort((a, b) => total(b) - total(a));
-    // Spaces and signs are more often lost than made up.
-    const worth = ({ score, text }: Attempt): number => score + 10 * text.split(/@| (?!\p{Ll})/u).length;
+
     best = agreeing.sort((a, b) => worth(b) - worth(a))[0] ?? best;
     if (isSure(best, agreeing.length, others.flat()))
       return { text: best.text, confidence: Math.max(0.75, best.score / 100) };
-    if (
-      index > 0 &&
-      (best.score < 25 || (proof.shapes <= 2 && !attempts.some(({ text }) => /[\p{L}\d@]/u.test(text))))
-    )
-      break;
+    const isIcon = proof.shapes <= 2 && !attempts.some(({ text }) => /[\p{L}\d@]/u.test(text));
+    if (index > 0 && (best.score < HOPELESS || isIcon)) break;
   }
   return { text: best.text, confidence: (DOUBTED * best.score) / 100 };
 }
