@@ -13,7 +13,7 @@ import {
   TextField,
   TimeField,
 } from "@/components/ui";
-import { knownOpponents } from "@/games";
+import { OpponentField } from "@/games/components";
 import { useToday } from "@/lib/hooks";
 import type { Team } from "@/records";
 import { useTables } from "@/records/hooks";
@@ -65,15 +65,7 @@ export function RowEditor({ entry, team, onSave, onClose }: Props): ReactElement
         </Bound>
       </FieldPair>
       <Bound control={control} name="opponent">
-        {(field) => (
-          <TextField
-            {...field}
-            label="Opponent"
-            placeholder="A team, or TBD"
-            autoCapitalize="words"
-            suggestions={knownOpponents(tables, team.sportId)}
-          />
-        )}
+        {(field) => <OpponentField {...field} sportId={team.sportId} />}
       </Bound>
       <Bound control={control} name="venue">
         {(field) => (
