@@ -5,16 +5,17 @@ import { careersOf, LOG_TABLES, loggedGames } from "@/stats";
 
 import { answer, chipsOf } from "./answers";
 import type { Finding } from "./answers/answer";
+import { LAST_GAME, narrow } from "./filters";
 import { searchNotes } from "./notes";
 import type { Context, Refusal, Scope } from "./query";
 import { read } from "./reading";
 import { spell, type Spelt } from "./reading/spelling";
-import { isStatName } from "./reading/vocabulary";
 import { suggestionsFor } from "./suggestions";
 
 export const LONGEST_QUESTION = 300;
 const MOST_FOLLOW_UPS = 20;
 const MOST_OFFERS = 3;
+const MOST_AT_ONCE = 3;
 
 export type Answer = Omit<Finding, "notes"> & {
   notes: readonly string[];
@@ -25,7 +26,7 @@ export type Answer = Omit<Finding, "notes"> & {
 };
 
 type Attempt = Finding &
-  Pick<Refusal, "unknown"> & { scope: Scope; chips: readonly string[]; follows: boolean };
+  Pick<Refusal, "misses"> & { scope: Scope; chips: readonly string[]; follows: boolean; lastGameAt?: number };
 
 /** From the widest to the narrowest. A question is answered at the first level that can read it. */
 const scopeLevels = derived(LOG_TABLES, (tables): [[Scope], ...Scope[][]] => {
@@ -45,10 +46,13 @@ function attempt(question: Spelt, earlier: readonly Spelt[], context: Context): 
   const { scope } = context;
   const { query, follows } = read(question, earlier, context);
   if ("sentence" in query) return { ...query, scope, follows, chips: [] };
+  const lastGame = query.filters.includes(LAST_GAME) ? narrow(scope.games, query.filters) : undefined;
+  const lastGameAt = (lastGame?.among[0] ?? lastGame?.blanks.at(-1))?.game.startAt;
   return {
     ...answer(query, context),
     scope,
     follows,
+    lastGameAt,
     chips: [...chipsOf(query), ...(scope.sport ? [scope.name] : [])],
   };
 }
@@ -68,6 +72,16 @@ function together(attempts: readonly Attempt[], question: string): Attempt {
       ...first,
       offers: attempts.flatMap(({ scope, offers = [] }) => offers.map((offer) => narrowedTo(scope, offer))),
     };
+  const offers = attempts.map(({ scope }) => narrowedTo(scope, question));
+  if (attempts.length > MOST_AT_ONCE)
+    return {
+      kind: "choice",
+      sentence: "That has an answer in each of your sports.",
+      offers,
+      scope: first.scope,
+      follows: false,
+      chips: [],
+    };
   return {
     kind: "answer",
     scope: first.scope,
@@ -81,19 +95,8 @@ function together(attempts: readonly Attempt[], question: string): Attempt {
     ),
     chips: attempts.flatMap(({ chips }) => chips),
     games: [...new Set(attempts.flatMap(({ games = [] }) => games))].sort((a, b) => b.startAt - a.startAt),
-    offers: attempts.map(({ scope }) => narrowedTo(scope, question)),
+    offers,
   };
-}
-
-/** Of the scopes that could not read a question, the one that came closest says why. */
-function closest(attempts: readonly Attempt[]): Attempt {
-  const distance = ({ unknown }: Attempt): number =>
-    !unknown ? 0 : unknown.some(isStatName) ? 10 + unknown.length : unknown.length || 100;
-  const best = attempts.reduce((least, one) => (distance(one) <= distance(least) ? one : least));
-  const [word, ...more] = best.unknown ?? [];
-  return word && more.length === 0 && isStatName(word)
-    ? { ...best, sentence: `Not recorded: your logs have no “${word}” of that kind.` }
-    : best;
 }
 
 function respond(question: Spelt, earlier: readonly Spelt[], base: Omit<Context, "scope">): Attempt {
@@ -101,15 +104,28 @@ function respond(question: Spelt, earlier: readonly Spelt[], base: Omit<Context,
   const refused: Attempt[] = [];
   for (const scopes of levels) {
     const attempts = scopes.map((scope) => attempt(question, earlier, { ...base, scope }));
-    const byKind = groupBy(attempts, ({ kind }) => kind);
-    const understood = byKind.get("answer") ?? byKind.get("choice") ?? byKind.get("empty")?.slice(0, 1);
+    // "My last game" is one game, not each career's last.
+    const latest = Math.max(...attempts.map(({ lastGameAt = -Infinity }) => lastGameAt));
+    const byKind = groupBy(
+      attempts.filter(({ lastGameAt = latest }) => lastGameAt === latest),
+      ({ kind }) => kind,
+    );
+    const understood =
+      byKind.get("answer") ??
+      byKind.get("choice") ??
+      byKind
+        .get("empty")
+        ?.sort((a, b) => Number(Boolean(b.isBlank)) - Number(Boolean(a.isBlank)))
+        .slice(0, 1);
     if (understood) return together(understood, question.source);
     refused.push(...attempts);
   }
   const [[scope]] = levels;
   const found = searchNotes(question.source, { ...base, scope });
   if (found) return { ...found, scope, chips: ["Notes and highlights"], follows: false };
-  const refusal = closest(refused);
+  const refusal = refused.reduce((closest, one) =>
+    (one.misses ?? 0) <= (closest.misses ?? 0) ? one : closest,
+  );
   const asTyped = question.mended.reduce(
     (text, [typed, meant]) => text.replace(`“${meant}”`, () => `“${typed}”`),
     refusal.sentence,
@@ -141,7 +157,8 @@ export function ask(
   const {
     scope,
     follows,
-    unknown,
+    misses,
+    lastGameAt,
     notes = [],
     chips,
     ...found

@@ -3,7 +3,7 @@ import { groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
 import { listOf } from "@/lib/text";
 import { type TimeOfDay, weekdayOf } from "@/lib/time";
-import { statPhrase } from "@/sports";
+import { type Stat, statPhrase } from "@/sports";
 import {
   figurePhrase,
   isRate,
@@ -15,6 +15,7 @@ import {
   valueIn,
 } from "@/stats";
 
+import { storedPerUnit } from "./measures";
 import { type Context, type Filter, OUTCOMES } from "./query";
 
 export const isOutcome = ({ kind }: Filter): boolean => OUTCOMES.some((outcome) => outcome === kind);
@@ -57,7 +58,8 @@ export const opposite = (filter: Filter): Filter => ({
   negated: !filter.negated,
   test: (logged) => {
     const holds = filter.test(logged);
-    return holds === null ? null : !holds;
+    // Without one partner is with another.
+    return holds === null ? null : !holds && (filter.kind !== "partner" || logged.log.partner !== null);
   },
 });
 
@@ -110,6 +112,17 @@ export function threshold(measure: Measure, bound: Bound, limit: number): Filter
     },
   };
 }
+
+export const moreThan = (larger: Stat, smaller: Stat): Filter => ({
+  kind: "condition",
+  label: `with more ${larger.many} than ${smaller.many}`,
+  test: (logged) => {
+    const [above, below] = [valueIn(larger, logged), valueIn(smaller, logged)];
+    return above === null || below === null
+      ? null
+      : above / storedPerUnit(larger) > below / storedPerUnit(smaller);
+  },
+});
 
 /** Games with any of a stat. */
 export const withAny = (measure: Measure): Filter => ({
@@ -183,6 +196,13 @@ export const atEnd = (end: "first" | "last", count: number): Filter =>
   windowOf(`in your ${end} ${count === 1 ? "game" : `${count} games`}`, (games) =>
     end === "first" ? games.slice(0, count) : games.slice(Math.max(0, games.length - count)),
   );
+
+export const nthGame = (number: number): Filter =>
+  number === 1
+    ? atEnd("first", 1)
+    : windowOf(`in your game number ${number}`, (games) => games.slice(number - 1, number));
+
+export const LAST_GAME = atEnd("last", 1);
 
 export type Narrowed = {
   games: LoggedGames;

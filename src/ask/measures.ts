@@ -8,6 +8,7 @@ import {
   type Stat,
   statValue,
   sum,
+  totalOf,
   WIN_RATE,
 } from "@/sports";
 import { isRate, knownHeadlines, type LoggedGames, type Measure } from "@/stats";
@@ -73,6 +74,25 @@ const SPOKEN_STATS: [inputs: string, make: (...inputs: Stat[]) => Stat][] = [
     (...longer) => defineStat("extraBaseHits", "extra-base hit", "XBH", "", { derive: sum(...longer) }),
   ],
   [
+    "hits walks hitByPitch",
+    (...ways) =>
+      defineStat(
+        "timesOnBase",
+        "time on base/times on base",
+        "TOB",
+        "reach base, reached base, reaching base, get on base, got on base",
+        totalOf(...ways),
+      ),
+  ],
+  [
+    "runsAllowed earnedRuns",
+    (runs, earned) =>
+      defineStat("unearnedRunsAllowed", "unearned run", "", "", {
+        direction: "lower",
+        derive: sum(runs, [-1, earned]),
+      }),
+  ],
+  [
     "yellowCards redCards",
     (...cards) =>
       defineStat("cards", "yellow or red card", "", "card, cards, carded", {
@@ -120,6 +140,13 @@ export function ratioOf(above: Stat, below: Stat, count: number): Rate {
   };
 }
 
+/** "Home runs as a share of hits". */
+export const shareOf = (part: Stat, whole: Stat): Rate => ({
+  ...ratioOf(part, whole, 1),
+  label: `Share of ${whole.many} that are ${part.many}`,
+  display: "percent",
+});
+
 /** A stat that adds up over games. */
 export const isTotal = (measure: Measure): measure is Stat & { aggregate: "sum" } =>
   !isRate(measure) && measure.aggregate === "sum";
@@ -140,6 +167,7 @@ export const leadingStat = (role: Role, end: "best" | "worst" = "best"): Stat | 
 
 /** The same for a longer stretch, where a goalie, a batter and a pitcher go by a rate. */
 export function leadingMeasure(role: Role, games: LoggedGames): Measure {
+  if (role.rates[0]?.key === WIN_RATE.key) return RECORD;
   const first = knownHeadlines(role, games, 1)[0]?.measure;
   return first && !isRate(first) ? (leadingStat(role) ?? first) : (first ?? RECORD);
 }

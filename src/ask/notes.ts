@@ -55,13 +55,13 @@ const stemOf = (word: string): string => word.replace(/(?<=.{3})(ing|ed|en|es|e|
 const stemsOf = (text: string): string[] =>
   tokenize(text).flatMap(({ kind, text: word }) => (kind === "mark" ? [] : stemOf(word)));
 
-type Writing = { game: Game; text: string };
+type Writing = { game: Game; text: string; isNote: boolean };
 
 const writings = derived(["game", "team", "highlight"], (tables): readonly Writing[] =>
   gamesInOrder(tables)
     .flatMap((game) =>
-      [game.notes, ...highlightsOf(tables, game.id).map(({ text }) => text)].flatMap((text) =>
-        text ? { game, text } : [],
+      [game.notes, ...highlightsOf(tables, game.id).map(({ text }) => text)].flatMap((text, at) =>
+        text ? { game, text, isNote: at === 0 } : [],
       ),
     )
     .reverse(),
@@ -89,8 +89,9 @@ export function searchNotes(question: string, context: Context): Finding | null 
   )
     return null;
 
-  const found = writings(context.tables).filter((writing) =>
-    stems.every((stem) => stemsIn(writing).has(stem)),
+  const isOfKind = ({ isNote }: Writing): boolean => !words.says("notes", isNote ? /^highlight/ : /^note/);
+  const found = writings(context.tables).filter(
+    stems.length > 0 ? (writing) => stems.every((stem) => stemsIn(writing).has(stem)) : isOfKind,
   );
   const games = [...new Set(found.map(({ game }) => game))];
   const about = sought && ` about “${sought}”`;

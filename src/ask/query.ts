@@ -45,15 +45,15 @@ export type Tally = { measures: readonly Measure[]; perGame: boolean };
 export type Request =
   | ({ kind: "figures" } & Tally)
   | { kind: "summary" }
-  | { kind: "games"; asShare: boolean }
+  | { kind: "games"; asShare: boolean; yesOrNo: boolean }
   | { kind: "doubleheaders" }
   | { kind: "edge"; end: "first" | "last"; since?: "games" | "days" }
   | { kind: "extreme"; measure: Measure; extreme: Extreme; count?: number }
-  | { kind: "streak"; of: Filter; current: boolean; atLeast?: number }
+  | { kind: "streak"; of: Filter; current: boolean; place?: number; atLeast?: number }
   | { kind: "milestone"; stat: Stat; target?: number }
   | ({ kind: "split"; by: Split; extreme?: Extreme; only?: "names" | "never" } & Tally)
   | ({ kind: "comparison"; sides: readonly Filter[] } & Tally)
-  | { kind: "schedule"; list: "upcoming" | "unlogged" | "cancelled"; count?: number };
+  | { kind: "schedule"; list: "upcoming" | "unlogged" | "cancelled" | "missed"; count?: number };
 
 export type Query<Kind extends Request["kind"] = Request["kind"]> = Extract<Request, { kind: Kind }> & {
   filters: readonly Filter[];
@@ -66,6 +66,6 @@ export type Refusal = {
   kind: "declined" | "choice";
   sentence: string;
   offers?: readonly string[];
-  /** The words that meant nothing in this scope. */
-  unknown?: readonly string[];
+  /** How far this scope was from reading the question. The one that came closest gives its reason. */
+  misses?: number;
 };

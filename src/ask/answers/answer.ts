@@ -20,6 +20,8 @@ export type Finding = {
   /** "empty" is a question that was understood, and whose answer the logs don't hold. */
   kind: "answer" | "empty" | Refusal["kind"];
   sentence: string;
+  /** It is empty for want of entries, not of games. */
+  isBlank?: boolean;
   /** Stands in for a sentence that only spells out the bars, wherever those are drawn. */
   heading?: string;
   /** Set large. */
@@ -106,5 +108,6 @@ export const noGames = (filters: readonly Filter[], context: Context): Finding =
 
 export const notRecorded = (what: string, count: number, context: Context): Finding => ({
   kind: "empty",
+  isBlank: true,
   sentence: `Not recorded: ${what}. That is blank in ${count === 1 ? "the 1 game" : `all ${gamesText(count, context)}`} that I looked at.`,
 });

@@ -38,13 +38,14 @@ import { decisionsText, nameOf } from "./tallies";
 const MOST_RANKED = 10;
 
 export function matchingGames(
-  { filters, asShare }: Query<"games">,
+  { filters, asShare, yesOrNo }: Query<"games">,
   { games, among, blanks }: Narrowed,
   context: Context,
 ): Finding {
   const hasOutcome = filters.some((one) => isOutcome(one) !== Boolean(one.swapsSide));
   const share = `${Math.round((100 * games.length) / among.length)}%`;
   const count = plural(games.length, ...namesFor(filters, context));
+  const verdict = !yesOrNo ? "" : games.length > 0 ? "Yes. " : "No. ";
   const isFew = among.length <= MOST_NAMED;
   const named = isFew ? among : games.length <= MOST_NAMED + 2 ? games : [];
   const list = named.map((logged) => gameText(logged, context)).join("; ");
@@ -54,7 +55,7 @@ export function matchingGames(
   const { extraWins, extraLosses } = winLossOf(games);
   return {
     kind: "answer",
-    sentence: `You have ${count}${hasOutcome ? `, out of ${gamesText(among.length, context)}${isFew ? "" : ` (${share})`}` : ""}${list && `: ${list}`}.${line}${isPlainResult ? decisionsText(among) : ""}`,
+    sentence: `${verdict}You have ${count}${hasOutcome ? `, out of ${gamesText(among.length, context)}${isFew ? "" : ` (${share})`}` : ""}${list && `: ${list}`}.${line}${isPlainResult ? decisionsText(among) : ""}`,
     figures: [
       {
         text: asShare && hasOutcome ? share : String(games.length),

@@ -69,11 +69,14 @@ function otherReading(query: Query<OfLogs>, finding: Finding, context: Context):
   return text && text !== finding.figures?.[0]?.text ? ` ${capitalize(open.otherwise.label)}: ${text}.` : "";
 }
 
+const isOfAnyGame = ({ kind, filters }: Query): boolean =>
+  kind === "games" && !filters.some((one) => isOutcome(one) || one.pick);
+
 /** Games in the dates asked about that have no log to count. */
-function uncounted({ kind, filters }: Query, context: Context): string[] {
-  if (kind !== "games" || filters.some((one) => isOutcome(one) || one.pick)) return [];
+function uncounted(query: Query, context: Context): string[] {
+  if (!isOfAnyGame(query)) return [];
   return (["unlogged", "upcoming"] as const).flatMap((list) => {
-    const { length } = scheduled({ list, filters }, context);
+    const { length } = scheduled({ list, filters: query.filters }, context);
     return length > 0
       ? `${plural(length, "game")} ${list === "upcoming" ? "still to come" : "not logged yet"}`
       : [];
@@ -95,6 +98,9 @@ function otherMeasures(query: Query, { scope }: Context): string[] {
 export function answer(query: Query, context: Context): Finding {
   if (query.kind === "schedule") return schedule(query, context);
   const finding = fromLogs(query, context);
+  const upcoming = { kind: "schedule", list: "upcoming", filters: query.filters } as const;
+  if (finding.kind === "empty" && isOfAnyGame(query) && scheduled(upcoming, context).length > 0)
+    return schedule(upcoming, context);
   const assumed = query.assumed ? measuresIn(query)[0] : undefined;
   return {
     ...finding,

@@ -29,7 +29,7 @@ import {
 import { gamesBehind } from "./tallies";
 
 export function streak(
-  { of, current, atLeast, filters }: Query<"streak">,
+  { of, current, place = 1, atLeast, filters }: Query<"streak">,
   { games }: Narrowed,
   context: Context,
 ): Finding {
@@ -40,8 +40,8 @@ export function streak(
   const runs = runsOf(games, of);
   const isOfTeam = of.kind === "result";
   const write = (run: Streak): string =>
-    `${streakText(run)}${isOfTeam ? ` with ${teamsIn(run.games)[0]?.name}` : ""}, ${datesText(run.games, context.formats)}`;
-  const [longest] = runs.all;
+    `${streakText(run)}${isOfTeam && context.tables.team.size > 1 ? ` with ${teamsIn(run.games)[0]?.name}` : ""}, ${datesText(run.games, context.formats)}`;
+  const longest = runs.all[place - 1];
   const last = longest?.games.at(-1);
   const ender =
     last &&
@@ -49,7 +49,9 @@ export function streak(
       (logged) => logged.game.startAt > last.game.startAt && (!isOfTeam || logged.team === last.team),
     );
   const equals = runs.all.filter(({ length }) => length === longest?.length).length - 1;
-  const best = longest ? `Your longest run of ${what} is ${write(longest)}.` : `You have no run of ${what}.`;
+  const best = longest
+    ? `Your ${place > 1 ? `number ${place}` : "longest"} run of ${what} is ${write(longest)}.`
+    : `You have ${plural(runs.all.length, "run")} of ${what}.`;
   const now =
     runs.current.length > 0
       ? `Your current run of ${what} is ${someOf(runs.current, write)}.`
@@ -94,7 +96,7 @@ export function milestone(
       kind: "answer",
       sentence: `You reached ${amount} on ${gameText(crossing, context)}, and now have ${formatTotal(stat, total)}.`,
       figures: [{ text: context.formats.day(dayOf(crossing.game), "short"), caption: capitalize(amount) }],
-      notes,
+      notes: [!isOfGames && `It took ${gamesText(games.indexOf(crossing) + 1, context)}`, ...notes],
       games: [crossing.game],
     };
   const left = formatTotal(stat, goal - total);

@@ -2,6 +2,8 @@ import {
   availabilityOf,
   dayOf,
   gamesInOrder,
+  gamesStarting,
+  isOpen,
   startTimeOf,
   teamOf,
   upcomingGames,
@@ -18,6 +20,8 @@ import { narrow } from "../filters";
 import type { Context, Query } from "../query";
 import { type Finding, qualified, someOf } from "./answer";
 
+const REPLIES = { in: "You're In", out: "You're Out", unknown: "You haven't said In or Out" };
+
 const LISTS = {
   upcoming: { state: "coming up", of: ({ tables, moment }) => upcomingGames(tables, moment.now) },
   unlogged: {
@@ -29,6 +33,13 @@ const LISTS = {
     of: ({ tables }) =>
       gamesInOrder(tables)
         .filter(({ cancelled }) => cancelled)
+        .reverse(),
+  },
+  missed: {
+    state: "marked Out",
+    of: ({ tables, moment }) =>
+      gamesStarting(tables, -Infinity, moment.now)
+        .filter((game) => isOpen(tables, game) && availabilityOf(tables, game.id) === "out")
         .reverse(),
   },
 } satisfies Record<string, { state: string; of: (context: Context) => readonly Game[] }>;
@@ -65,10 +76,7 @@ export function schedule(query: Query<"schedule">, context: Context): Finding {
       kind: "answer",
       sentence: `Your next game${qualified(filters)} is ${write(next)}.`,
       figures: [{ text: formats.relativeDay(dayOf(next)), caption: `vs ${next.opponent}` }],
-      notes: [
-        days > 1 && `In ${days} days`,
-        availabilityOf(tables, next.id) === "out" && "You said you're Out",
-      ],
+      notes: [days > 1 && `In ${days} days`, REPLIES[availabilityOf(tables, next.id)]],
       games,
     };
   }
@@ -78,6 +86,7 @@ export function schedule(query: Query<"schedule">, context: Context): Finding {
       ? `${count ? "These are your next" : "You have"} ${plural(games.length, "game")}${count ? "" : ` ${state}`}${qualified(filters)}: ${someOf(games, write)}.`
       : `You have no games ${state}${qualified(filters)}.`,
     figures: [{ text: String(games.length), caption: capitalize(state) }],
+    notes: [next && games.length === 1 && list === "upcoming" && REPLIES[availabilityOf(tables, next.id)]],
     games,
   };
 }

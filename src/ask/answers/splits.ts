@@ -1,14 +1,5 @@
 import { capitalize, listOf, plural } from "@/lib/text";
-import {
-  type Bar,
-  figureOf,
-  gameNoun,
-  GAMES_PLAYED,
-  type Group,
-  isRate,
-  type Measure,
-  withBest,
-} from "@/stats";
+import { type Bar, figureOf, gameNoun, GAMES_PLAYED, type Group, type Measure, withBest } from "@/stats";
 
 import { isOutcome, narrow, type Narrowed } from "../filters";
 import { isTotal } from "../measures";
@@ -160,7 +151,7 @@ export function comparison(query: Query<"comparison">, _: Narrowed, context: Con
   const what = measure ? listOf(measures.map(nameOf)) + within(filters) : namesFor(filters, context)[1];
   return {
     kind: "answer",
-    sentence: `Your ${what}: ${results.map(({ value, text, phrase, side }) => `${measure && measures.length === 1 && isRate(measure) && value !== null ? text : phrase}${within([side])}`).join(", and ")}.`,
+    sentence: `Your ${what}: ${results.map(({ value, text, phrase, side }) => `${measure && measures.length === 1 && !(query.perGame && isTotal(measure)) && value !== null ? text : phrase}${within([side])}`).join(", and ")}.`,
     figures: results.map(({ text, name }) => ({ text, caption: name })),
     notes: [
       measure &&

@@ -157,8 +157,8 @@ export function figures(query: Query<"figures">, { games }: Narrowed, context: C
   const verb =
     known.every(isTotal) && perGame ? (isTeams ? "averages" : "average") : isTeams ? "has" : "have";
   const claim =
-    known.length === 1 && isRate(first)
-      ? `Your ${nameOf(first)}${within(filters)} is ${all[0]?.text}`
+    known.length === 1 && !isTotal(first)
+      ? `Your ${isRate(first) ? "" : perGame || first.aggregate === "avg" ? "average " : "best "}${nameOf(first)}${within(filters)} is ${all[0]?.text}`
       : `${isTeams ? "Your team" : "You"} ${verb} ${listOf(all.map(({ phrase, caption }) => (caption === "Record" ? `a ${phrase} record` : isTeams ? phrase.replace("team ", "") : phrase)))}${within(filters)}`;
   const recorded = known.map((measure) => recordedText(figureOf(measure, games), context.scope.sport));
   return {

@@ -86,6 +86,7 @@ function hitting(
   if (word?.tag === "hit" && isOne(before, "amount", "ordinal")) return hits;
   if (clause.has("measure", "unit", "summary") || (isOne(after, "amount") && clause.has("result")))
     return "verb";
+  if (word?.text === "bat" && question.has("howMany")) return undefined;
   const countsGames = question.has("streak", "howMany", "first", "last") || isOne(before, "not");
   if (word?.tag === "hit" && countsGames && !isOne(after, "amount")) return hits;
   return isOne(after, "game", "span") && question.has("extreme") && !clause.says("span", /month|season|year/)
@@ -138,7 +139,10 @@ function measuresIn(clause: Phrase, voice: Voice, question: Phrase, reading: Rea
       }
       case "measure": {
         const measure = one.value as Measure;
+        if (voice.subject === "we" && /^(goal|run|point)s (scored|allowed|conceded)$/.test(one.text))
+          return as(unitMeasure(undefined, { ...voice, allows: isGivenUp(measure) }, reading));
         if (voice.allows) return isGivenUp(measure) ? one : term("unknown", undefined, `${one.text} allowed`);
+        if (voice.scores && voice.subject === "me" && isGivenUp(measure)) return as(undefined);
         return voice.subject === "we" && !isShared(measure) ? OWN_STATS_ONLY : one;
       }
       default:
@@ -202,11 +206,14 @@ export const MEASURE_RULES: Pass[] = [
 /** A stat that picks out games, as in "games with a homer" and "when did I last score", means at least one of it. */
 export const statsAsConditions: Pass = (terms) => {
   const question = new Phrase(terms);
+  const isOfOneGame =
+    question.has("single") ||
+    (question.only("measure").length > 1 && (question.has("times") || question.says("career", /^ever$/)));
   const seeksGames =
-    question.has("streak", "drought", "howOften", "howLong", "first", "last", "since") ||
+    (isOfOneGame && !question.has("extreme", "record", "average", "better")) ||
+    question.has("streak", "drought", "howOften", "howLong", "first", "last", "since", "between") ||
     (question.has("when", "who", "where") && !question.has("extreme", "howMany", "better"));
-  const countsUp =
-    question.has("away", "reach", "ordinal") || (question.has("target") && !question.has("streak"));
+  const countsUp = question.has("away", "reach", "ordinal", "target") && !question.has("streak");
   return clausesOf(terms).flatMap((clause) =>
     clause.map((one, at) => {
       const measure = one.value as Measure;

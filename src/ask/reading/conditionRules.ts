@@ -1,24 +1,22 @@
 import { parseStat } from "@/sports";
 import { bestGames, GAMES_PLAYED, isRate, type Measure } from "@/stats";
 
-import { atEnd, type Bound, following, joined, opposite, threshold, windowOf, withAny } from "../filters";
-import { allowedStat, isTotal, ratioOf, RECORD, scoredStat, statOf, storedPerUnit } from "../measures";
+import {
+  type Bound,
+  joined,
+  LAST_GAME,
+  moreThan,
+  nthGame,
+  opposite,
+  threshold,
+  windowOf,
+  withAny,
+} from "../filters";
+import { allowedStat, isTotal, ratioOf, scoredStat, shareOf, statOf, storedPerUnit } from "../measures";
 import type { Filter } from "../query";
 import { longestRun, usualStreak } from "../streaks";
 import { statsAsConditions } from "./clauses";
-import {
-  FILTER,
-  filterTerm,
-  OUTCOME,
-  type Pass,
-  Phrase,
-  type Reading,
-  refusal,
-  rule,
-  SETTING,
-  type Term,
-  term,
-} from "./terms";
+import { filterTerm, type Pass, Phrase, type Reading, rule, type Term, term } from "./terms";
 
 /** A number as its measure is stored: 5.2 innings as 17 outs, 90 per cent as 0.9, a "300" hitter as .300. */
 export function stored(measure: Measure, number: number): number {
@@ -45,7 +43,7 @@ function ofAmount(found: Phrase, { scope }: Reading, question: Phrase): Term | T
     "first",
     "last",
   );
-  if (!isOfGames && question.has("split", "span")) return null;
+  if (!isOfGames && question.has("split", "span")) return [...found.only("measure"), term("by")];
   if (!isOfGames && !question.has("when") && (isRate(measure) || question.has("average", "perGame")))
     return found.only("measure");
   if (
@@ -87,11 +85,11 @@ function oneGame(found: Phrase, _: Reading, question: Phrase): Term[] | false {
     earlier.has("measure", "result", "condition") ||
     question.has("howMany", "summary") ||
     next?.tag === "measure";
-  if (!isAskedOf || question.has("since", "ago")) return false;
+  if (!isAskedOf || question.has("since", "ago", "away", "until", "reach")) return false;
   const measure = found.find("measure");
   const outcomes = measure ? [withAny(measure)] : found.filters;
   return [
-    atEnd(found.has("last") ? "last" : "first", 1),
+    found.has("last") ? LAST_GAME : nthGame(found.find("ordinal") ?? 1),
     ...outcomes.map((one) => ({ ...one, swapsSide: true })),
   ].map(filterTerm);
 }
@@ -102,33 +100,20 @@ function duringStreak(found: Phrase, { scope }: Reading, question: Phrase): Term
     return false;
   const measure = found.find("measure");
   const of = found.find("result") ?? (measure ? withAny(measure) : scope.role && usualStreak(scope.role));
-  return of
-    ? filterTerm(
-        windowOf(`in your longest run of ${of.noun?.[1] ?? `games ${of.label}`}`, (games) =>
-          longestRun(games, of),
-        ),
-      )
-    : term("unknown");
+  if (!of) return term("unknown");
+  const side = found.has("before") ? "before" : found.has("after", "since") ? "after" : "in";
+  const pick: Filter["pick"] = (games) => {
+    const run = longestRun(scope.games, of);
+    const [from = NaN, to = NaN] = [run[0]?.game.startAt, run.at(-1)?.game.startAt];
+    return games.filter(
+      ({ game: { startAt } }) =>
+        ({ before: startAt < from, after: startAt > to, in: startAt >= from && startAt <= to })[side],
+    );
+  };
+  return filterTerm(windowOf(`${side} your longest run of ${of.noun?.[1] ?? `games ${of.label}`}`, pick));
 }
 
-/** Two filters of a kind are set against each other or taken together. */
-function pair(found: Phrase, _: Reading, question: Phrase): Term | null {
-  const sides = [...(found.find("sides") ?? []), ...found.filters];
-  const [first, last] = [sides[0], sides.at(-1)] as [Filter, Filter];
-  if (first.kind !== last.kind) return null;
-  const link = found.terms.slice(1).find(({ tag }) => tag !== "game")?.tag;
-  const contrasts =
-    link === "vs" || link === "compare" || found.has("sides") || question.has("better", "compare");
-  if (contrasts || (link === "and" && (first.kind === "result" || first.pick))) return term("sides", sides);
-  if (first.pick || (link !== "or" && link !== "and")) return null;
-  const narrows =
-    first.kind === "condition" || /^(since|after|before|through|starting (after|before)) /.test(first.label);
-  return link === "and" && narrows ? null : filterTerm(joined(sides, "or"));
-}
-
-const andTheRest = (found: Phrase): Term => term("sides", [found.filter, opposite(found.filter)]);
-
-/** Turns amounts of stats into filters, then joins, negates and pairs the filters. */
+/** Turns amounts of stats into filters, targets and ratios. */
 export const CONDITION_RULES: Pass[] = [
   rule("measure did|me|we|amount|extreme* measure", oneStat),
   rule("measure per|each amount? measure?", (found, { scope }) => {
@@ -143,6 +128,26 @@ export const CONDITION_RULES: Pass[] = [
       term("measure", ratioOf(above, below, count))
     );
   }),
+  rule("howOften me? measure did? measure?", (found) => {
+    const [whole, part] = found.all("measure").filter(isTotal);
+    return (
+      !found.says("howOften", /^how/) &&
+      !whole?.feat &&
+      (whole && part ? term("measure", shareOf(part, whole)) : term("unknown"))
+    );
+  }),
+  rule("between? amount and|or|to|until amount measure", (found) => {
+    const measure = found.get("measure");
+    const [low = 0, high = 0] = found.all("amount").map(({ number }) => stored(measure, number));
+    if (found.all("amount").some(({ bound }) => bound) || (found.has("and") && !found.has("between")))
+      return term("unknown");
+    return filterTerm(
+      found.has("or")
+        ? joined([threshold(measure, "exactly", low), threshold(measure, "exactly", high)], "or")
+        : joined([threshold(measure, "atLeast", low), threshold(measure, "atMost", high)], "and"),
+    );
+  }),
+  rule("ordinal (game|result?) (streak)", (found) => term("target", found.get("ordinal"))),
   rule("amount game|result? streak", (found) => [
     term("target", found.get("amount").number),
     ...found.terms.slice(1),
@@ -169,60 +174,33 @@ export const CONDITION_RULES: Pass[] = [
     (found, _, question) =>
       question.has("away", "reach") && !question.has("target") && term("target", found.get("amount").number),
   ),
+  rule("amount", (found, { scope }, question) => {
+    const rate = scope.role?.rates.find(({ display }) => display === "average");
+    return (
+      rate &&
+      !question.has("measure", "we") &&
+      found.says("amount", /(^|\D)\.\d{3}/) && [...found.terms, term("measure", rate)]
+    );
+  }),
   rule("amount career|total? measure", ofAmount),
   rule("measure did? amount", ofAmount),
+  rule("better measure compare measure", (found, _, question) => {
+    const measures = found.all("measure").filter(isTotal);
+    const [larger, smaller] = found.says("better", /more/) ? measures : measures.reverse();
+    return (
+      larger &&
+      smaller &&
+      question.has("game", "times", "howOften", "when") &&
+      filterTerm(moreThan(larger, smaller))
+    );
+  }),
   rule("bound (measure)", (found) => found.get("bound") === "atLeast" && []),
   rule("scoreless", (_, { scope: { role } }) => {
     const stat = scoredStat(role) ?? allowedStat(role);
     return stat ? filterTerm(opposite(withAny(stat))) : term("unknown");
   }),
   rule("(howMany|^) game play? and howMany? (measure)", () => [term("measure", GAMES_PLAYED), term("and")]),
-  rule("first|last game|result|condition|measure game?", oneGame),
-  rule("during? me|we? extreme? target? game? measure|result? streak", duringStreak),
+  rule("first|last|ordinal game|result|condition|measure game?", oneGame),
+  rule("during|before|after|since? me|we? extreme? target? game? measure|result? streak ends?", duringStreak),
   statsAsConditions,
-  rule("result (and) (howMany?) (measure)", () => term("measure", RECORD)),
-  rule("(measure) (and) (howMany?) result", () => term("measure", RECORD)),
-  rule("after game? that? me|we? result|condition", (found, reading) =>
-    filterTerm(following(found.filter, reading)),
-  ),
-  rule(
-    `${OUTCOME} or me|we|did* ${OUTCOME}`,
-    (found, _, question) => !question.has("better", "compare") && filterTerm(joined(found.filters, "or")),
-  ),
-  rule(`with? and|or|vs not ${FILTER}`, (found) => found.has("with") && andTheRest(found)),
-  rule(`${FILTER} vs|compare|or|and that|me|we|did|vs* not|rest ($)`, andTheRest),
-  rule(`not me|we|did|career|with* ${OUTCOME}`, (found) => [
-    ...found.only("we"),
-    filterTerm(opposite(found.filter)),
-  ]),
-  rule(
-    `not vs|with|at|for|game* ${SETTING}`,
-    (found) => !found.says("not", /nt$|never|fail|^no$/) && filterTerm(opposite(found.filter)),
-  ),
-  rule(
-    `${SETTING}|result (${SETTING}|result) (and|or)`,
-    (found) =>
-      found.terms[0]?.tag === found.terms[1]?.tag && [...found.terms.slice(0, 1), ...found.terms.slice(2)],
-  ),
-  rule(`${FILTER}|sides game? vs|compare|or|and|with|to vs|with|at|for|that|me|we|did* ${FILTER}`, pair),
-  rule("vs (team|partner)", (found) =>
-    refusal(
-      `You have no opponent called ${found.filter.label.replace(/^\S+ /, "")}.`,
-      "Our record by opponent",
-    ),
-  ),
-  rule(`vs|at|for|to|by|from|during (${SETTING}|window|sides)`, () => []),
-  rule(`during (${OUTCOME})`, () => []),
-  rule(`(window) ${SETTING}* that|with me|we|did|and|${OUTCOME}*`, (found) =>
-    found.terms
-      .slice(1)
-      .map((one) =>
-        OUTCOME.split("|").includes(one.tag)
-          ? { ...one, value: { ...(one.value as Filter), swapsSide: true } }
-          : one,
-      ),
-  ),
-  rule(`(game) (window) (did) ${SETTING}`, (found) =>
-    filterTerm({ ...(found.filters.at(-1) as Filter), swapsSide: true }),
-  ),
 ];

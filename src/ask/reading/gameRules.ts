@@ -1,16 +1,10 @@
-import { listOf } from "@/lib/text";
 import { setsWonAndLost } from "@/sports";
-import { groupGames } from "@/stats";
 
 import { atEnd, boundText, decided, inDoubleheader, joined, LOST, threshold, WON } from "../filters";
 import { MARGIN, statOf } from "../measures";
 import type { Filter } from "../query";
 import { PART_OF_A_GAME } from "./meanings";
-import { seasonsSoFar } from "./periods";
-import { filterTerm, type Pass, type Phrase, refusal, rule, SETTING, type Term, term } from "./terms";
-import { isStatName } from "./vocabulary";
-
-const FEW_OPPONENTS = 16;
+import { filterTerm, type Pass, type Phrase, rule, SETTING, type Term, term } from "./terms";
 
 function byMargin(found: Phrase): Term {
   const { bound = "exactly", number } = found.get("amount");
@@ -32,69 +26,6 @@ function byScore(found: Phrase): Term {
   };
   return filterTerm({ kind: "decider", label: `with a ${first}–${second} score`, test });
 }
-
-/** Words whose part depends on their neighbours. These run before dates are read. */
-export const WORD_RULES: Pass[] = [
-  rule(
-    "(^) measure|unknown (howMany|howOften|howLong|how|what|who|when|where|did)",
-    (found) => found.terms[0]?.text === "so" && [],
-  ),
-  rule(
-    "measure|unknown (result|record)",
-    (found, { scope }) =>
-      found.terms[0]?.text === "so" && Boolean(scope.sport?.deciders.shootout) && term("extra", "shootout"),
-  ),
-  rule(
-    "(me|we) record (number|bound|measure|unit|not|first|last|ordinal|$)",
-    (found, _, question) => /^(i|we)$/.test(found.terms[0]?.text ?? "") && question.has("did") && [],
-  ),
-  rule("(did) (me|we) record", (found) => /^(i|we)$/.test(found.terms[1]?.text ?? "") && []),
-  rule("(extreme) unit (result|game|not|with)", (found) => found.says("unit", /^run$/) && term("streak")),
-  rule("followUp (number)", (found) => found.says("followUp", /only|just/) && term("bound", "exactly")),
-  rule(
-    "bound (did|me|we|career|last|first|this|$)",
-    (found) => found.says("bound", /^(over|exactly)$/) && [],
-  ),
-  rule("(measure|unit) boundAfter (measure|unit)", () => term("and")),
-  rule(
-    "first|last|ordinal measure",
-    (found) => found.says("measure", /^(inning|minute|at.bat|pitch)$/) && PART_OF_A_GAME,
-  ),
-  // "What am I hitting?" is about the season under way.
-  rule(
-    "(what|how) (did) (me) bat current? ($)",
-    (found, reading) =>
-      found.says("did", /^am$/) &&
-      seasonsSoFar(reading).length > 0 && [...found.only("bat"), term("this"), term("span", "season")],
-  ),
-  rule("batters", (_, __, question) =>
-    question.all("measure").some(({ key }) => /Thrown$|^walksAllowed/.test(key)) ? [] : term("unknown"),
-  ),
-  rule(
-    "backToBack game?",
-    (_, __, question) => !question.has("record", "average") && [term("number", 2), term("streak")],
-  ),
-  rule("vs unknown unknown*", (found, { tables, scope }) => {
-    const name = found
-      .only("unknown")
-      .map(({ text }) => text)
-      .join(" ");
-    const opponents = groupGames(tables, scope.games, "opponent").map((group) => group.name);
-    const hint =
-      opponents.length > 0 && opponents.length <= FEW_OPPONENTS
-        ? ` You have played ${listOf(opponents.sort())}.`
-        : "";
-    return (
-      !isStatName(name) && refusal(`You have no opponent called “${name}”.${hint}`, "Our record by opponent")
-    );
-  }),
-  rule("with (partner|team|sport|role|opponent)", () => []),
-  rule("(partner) split", (found) => found.get("split") === "partner" && []),
-  rule("(did|times|that) opponent (score|hit|result|measure|me|we|did|$)", (found) => [
-    term("they"),
-    ...found.only("opponent"),
-  ]),
-];
 
 /** Turns the words that pick out games by their place, score or ending into filters. */
 export const GAME_RULES: Pass[] = [
@@ -126,7 +57,7 @@ export const GAME_RULES: Pass[] = [
     const how = found.get("extra");
     const mayGoFurther =
       how === "overtime" &&
-      reading.scope.sport?.deciders.shootout &&
+      reading.scope.games.some(({ log }) => log.decidedIn === "shootout") &&
       !question.has("decider") &&
       question.all("extra").length === 1;
     return filterTerm(
@@ -138,6 +69,7 @@ export const GAME_RULES: Pass[] = [
         : decided(how, reading),
     );
   }),
+  rule("(last) number ($)", (found) => [...found.only("number"), term("game")]),
   rule("number last (game|result)", (found) => [...found.only("last"), ...found.only("number")]),
   rule("during|for|from? first|last|until|after number sport|role? game|result", (found) => {
     const [count, result] = [found.get("number"), found.find("result")];
@@ -169,6 +101,13 @@ export const GAME_RULES: Pass[] = [
   ),
   rule("by amount unit?", byMargin),
   rule("amount unit (result)", (found) => found.says("unit", /[^s]$/) && byMargin(found)),
+  rule(
+    "amount unit (measure)",
+    (found) =>
+      found.says("unit", /^run$/) &&
+      /^(homeRuns|doubles|triples|singles|outs)/.test(found.get("measure").key) &&
+      PART_OF_A_GAME,
+  ),
   rule("amount unit (game)", (found) => {
     const { bound, number } = found.get("amount");
     return number === 1 && !bound && byMargin(found);

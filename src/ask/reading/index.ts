@@ -5,12 +5,14 @@ import type { Context, Query, Refusal } from "../query";
 import { MEASURE_RULES } from "./clauses";
 import { CONDITION_RULES } from "./conditionRules";
 import { continued, isFollowUp } from "./followUps";
-import { GAME_RULES, WORD_RULES } from "./gameRules";
+import { GAME_RULES } from "./gameRules";
+import { JOIN_RULES } from "./joinRules";
 import { plan } from "./plan";
 import { scan } from "./scan";
 import type { Spelt } from "./spelling";
 import { type Pass, Phrase, type Reading, type Term } from "./terms";
 import { TIME_RULES } from "./timeRules";
+import { WORD_RULES } from "./wordRules";
 
 const PHRASE_RULES = [...WORD_RULES, ...TIME_RULES, ...GAME_RULES, ...MEASURE_RULES];
 
@@ -27,8 +29,14 @@ function readingOf(words: Phrase, context: Context): Reading {
       ? scope.games.filter((logged) => owners.every((any) => any.some(({ test }) => test(logged))))
       : scope.games;
   const isHabit = words.has("extreme", "better", "howOften", "how", "average", "away", "record");
+  const isPresent = words.says("did", /^(is|are)$/) || /^whe\w+s$/.test(words.terms[0]?.text ?? "");
+  const asksOfAFixture =
+    isPresent &&
+    words.has("when", "where") &&
+    !words.has("first", "last", "ordinal", "measure", "unit", "result", "streak", "unknown");
   const looksAhead =
-    (words.has("next", "upcoming", "will", "plays") || words.find("daysAway") === 1) && !isHabit;
+    (words.has("next", "upcoming", "will", "plays") || words.find("daysAway") === 1 || asksOfAFixture) &&
+    !isHabit;
   return {
     ...context,
     looksAhead,
@@ -56,7 +64,7 @@ export function read(
   const words = new Phrase(
     rewritten(
       terms.filter(({ tag }) => tag !== "followUp"),
-      CONDITION_RULES,
+      [...CONDITION_RULES, ...JOIN_RULES],
       reading,
     ),
   );

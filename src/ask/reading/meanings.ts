@@ -4,11 +4,21 @@ import { FORFEITED, LOST, TIED, WON } from "../filters";
 import { filterTerm, refusal, type Term, term } from "./terms";
 
 const RECORD = "What's our record?";
-const BY_MONTH = "My stats by month";
+export const BY_MONTH = "My stats by month";
 
 export const PART_OF_A_GAME = refusal(
   "Logs hold whole games, so periods, halves, single innings and the order of scoring aren't recorded.",
   BY_MONTH,
+);
+
+export const OTHER_PLAYERS = refusal(
+  "Laceup keeps your own stats and the score, and nothing on other players.",
+  "My stats",
+);
+
+export const HOME_AND_AWAY = refusal(
+  "Home and away aren't recorded. A split by venue comes closest.",
+  "Our record by venue",
 );
 
 /** Words that carry a value, listed as in `PLAIN_WORDS`. */
@@ -32,6 +42,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
     term("teamStat", "difference"),
     "goal|run|point|score|scoring difference|differential|diff, differential, gd",
   ],
+  [term("teamStat", "combined"), "combined|total score"],
   [term("teamStat", "margin"), "margin, margins, by how much|many"],
   [term("bound", "atLeast"), "at least, atleast, minimum, minimum of, no less|fewer than, > =, ≥"],
   [term("bound", "over"), "over, above, more|greater|higher|longer than, >"],
@@ -69,6 +80,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [term("quarter", 6), "summer"],
   [term("quarter", 9), "fall, autumn"],
   [term("quarter", 12), "winter"],
+  [term("unknown"), "both games|ends|halves, the start of"],
   [term("hours", [0, 12]), "morning, mornings"],
   [term("hours", [12, 17]), "afternoon, afternoons, matinee, matinees"],
   [term("hours", [0, 17]), "daytime, day game|games, during the day"],
@@ -87,10 +99,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
     refusal("The weather isn't recorded. A split by month comes closest.", BY_MONTH),
     "weather, cold, colder, hot, warm, heat, rain, rains, raining, rainy, snow, snowing, wind, windy, sunny, temperature, humid, wet",
   ],
-  [
-    refusal("Home and away aren't recorded. A split by venue comes closest.", "Our record by venue"),
-    "home, away, road, visiting, visitor, visitors, hosting",
-  ],
+  [HOME_AND_AWAY, "home, away, road, visiting, visitor, visitors, hosting"],
   [
     refusal(
       "Games aren't marked as playoffs or by a league's breaks. Name the dates or the season instead.",
@@ -100,8 +109,8 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
     "playoff, playoffs, postseason, post|pre|regular season, preseason, finals, championship, tournament, all star, all star break|game, world series",
   ],
   [
-    refusal("Laceup keeps your own stats and the score, and nothing on other players.", "My stats"),
-    "teammate, teammates, top|leading scorer, lefties, righties, lefty, left|right handed|handers, mvp, roster, who scored|assisted",
+    OTHER_PLAYERS,
+    "teammate, teammates, top|leading scorer, lefties, righties, lefty, left|right handed|handers, mvp, roster",
   ],
 ];
 

@@ -1,273 +1,44 @@
-import { GAMES_PLAYED, isRate, type Measure } from "@/stats";
+import type { Measure } from "@/stats";
 
-import { isOutcome, isResult, joined, LOST, opposite, TIED, WON } from "../filters";
-import { isTotal, leadingMeasure, leadingStat, MARGIN, RECORD } from "../measures";
-import type { Filter, Query, Refusal, Request, Split, Tally } from "../query";
-import { usualStreak } from "../streaks";
-import { stored } from "./conditionRules";
-import { FILTER, type Phrase, type Reading, type Tag, type Term } from "./terms";
-
-/** A question after its words have been put together. */
-type Parts = Tally & {
-  words: Phrase;
-  filters: Filter[];
-  outcomes: Filter[];
-  settings: Filter[];
-  by?: Split;
-  reading: Reading;
-};
-
-type Plan = (Request & Partial<Pick<Query, "filters" | "assumed">>) | Refusal;
+import { isTeamStat } from "../measures";
+import type { Query, Refusal } from "../query";
+import {
+  comparison,
+  edge,
+  extremeGame,
+  games,
+  milestone,
+  type Plan,
+  prediction,
+  schedule,
+  split,
+  streak,
+  summary,
+} from "./kinds";
+import { BY_MONTH } from "./meanings";
+import { NOTHING_READ, notUnderstood, type Parts, partsOf } from "./parts";
+import { FILTER, type Phrase, type Reading, type Term } from "./terms";
+import { isStatName } from "./vocabulary";
 
 /** A kind of question: the further words that it can account for, and its query where the question is of that kind. */
 type Kind = { takes: string; plan: (parts: Parts) => Plan | false | undefined };
 
 /** Words that change nothing once filters and measures have been read. */
 const HARMLESS = `me we did what list play career total game times that and for ${FILTER.replace(/\|/g, " ")}`;
+const STRANGE = 10;
 const TALLY = "measure record average perGame howMany";
-
-export const NEEDS_A_CAREER: Refusal = {
-  kind: "declined",
-  sentence: "Name a stat, such as goals or our record.",
-  unknown: [],
-};
-
-export const notUnderstood = (words: readonly string[]): Refusal => ({
-  kind: "declined",
-  sentence: `I didn't understand “${words.join("”, “")}” in that question.`,
-  unknown: words,
-});
-
-const isNextTo = ({ terms }: Phrase, first: Tag, ...second: Tag[]): boolean =>
-  terms.some(({ tag }, at) => tag === first && second.includes(terms[at + 1]?.tag as Tag));
-
-/** What to go by when a question asks how well things went and names no measure. */
-function judged(
-  { words, measures, perGame, reading }: Parts,
-  ofTeam: boolean,
-): (Tally & { assumed?: boolean }) | undefined {
-  if (measures.length > 0) return { measures, perGame };
-  const { role, games } = reading.scope;
-  const measure = ofTeam || words.has("we") ? RECORD : role && leadingMeasure(role, games);
-  return measure && { measures: [measure], perGame, assumed: measure !== RECORD };
-}
-
-function prediction({ words, measures, outcomes, settings }: Parts): Plan | false {
-  const foresees =
-    words.has("will") &&
-    (measures.length + outcomes.length > 0 || words.has("how", "target") || !words.has("play", "game"));
-  const opponent = settings.find(({ kind }) => kind === "opponent");
-  return (
-    foresees && {
-      kind: "declined",
-      sentence: "I can't predict what will happen, only tell you what has.",
-      offers: opponent
-        ? [`What's our record ${opponent.label}?`]
-        : ["Our record in the last 5 games", "My stats"],
-    }
-  );
-}
-
-function schedule({ words, outcomes, reading }: Parts): Plan | false {
-  const list = words.has("unlogged")
-    ? "unlogged"
-    : words.has("cancelled")
-      ? "cancelled"
-      : reading.looksAhead && "upcoming";
-  if (!list) return false;
-  if (outcomes.length > 0)
-    return notUnderstood(
-      words.only("next", "upcoming", "plays", "unlogged", "cancelled").map(({ text }) => text),
-    );
-  const isOne = words.has("next")
-    ? !words.says("game", /s$/)
-    : words.has("when") && !words.has("dates") && list === "upcoming";
-  return { kind: "schedule", list, count: words.find("amount")?.number ?? (isOne ? 1 : undefined) };
-}
-
-function streak({ words, outcomes, settings, measures, reading }: Parts): Plan | false {
-  const goesWithout =
-    outcomes.some(({ negated }) => negated) && measures.length === 0 && !words.has("split", "span", "who");
-  const isImplied =
-    (words.says("extreme", /longest/) && outcomes.length > 0) ||
-    (goesWithout && isNextTo(words, "extreme", "game") && words.says("extreme", /most/));
-  if (!words.has("streak", "drought") && !isImplied) return false;
-  const { role } = reading.scope;
-  const of =
-    outcomes.length > 0 ? joined(outcomes, "and") : words.has("we") ? WON : role && usualStreak(role);
-  if (!of) return NEEDS_A_CAREER;
-  const extreme = words.find("extreme");
-  if (extreme === "fewest") return notUnderstood(words.only("extreme").map(({ text }) => text));
-  const isBad = words.has("drought") || (extreme === "worst" && outcomes.length === 0);
-  return {
-    kind: "streak",
-    of: isBad && !of.negated && of !== LOST ? opposite(of) : of,
-    current: words.has("current") && !extreme,
-    atLeast:
-      words.find("target") ?? (words.has("howMany") && words.says("streak", /streaks/) ? 2 : undefined),
-    filters: settings,
-  };
-}
-
-function milestone({ words, measures, outcomes, reading }: Parts): Plan | false {
-  const number = words.find("target", "ordinal");
-  if (number === undefined && !words.has("away")) return false;
-  const { role } = reading.scope;
-  const ordinal = words.only("ordinal")[0]?.text;
-  const [named, ...more] = measures;
-  const isOfGames =
-    outcomes.length > 0 ||
-    (words.has("game") &&
-      (!ordinal || isNextTo(words, "ordinal", "game", "career", "sport", "role", "team")));
-  const stat = named ?? (isOfGames ? GAMES_PLAYED : role && leadingStat(role));
-  if (!stat || (!role && !words.has("we") && outcomes.length === 0)) return NEEDS_A_CAREER;
-  if (!isTotal(stat) || more.length > 0)
-    return notUnderstood(words.only("target", "ordinal", "away").map(({ text }) => text));
-  if (named || isOfGames || number === undefined)
-    return { kind: "milestone", stat, target: number && stored(stat, number) };
-  const counted = [
-    { one: "game", many: "games" },
-    ...(role?.scoring ?? []).slice(0, 1).flatMap((one) => (one.stat.feat ? [] : one.stat)),
-  ];
-  const offers = counted.map(({ one, many }) =>
-    ordinal ? `My ${ordinal} ${one}` : `How far from ${number} ${many}`,
-  );
-  return { kind: "choice", sentence: `${ordinal ? `Your ${ordinal}` : number} what?`, offers };
-}
-
-function split(parts: Parts): Plan | false {
-  const { words, by, measures, perGame, outcomes, filters } = parts;
-  if (!by) return false;
-  const extreme = words.find("extreme");
-  const isJudged = extreme === "best" || extreme === "worst" || words.has("summary", "how");
-  if (isJudged && measures.length === 0) {
-    const tally = judged(parts, outcomes[0] === WON || by === "partner" || by === "sport");
-    return tally
-      ? { kind: "split", by, extreme, ...tally, filters: filters.filter((one) => one !== WON) }
-      : NEEDS_A_CAREER;
-  }
-  const isPlain = !extreme && measures.length === 0 && !words.has("by", "each", "per");
-  const isNever =
-    outcomes.length === 1 && outcomes.some(({ kind }) => words.says(kind, /^(never|\w+nt|not) /));
-  const only = !isPlain ? undefined : isNever ? "never" : "names";
-  return { kind: "split", by, extreme, measures, perGame: perGame && !words.has("per"), only };
-}
-
-function comparison(parts: Parts): Plan | false {
-  const { words, measures, perGame } = parts;
-  if (!words.has("sides", "better", "compare") || words.all("sides").length > 1) return false;
-  const named = words.find("sides");
-  if (!named && measures.length > 1) return { kind: "figures", measures, perGame };
-  if (
-    named?.every(isResult) &&
-    measures.length === 0 &&
-    !words.has("summary", "how") &&
-    !words.says("better", /better|worse/)
-  )
-    return { kind: "figures", measures: [RECORD], perGame };
-  const isOfResults = measures.length === 0 && words.has("better") && parts.outcomes.some(isResult);
-  const rest = parts.filters.filter((one) => !(isOfResults && isResult(one)));
-  const splitting =
-    rest.findLast(({ kind }) => !["dates", "sport", "role", "team"].includes(kind)) ?? rest.at(-1);
-  const sides = named ?? (splitting && !splitting.pick && [splitting, opposite(splitting)]);
-  if (!sides) return false;
-  const filters = rest.filter((one) => named || one !== splitting);
-  const counts =
-    measures.length === 0 &&
-    !isOfResults &&
-    (words.has("howMany", "game") || parts.outcomes.length > 0) &&
-    !words.says("better", /better|worse/);
-  const tally = counts ? { measures, perGame } : judged(parts, isOfResults);
-  return tally
-    ? {
-        kind: "comparison",
-        sides,
-        filters,
-        ...tally,
-        perGame: perGame || words.says("better", /better|worse/) || !named,
-      }
-    : NEEDS_A_CAREER;
-}
-
-function extremeGame({ words, measures, outcomes, reading }: Parts): Plan | false {
-  const own = measures.filter((measure) => measure !== RECORD);
-  const extreme =
-    words.find("extreme") ??
-    (words.has("record") &&
-      own.length > 0 &&
-      (words.has("single") || isNextTo(words, "record", "for")) &&
-      "best");
-  if (!extreme) return false;
-  const count = words.find("amount")?.number;
-  if (own.length > 1 || new Set(words.all("extreme")).size > 1)
-    return notUnderstood(words.only("extreme").map(({ text }) => text));
-  if (own[0]) return { kind: "extreme", measure: own[0], extreme, count };
-  if (outcomes.includes(WON) || outcomes.includes(LOST)) {
-    if (words.says("extreme", /^(most|fewest|least)/))
-      return {
-        kind: "choice",
-        sentence: "Most by what? Choose one.",
-        offers: ["Our record by season", "Our record by opponent", "Longest win streak"],
-      };
-    const isNarrow = extreme === "fewest" || extreme === (outcomes.includes(WON) ? "worst" : "best");
-    return reading.scope.sport
-      ? { kind: "extreme", measure: MARGIN, extreme: isNarrow ? "fewest" : "most", count }
-      : NEEDS_A_CAREER;
-  }
-  if (extreme === "most" || extreme === "fewest" || words.has("we", "record") || outcomes.includes(TIED))
-    return false;
-  const measure = reading.scope.role && leadingStat(reading.scope.role, extreme);
-  return measure ? { kind: "extreme", measure, extreme, count, assumed: true } : NEEDS_A_CAREER;
-}
-
-function edge({ words, measures }: Parts): Plan | false {
-  const since = words.terms.findIndex(({ tag }) => tag === "since");
-  if (!words.has("first", "last") && !(since >= 0 && words.has("howLong", "howMany"))) return false;
-  if (measures.length > 0 || (words.has("first") && words.has("last"))) return false;
-  if (words.terms.slice(0, Math.max(0, since)).some(({ tag }) => tag === "condition" || tag === "result"))
-    return false;
-  const counted = isNextTo(words, "howMany", "game") ? "games" : "days";
-  if (!words.has("since", "ago", "howLong") && words.has("howMany")) return false;
-  return {
-    kind: "edge",
-    end: words.has("first") ? "first" : "last",
-    since: words.has("since", "ago", "howLong") ? counted : undefined,
-  };
-}
-
-function games({ words, measures, outcomes, filters }: Parts): Plan | false {
-  const isAsked =
-    words.has("game", "times", "howOften", "when", "who", "where", "outcome", "list", "play") ||
-    outcomes.length > 0;
-  const isNamed = filters.length > 0 || words.has("game", "outcome", "play");
-  return (
-    measures.length === 0 &&
-    isAsked &&
-    isNamed &&
-    !words.has("summary", "how") && { kind: "games", asShare: words.has("howOften") }
-  );
-}
-
-function summary({ words, measures, filters, reading }: Parts): Plan | false {
-  if (
-    measures.length > 0 ||
-    !(words.has("summary", "career") || (words.has("how") && words.has("me", "we")) || filters.length > 0)
-  )
-    return false;
-  if (words.has("we", "partner") || (words.has("team") && !words.has("me", "summary")))
-    return { kind: "figures", measures: [RECORD], perGame: false };
-  return reading.scope.role ? { kind: "summary" } : NEEDS_A_CAREER;
-}
 
 /** The first kind that fits decides. */
 const KINDS: Kind[] = [
   { takes: "", plan: prediction },
   {
-    takes: "unlogged cancelled upcoming plays next will amount howMany howLong when who where until at vs",
+    takes:
+      "unlogged cancelled missed upcoming plays next will amount howMany howLong when who where until at vs",
     plan: schedule,
   },
   {
-    takes: "streak drought extreme current target ends record howMany howLong when who with single vs",
+    takes:
+      "streak drought between ordinal extreme current target ends record howMany howLong when who with single vs",
     plan: streak,
   },
   {
@@ -280,9 +51,9 @@ const KINDS: Kind[] = [
     plan: ({ words }) => words.has("doubleheader") && { kind: "doubleheaders" },
   },
   { takes: `${TALLY} split span extreme each per by who where vs with at to summary how`, plan: split },
-  { takes: `${TALLY} sides better compare summary how with or vs to`, plan: comparison },
+  { takes: `${TALLY} sides better compare summary how with to`, plan: comparison },
   {
-    takes: "measure record extreme amount single howMany when who where with vs by outcome summary",
+    takes: "measure record extreme amount ordinal single howMany when who where with vs by outcome summary",
     plan: extremeGame,
   },
   {
@@ -291,74 +62,34 @@ const KINDS: Kind[] = [
   },
   { takes: "howMany howOften when who where outcome with single vs to", plan: games },
   {
-    takes: `${TALLY} how summary current at or vs`,
+    takes: `${TALLY} how summary current at by`,
     plan: ({ measures, perGame }) => measures.length > 0 && { kind: "figures", measures, perGame },
   },
   { takes: "summary how current", plan: summary },
 ];
 
-function splitIn(words: Phrase, { teams }: Reading): Split | undefined {
-  const [named, span] = [words.find("split"), words.find("span")];
-  if (
-    named === "team" &&
-    (words.has("vs", "to") || words.says("result", /^beat|^defeated/) || teams.length === 1)
-  )
-    return "opponent";
-  if (named === "team" && words.has("play") && !words.has("for", "with")) return "opponent";
-  if (named) return named;
-  if (span === "day")
-    return words.has("since", "ago")
-      ? undefined
-      : words.has("play", "each", "by", "result")
-        ? "weekday"
-        : "day";
-  if (span) return span === "week" || span === "weekend" || words.has("since", "ago") ? undefined : span;
-  const isOfOneGame =
-    words.has("single") ||
-    (isNextTo(words, "extreme", "game", "result") && !words.says("extreme", /^(most|fewest|least)/));
-  const asksWho = words.has("who") && !words.has("first", "last", "window", "dates", "sides", "better");
-  if (!(words.has("extreme") || asksWho) || isOfOneGame) return undefined;
-  return words.has("where")
-    ? "venue"
-    : !words.has("who")
-      ? undefined
-      : words.has("with")
-        ? "partner"
-        : "opponent";
-}
-
-function partsOf(words: Phrase, reading: Reading): Parts | Refusal {
-  const { filters } = words;
-  const named = words.terms.flatMap(({ tag, value }) =>
-    tag === "record" ? RECORD : tag === "measure" ? (value as Measure) : [],
-  );
-  const isBareAverage =
-    words.has("average") &&
-    (named.length === 0 ||
-      isNextTo(words, "average", "and") ||
-      (isNextTo(words, "and", "average") && !isNextTo(words, "average", "measure")));
-  const average = reading.scope.role?.rates.find(({ key }) =>
-    /^(avg|gaa|era|pointsPerGame|goalsPerGame)$/.test(key),
-  );
-  if (isBareAverage && !average) return NEEDS_A_CAREER;
-  const measures = [...new Set(isBareAverage && average ? [average, ...named] : named)];
-  return {
-    words,
-    reading,
-    filters,
-    measures,
-    perGame: (words.has("perGame") || (words.has("average") && !isBareAverage)) && !measures.every(isRate),
-    outcomes: filters.filter(isOutcome),
-    settings: filters.filter((one) => !isOutcome(one)),
-    by: splitIn(words, reading),
-  };
-}
+const withOwnMeasure = (refusal: Refusal, measure?: Measure): Refusal => ({
+  ...refusal,
+  offers: refusal.offers?.map((offer) =>
+    measure && offer === BY_MONTH && !isTeamStat(measure) ? `${measure.label} by month` : offer,
+  ),
+});
 
 /** The query that accounts for every word, or why there is none. */
 export function plan(words: Phrase, reading: Reading): Query | Refusal {
   const textsOf = (terms: readonly Term[]): string[] => terms.map(({ text }) => text);
-  if (words.has("refusal")) return words.get("refusal");
-  if (words.has("unknown")) return notUnderstood(textsOf(words.only("unknown")));
+  const unknown = textsOf(words.only("unknown"));
+  if (words.has("refusal"))
+    return { ...withOwnMeasure(words.get("refusal"), words.find("measure")), misses: unknown.length };
+  const [word = ""] = unknown;
+  const misses = STRANGE + unknown.length + unknown.filter(isStatName).length;
+  if (unknown.length === 1 && isStatName(word))
+    return {
+      kind: "declined",
+      sentence: `Not recorded: your logs don't keep “${word}” in that sense.`,
+      misses,
+    };
+  if (word) return { ...notUnderstood(unknown), misses };
   const parts = partsOf(words, reading);
   if ("sentence" in parts) return parts;
   for (const kind of KINDS) {
@@ -377,6 +108,6 @@ export function plan(words: Phrase, reading: Reading): Query | Refusal {
   return {
     kind: "declined",
     sentence: "I couldn't tell what to look up. Name a stat, a result or an opponent.",
-    unknown: [],
+    misses: NOTHING_READ,
   };
 }

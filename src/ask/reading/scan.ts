@@ -118,7 +118,7 @@ function readTerm(spelt: Spelt, at: number, context: Context): Read<Term | strin
     name,
     // Another sport's stat is kept whole, so that "own goals" is never read as goals.
     lookUp(tokens, at, (key) =>
-      statNames().has(key) && !key.split(" ").every((word) => grammar().has(word))
+      statNames().has(key) && !key.split(" ").every((word) => word !== "home" && grammar().has(word))
         ? term("unknown")
         : undefined,
     ),

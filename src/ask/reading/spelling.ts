@@ -8,7 +8,7 @@ import { grammar, nameWords, spellings } from "./vocabulary";
 
 const LEADS: [kind: Filter["kind"], words: RegExp][] = [
   ["opponent", /^(vs|v|versus|against|beat|beaten|face|faced|facing|play|played)$/],
-  ["partner", /^(with|alongside)$/],
+  ["partner", /^(with|without|alongside)$/],
   ["venue", /^(at|@)$/],
   ["team", /^for$/],
 ];
@@ -77,9 +77,9 @@ export type Spelt = { source: string; tokens: Tokens; mended: [typed: string, re
 
 /** A question's tokens, with each slip mended that has one likely reading. */
 export function spell(source: string, tables: Tables): Spelt {
-  const { names, stats, shared } = spellings(tables);
+  const { names, stats, common, ofAnySport } = spellings(tables);
   const isStrange = (token?: Token): boolean =>
-    token?.kind === "word" && !names.has(token.text) && !stats.has(token.text) && !shared.has(token.text);
+    token?.kind === "word" && ![names, stats, common, ofAnySport].some((words) => words.has(token.text));
   const tokens = tokenize(source);
   const mended: Spelt["mended"] = [];
   for (const [at, token] of tokens.entries()) {
@@ -96,7 +96,7 @@ export function spell(source: string, tables: Tables): Spelt {
     const onlyNames = /^(vs|v|versus|against)$/.test(wordBefore(tokens, at));
     const text =
       code ||
-      (token.text.length > 2 && nearest(token.text, onlyNames ? names : [...names, ...stats, ...shared]));
+      (token.text.length > 2 && nearest(token.text, onlyNames ? names : [...names, ...stats, ...common]));
     if (!text) continue;
     const end = (code && tokens[next - 1]?.end) || token.end;
     tokens.splice(at, code ? next - at : 1, { ...token, text, end });

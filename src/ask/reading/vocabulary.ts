@@ -195,9 +195,10 @@ export const statNames = cached<void, ReadonlySet<string>>(
 
 export const isStatName = (words: string): boolean => words.length > 2 && statNames().has(keyOf(words));
 
-const sharedWords = cached<void, ReadonlySet<string>>(
-  () => new Set([...wordsOf(grammar().keys()), ...wordsOf(statNames()), ...NUMBER_WORDS]),
-);
+const sharedWords = cached<void, Record<"common" | "ofAnySport", ReadonlySet<string>>>(() => ({
+  common: new Set([...wordsOf(grammar().keys()), ...NUMBER_WORDS]),
+  ofAnySport: new Set(wordsOf(statNames())),
+}));
 
 /** Every single word that is spelt rightly: those in the player's names and stats, and all the rest. */
 export const spellings = derived(NAME_TABLES, (tables) => ({
@@ -205,5 +206,5 @@ export const spellings = derived(NAME_TABLES, (tables) => ({
   stats: new Set(
     playedSports(tables).flatMap(({ roles }) => roles.flatMap((role) => wordsOf(measureWords(role).keys()))),
   ),
-  shared: sharedWords(),
+  ...sharedWords(),
 }));

@@ -1,0 +1,97 @@
+import { following, isOutcome, joined, opposite } from "../filters";
+import { RECORD } from "../measures";
+import type { Filter } from "../query";
+import {
+  FILTER,
+  filterTerm,
+  OUTCOME,
+  type Pass,
+  Phrase,
+  type Reading,
+  refusal,
+  rule,
+  SETTING,
+  type Term,
+  term,
+} from "./terms";
+
+const CAREER: Filter = { kind: "dates", label: "in your career", test: () => true };
+
+/** Two filters of a kind are set against each other or taken together. */
+function pair(found: Phrase, _: Reading, question: Phrase): Term | null {
+  const sides = [...(found.find("sides") ?? []), ...found.filters];
+  const [first, last] = [sides[0], sides.at(-1)] as [Filter, Filter];
+  if (first.kind !== last.kind) return null;
+  const link = found.terms.slice(1).find(({ tag }) => tag !== "game")?.tag;
+  const contrasts =
+    link === "vs" || link === "compare" || found.has("sides") || question.has("better", "compare");
+  if (contrasts || (link === "and" && (first.kind === "result" || first.pick))) return term("sides", sides);
+  if (first.pick || (link !== "or" && link !== "and")) return null;
+  const narrows =
+    first.kind === "condition" || /^(since|after|before|through|starting (after|before)) /.test(first.label);
+  return link === "and" && narrows ? null : filterTerm(joined(sides, "or"));
+}
+
+const andTheRest = (found: Phrase): Term => term("sides", [found.filter, opposite(found.filter)]);
+
+/** Makes the outcomes among some terms pick the games that the rest of the question is about. */
+const takenFirst = (terms: readonly Term[]): Term[] =>
+  terms.map((one) => {
+    const [filter] = new Phrase([one]).filters;
+    return filter && isOutcome(filter) ? { ...one, value: { ...filter, swapsSide: true } } : one;
+  });
+
+/** Joins, negates, pairs and orders the filters. */
+export const JOIN_RULES: Pass[] = [
+  rule("(measure|record) or|vs (measure|record)", () => term("and")),
+  rule("result (and) (howMany?) (measure)", () => term("measure", RECORD)),
+  rule("(measure) (and) (howMany?) result", () => term("measure", RECORD)),
+  rule("after game? that? me|we? result|condition", (found, reading) =>
+    filterTerm(following(found.filter, reading)),
+  ),
+  rule(
+    `${OUTCOME} or me|we|did* ${OUTCOME}`,
+    (found, _, question) => !question.has("better", "compare") && filterTerm(joined(found.filters, "or")),
+  ),
+  rule(`with? and|or|vs not ${FILTER}`, (found) => found.has("with") && andTheRest(found)),
+  rule(`${FILTER} vs|compare|or|and that|me|we|did|vs* not|rest ($)`, andTheRest),
+  rule(`not me|we|did|career|with* ${OUTCOME}`, (found) => [
+    ...found.only("we"),
+    filterTerm(opposite(found.filter)),
+  ]),
+  rule(
+    `not vs|with|at|for|game* ${SETTING}`,
+    (found) => !found.says("not", /nt$|never|fail|^no$/) && filterTerm(opposite(found.filter)),
+  ),
+  rule(
+    `${SETTING}|result (${SETTING}|result) (and|or)`,
+    (found) =>
+      found.terms[0]?.tag === found.terms[1]?.tag && [...found.terms.slice(0, 1), ...found.terms.slice(2)],
+  ),
+  rule(`${FILTER}|sides game? vs|compare|or|and|with|to vs|with|at|for|that|me|we|did* ${FILTER}`, pair),
+  rule(`${SETTING}|window vs|compare|and me? career`, (found) => term("sides", [found.filter, CAREER])),
+  rule("vs (team|partner)", (found) =>
+    refusal(
+      `You have no opponent called ${found.filter.label.replace(/^\S+ /, "")}.`,
+      "Our record by opponent",
+    ),
+  ),
+  rule(`vs|at|for|to|by|from|during (${SETTING}|window|sides)`, () => []),
+  rule(`during (${OUTCOME})`, () => []),
+  rule(`(window) ${SETTING}* that|with me|we|did|and|${OUTCOME}*`, (found) =>
+    takenFirst(found.terms.slice(1)),
+  ),
+  rule(
+    `that me|we|did|and|${OUTCOME}*`,
+    (found, _, question) =>
+      question.has("howOften") && found.says("that", /^(when|if|whenever)$/) && takenFirst(found.terms),
+  ),
+  rule(
+    `(howOften) me|we? ${OUTCOME} (did)`,
+    (found) => !found.says("howOften", /^how/) && takenFirst(found.terms.slice(1, -1)),
+  ),
+  rule(`with|by (${OUTCOME}|sides)`, () => []),
+  rule(`(game) (window) (did) ${SETTING}`, (found) =>
+    filterTerm({ ...(found.filters.at(-1) as Filter), swapsSide: true }),
+  ),
+];

@@ -1,0 +1,89 @@
+import { isRate, type Measure } from "@/stats";
+
+import { isOutcome } from "../filters";
+import { RECORD } from "../measures";
+import type { Filter, Refusal, Split, Tally } from "../query";
+import type { Phrase, Reading, Tag } from "./terms";
+
+/** A question after its words have been put together. */
+export type Parts = Tally & {
+  words: Phrase;
+  filters: Filter[];
+  outcomes: Filter[];
+  settings: Filter[];
+  by?: Split;
+  reading: Reading;
+};
+
+export const NOTHING_READ = 1000;
+
+export const NEEDS_A_CAREER: Refusal = {
+  kind: "declined",
+  sentence: "Name a stat, such as goals or our record.",
+  misses: NOTHING_READ,
+};
+
+export const notUnderstood = (words: readonly string[]): Refusal => ({
+  kind: "declined",
+  sentence: `I didn't understand “${words.join("”, “")}” in that question.`,
+});
+
+export const isNextTo = ({ terms }: Phrase, first: Tag, ...second: Tag[]): boolean =>
+  terms.some(({ tag }, at) => tag === first && second.includes(terms[at + 1]?.tag as Tag));
+
+function splitIn(words: Phrase, { teams }: Reading): Split | undefined {
+  const [named, span] = [words.find("split"), words.find("span")];
+  if (
+    named === "team" &&
+    (words.has("vs", "to") || words.says("result", /^beat|^defeated/) || teams.length === 1)
+  )
+    return "opponent";
+  if (named === "team" && words.has("play") && !words.has("for", "with")) return "opponent";
+  if (named) return named;
+  if (span === "day")
+    return words.has("since", "ago")
+      ? undefined
+      : words.has("play", "each", "by", "result")
+        ? "weekday"
+        : "day";
+  if (span) return span === "week" || span === "weekend" || words.has("since", "ago") ? undefined : span;
+  const isOfOneGame =
+    words.has("single") ||
+    (isNextTo(words, "extreme", "game", "result") && !words.says("extreme", /^(most|fewest|least)/));
+  const asksWho = words.has("who") && !words.has("first", "last", "window", "dates", "sides", "better");
+  if (!(words.has("extreme") || asksWho) || isOfOneGame) return undefined;
+  return words.has("where")
+    ? "venue"
+    : !words.has("who")
+      ? undefined
+      : words.has("with")
+        ? "partner"
+        : "opponent";
+}
+
+export function partsOf(words: Phrase, reading: Reading): Parts | Refusal {
+  const { filters } = words;
+  const named = words.terms.flatMap(({ tag, value }) =>
+    tag === "record" ? RECORD : tag === "measure" ? (value as Measure) : [],
+  );
+  const isBareAverage =
+    words.has("average") &&
+    (named.length === 0 ||
+      isNextTo(words, "average", "and") ||
+      (isNextTo(words, "and", "average") && !isNextTo(words, "average", "measure")));
+  const average = reading.scope.role?.rates.find(({ key }) =>
+    /^(avg|gaa|era|pointsPerGame|goalsPerGame)$/.test(key),
+  );
+  if (isBareAverage && !average) return NEEDS_A_CAREER;
+  const measures = [...new Set(isBareAverage && average ? [average, ...named] : named)];
+  return {
+    words,
+    reading,
+    filters,
+    measures,
+    perGame: (words.has("perGame") || (words.has("average") && !isBareAverage)) && !measures.every(isRate),
+    outcomes: filters.filter(isOutcome),
+    settings: filters.filter((one) => !isOutcome(one)),
+    by: splitIn(words, reading),
+  };
+}
