@@ -2,7 +2,7 @@ import type { Core } from "@/records";
 
 import type { EventDetails } from "./deviceCalendar";
 
-export type WrittenEvent = { calendarId: string; details: EventDetails };
+type WrittenEvent = { calendarId: string; details: EventDetails };
 
 /** What this device has put in the calendar, by game. It tells an event that was deleted from one never made. */
 export type Ledger = { deviceId: string; written: Record<string, WrittenEvent> };

@@ -20,7 +20,14 @@ export function DetailPage({ title, subtitle, action, ...frame }: Props): ReactE
     <View className="flex-row items-center gap-3">
       <RoundButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
       <View className="flex-1">
-        <Text variant="heading" role="heading" numberOfLines={2} className="text-center">
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          className="text-center"
+        >
           {title}
         </Text>
         {subtitle ? (
