@@ -84,6 +84,12 @@ export const TABLES = {
     1/13/27,9:15 PM,Bears,Hawks,Otters,Night Owls
     1/20/27,8:00 PM,Night Owls,Hawks,Otters,Bears
     1/27/27,7:30 PM,Hawks,Otters,Polar Kings,Night Owls`,
+  "a venue and a pair of teams under each time": `
+    ,7:30 PM,,,8:00 PM,,,9:15 PM
+    Date,Rink,Away,Home,Rink,Away,Home,Rink,Away,Home
+    1/13/27,1,Bears,Hawks,,,,2,Otters,Night Owls
+    1/20/27,2,Otters,Bears,1,Night Owls,Hawks
+    1/27/27,2,Polar Kings,Night Owls,1,Hawks,Otters,2,Bears,Wolves`,
   "blocks side by side": `
     Date,Time,Opponent,Rink,,Date,Time,Opponent,Rink
     Jan 13,9:15 PM,Otters,2,,Jan 27,7:30 PM,Polar Kings,2

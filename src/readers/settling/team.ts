@@ -179,7 +179,10 @@ function chooseUnsorted({ pairs }: League, { answers }: ReadingContext): Choice 
 function lonesOf({ singles, pairs }: League, ownKey: string, holdsOthers: boolean): OwnGame[] {
   const isOwn = cached((name: string) => teamKey(name) === ownKey);
   const listsEveryTeam = singles.some(({ sides, basis }) => basis === "columns" && sides.some(isOwn));
+  const tabled = new Set(singles.filter(({ basis }) => basis === "opponents").map(({ sheet }) => sheet));
   return singles.flatMap((entry) => {
+    // Beside a table of opponents, loose lines are the page's ticker or news.
+    if (!entry.otherColumns && entry.basis !== "opponents" && tabled.has(entry.sheet)) return [];
     const [name = ""] = entry.sides;
     const isStray = entry.basis !== "opponents" && singles.length < pairs.length && !isOwn(name);
     if (isStray && holdsOthers) return [];

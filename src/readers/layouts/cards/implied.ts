@@ -16,7 +16,9 @@ const isWhen = ({ gives }: Mark): boolean => gives === "date" || gives === "time
 /** "Owls 3 - 2 Otters", and "Owls - Otters" where the same teams turn up on both sides. */
 function withLooseMatchups(marks: Mark[]): Mark[] {
   const pairs = marks.map((mark) => (canBeTeam(mark) ? looseSidesOf(mark.text) : null));
-  const recur = recurOnBothSides(pairs);
+  const recur = recurOnBothSides(
+    pairs.filter((sides, index) => sides && !isScoreline(marks[index]?.text ?? "")),
+  );
   return marks.map((mark, index) =>
     pairs[index] && (recur || isScoreline(mark.text)) ? asMatchup(mark, pairs[index]) : mark,
   );

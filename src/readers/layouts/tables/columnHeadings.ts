@@ -30,14 +30,17 @@ function withCell(
  */
 export function headingsAfter(
   line: Line,
-  { slots, isByTeam }: Plan,
+  { slots, venues, isByTeam }: Plan,
   headings: ColumnHeading[],
   isSecondLine: boolean,
 ): ColumnHeading[] | null {
   if (isByTeam) return null;
   const isTitle = (cell: Facts | undefined): boolean =>
     Boolean(cell && /[\p{L}\d]/u.test(cell.text) && !/team|opponent/i.test(roleOf(cell) ?? ""));
-  const cells = slots.map((columns) => line.slice(columns[0] ?? 0, (columns.at(-1) ?? -1) + 1).find(isTitle));
+  const cells = slots.map(([first = 0, last = first]) => {
+    const overVenue = venues.length > 1 && venues.includes(first - 1) ? line[first - 1] : undefined;
+    return overVenue?.times.length ? overVenue : line.slice(first, last + 1).find(isTitle);
+  });
   const isAlone = slots.length === 1;
   if (
     isAlone
