@@ -38,6 +38,10 @@ export const refusalOf = (error: unknown): RefusalCode | undefined =>
 /** The server won't take what was sent, though it may take something else. */
 export const isContentRefused = (error: unknown): boolean => [400, 413, 415].includes(statusOf(error) ?? 0);
 
+export function passOverRefusal(error: unknown): void {
+  if (!isContentRefused(error)) throw error;
+}
+
 export type Failure = "unreachable" | "server" | "full" | "device";
 
 export function failureOf(error: unknown): Failure {

@@ -1,6 +1,6 @@
 import type { Core } from "@/records";
 
-import { isContentRefused, refusalOf, type SyncApi } from "./api";
+import { passOverRefusal, refusalOf, type SyncApi } from "./api";
 import type { CloudCopy } from "./copy";
 import type { KeyRing, SyncKey } from "./keys";
 import { shareKey } from "./linkedKeys";
@@ -65,14 +65,15 @@ export function createEngine({
    * move to the winner, and any device can erase both.
    */
   async function absorb(loser: SyncKey, winner: CloudCopy): Promise<void> {
-    await shareKey(winner, loser);
     const copy = await copyOf(loser, createProgress());
     try {
+      // Before the pull, so that of two devices doing this at once, at least one finds the other's key.
+      await shareKey(copy, winner.key).catch(passOverRefusal);
       await pull(copy);
-      await shareKey(copy, winner.key);
     } catch (error) {
-      if (refusalOf(error) !== "erased" && !isContentRefused(error)) throw error;
+      if (refusalOf(error) !== "erased") throw error;
     }
+    await shareKey(winner, loser);
     await progress.save({ merged: [...progress.getState().merged, loser.name] });
   }
 

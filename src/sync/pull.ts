@@ -1,5 +1,6 @@
 import { type Game, keyOf, supersedes, type Version } from "@/records";
 
+import { passOverRefusal } from "./api";
 import { callerOf, type CloudCopy } from "./copy";
 import { isLinkedKey, takeKey } from "./linkedKeys";
 import { inLots, rankOf } from "./sealing";
@@ -24,8 +25,8 @@ async function overruleTies(copy: CloudCopy, rejected: Arrival[]): Promise<void>
       : [];
   });
   if (winners.length === 0) return;
-  const { until } = await copy.api.push(callerOf(copy), await Promise.all(winners));
-  await copy.progress.save({ seen: until });
+  const receipt = await copy.api.push(callerOf(copy), await Promise.all(winners)).catch(passOverRefusal);
+  if (receipt) await copy.progress.save({ seen: receipt.until });
 }
 
 async function takeIn(copy: CloudCopy, sealed: WireRecord[], movedGameIds: Set<string>): Promise<void> {

@@ -56,7 +56,7 @@ test.each([
   ["newer", 1],
   ["older", -1],
 ])(
-  "linking to a device with an %s key merges the data and brings linked devices along",
+  "linking to a device whose key is %s merges the data and brings linked devices along",
   async (_age, days) => {
     const { network, phone, tablet } = await linkedPair();
     const third = await loneDevice(network, "dinkers", days);
@@ -72,6 +72,15 @@ test.each([
     expect(JSON.stringify(stored)).not.toContain("laceup1");
   },
 );
+
+test("two devices that enter a new one's code at the same moment find each other", async () => {
+  const network = testNetwork();
+  const [phone, tablet] = [await loneDevice(network, "a"), await loneDevice(network, "b", 1)];
+  const newest = await loneDevice(network, "c", 2);
+  await Promise.all([phone, tablet].map((app) => enterCodeOf(newest, app).then(app.sync.reconcile)));
+  await syncEach(phone, tablet, phone);
+  for (const app of [phone, tablet]) expect(teamIds(app)).toEqual(["a", "b", "c"]);
+});
 
 test("a keychain that can't be read is not taken for an empty one", async () => {
   const { network, phone } = await linkedPair();
