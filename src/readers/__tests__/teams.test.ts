@@ -89,6 +89,11 @@ test.each(NAMES)("%s keeps its name in a column and in a line", async (name) => 
   expect(await opponentsIn(list)).toEqual([name, name, "Otters"]);
 });
 
+test("brackets hold a venue wherever other games' brackets do", async () => {
+  const list = "Jan 13 8pm vs Otters (Oakwood #4)\nJan 20 8pm vs Hawks (Court 3)\nJan 27 8pm vs Bears (Red)";
+  expect(await opponentsIn(list)).toEqual(["Otters @ Oakwood #4", "Hawks @ Court 3", "Bears (Red)"]);
+});
+
 test("two columns of names that could be opponent and venue get one question", async () => {
   const sheet =
     "1/13/2027,8:00 PM,Bates,Otters\n1/20/2027,8:00 PM,Bates,Hawks\n1/27/2027,8:00 PM,Canlan,Bears";

@@ -69,6 +69,13 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
     for (const text of sides[edge])
       for (const { name, affix } of cuts[edge](text)) sharers(affix).add(coreOf(name));
 
+    const isBracketed = ({ affix }: Cut): boolean => edge === "last" && affix.startsWith("(");
+    const bracketsHoldVenues = [...sides[edge]].some((text) =>
+      cuts[edge](text).some((cut) => isBracketed(cut) && looksLikePlace(unbracketed(cut.affix))),
+    );
+    const isBracketedVenue = (cut: Cut): boolean =>
+      bracketsHoldVenues && isBracketed(cut) && !PART_OF_NAME.test(cut.affix);
+
     const isGluedAffix = ({ name, affix }: Cut, text: string): boolean => {
       if (NUMBERED_PLACE.test(affix) && (edge === "first" || NUMBERED_PLACE.exec(affix)?.index === 0))
         return true;
@@ -87,14 +94,16 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
     };
 
     return cached((text: string): Parted => {
-      const cut = cuts[edge](text).find((one) => (one.isGlued ? isGluedAffix : isAffix)(one, text));
+      const cut = cuts[edge](text).find(
+        (one) => isBracketedVenue(one) || (one.isGlued ? isGluedAffix : isAffix)(one, text),
+      );
       if (!cut) return { name: text };
       const parts = cut.affix.split(/ [-–—|@] |^@|^on | at | (?=\((?:[WLT] )?\d+ ?[-–])/i).map(unbracketed);
       const isVenue = (part: string): boolean =>
         looksLikePlace(part) ||
         (edge === "last" &&
           kindOfPhrase(part) === "name" &&
-          (/@|at|,/i.test(cut.mark) || sharers(cut.affix).size > 1));
+          (/@|at|,/i.test(cut.mark) || isBracketedVenue(cut) || sharers(cut.affix).size > 1));
       return {
         name: trimmed(cut.name),
         venue: parts.filter(isVenue).join(" - ") || undefined,
