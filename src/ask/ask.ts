@@ -1,4 +1,5 @@
 import { groupBy } from "@/lib/lists";
+import { capitalize } from "@/lib/text";
 import { dayAt, formatsFor, type Moment } from "@/lib/time";
 import { derived, type Tables } from "@/records";
 import { careersOf, LOG_TABLES, loggedGames } from "@/stats";
@@ -60,7 +61,7 @@ function attempt(question: Spelt, earlier: readonly Spelt[], context: Context): 
 /** The same question, for one sport or career alone. */
 function narrowedTo({ sport, role }: Scope, question: string): string {
   const roleName = sport && sport.roles.length > 1 && role?.name.toLowerCase();
-  return `${question.replace(/[\s?.!]+$/, "")} in ${sport?.name.toLowerCase()}${roleName ? `${sport.hasDoubles ? "" : " as"} ${roleName}` : ""}`;
+  return `${capitalize(question.replace(/[\s?.!]+$/, ""))} in ${sport?.name.toLowerCase()}${roleName ? `${sport.hasDoubles ? "" : " as"} ${roleName}` : ""}`;
 }
 
 /** A question that several sports or roles can answer gets each answer, and a way to choose one. */
@@ -130,10 +131,14 @@ function respond(question: Spelt, earlier: readonly Spelt[], base: Omit<Context,
     (text, [typed, meant]) => text.replace(`“${meant}”`, () => `“${typed}”`),
     refusal.sentence,
   );
-  return {
-    ...refusal,
-    sentence: scope.games.length > 0 ? asTyped : "You have no logged games yet. Log one, then ask again.",
-  };
+  return scope.games.length > 0
+    ? { ...refusal, sentence: asTyped }
+    : {
+        ...refusal,
+        kind: "empty",
+        sentence: "You have no logged games yet. Log one, then ask again.",
+        offers: [],
+      };
 }
 
 /** Answers a question about the player's games. `earlier` is the thread of the answer before it. */

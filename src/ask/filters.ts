@@ -145,7 +145,7 @@ export function decided(how: Decider, { scope }: Context): Filter {
   };
   return {
     kind: "decider",
-    label: `in ${names[how]}`,
+    label: `decided in ${names[how]}`,
     test: ({ log }) =>
       !isKept ? null : how === "either" ? log.decidedIn !== null : (log.decidedIn ?? "regulation") === how,
   };
@@ -192,8 +192,12 @@ export const windowOf = (label: string, pick: Filter["pick"]): Filter => ({
   test: () => true,
 });
 
-export const atEnd = (end: "first" | "last", count: number): Filter =>
-  windowOf(`in your ${end} ${count === 1 ? "game" : `${count} games`}`, (games) =>
+export const atEnd = (
+  end: "first" | "last",
+  count: number,
+  [one, many]: NonNullable<Filter["noun"]> = ["game", "games"],
+): Filter =>
+  windowOf(`in your ${end} ${count === 1 ? one : `${count} ${many}`}`, (games) =>
     end === "first" ? games.slice(0, count) : games.slice(Math.max(0, games.length - count)),
   );
 

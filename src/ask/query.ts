@@ -19,7 +19,7 @@ export const OUTCOMES = ["result", "decider", "condition"] as const;
 
 export type Filter = {
   kind: (typeof SETTINGS)[number] | "window" | (typeof OUTCOMES)[number];
-  /** Follows a noun: "vs Otters", "with 3+ hits". */
+  /** Follows a noun: "vs Otters", "with 3+ hits". Empty where another filter's label says it. */
   label: string;
   /** Null for a game whose log doesn't say. */
   test: StreakTest;
@@ -36,14 +36,14 @@ export type Filter = {
   note?: string;
 };
 
-export type Split = Grouping | "sport" | "month" | "weekday" | "day";
+export type Split = Grouping | "sport" | "month" | "week" | "weekday" | "day";
 export type Extreme = "most" | "fewest" | "best" | "worst";
 
 /** What to work out over some games. With no measures, the games are counted. */
 export type Tally = { measures: readonly Measure[]; perGame: boolean };
 
 export type Request =
-  | ({ kind: "figures" } & Tally)
+  | ({ kind: "figures"; inTimes?: boolean } & Tally)
   | { kind: "summary" }
   | { kind: "games"; asShare: boolean; yesOrNo: boolean }
   | { kind: "doubleheaders" }

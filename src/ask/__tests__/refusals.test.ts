@@ -15,6 +15,7 @@ describe("a question that the logs can't answer gets a reason and no figure", ()
     ["what place are we in", /no standings/],
     ["will we beat the Otters on Wednesday", /can't predict/],
     ["do I hit worse when it's cold", /weather/],
+    ["how many goals did I score in overtime", /overtime alone/],
     ["goals at home", /Home and away/],
     ["ERA in the first inning", /single innings/],
     ["how often did we score first", /order of scoring/],

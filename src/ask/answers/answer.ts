@@ -43,13 +43,18 @@ export type Finding = {
 /** A sentence names this many games or groups, and the list has the rest. */
 export const MOST_NAMED = 3;
 
-export const latestFirst = (games: LoggedGames): Game[] => games.map(({ game }) => game).reverse();
+export const latestFirst = (games: LoggedGames): Game[] =>
+  games
+    .map(({ game }) => game)
+    .reverse()
+    .sort((a, b) => b.startAt - a.startAt);
 
 const placeOf = (filter: Filter): number => (!isOutcome(filter) ? 1 : filter.swapsSide ? 2 : 0);
 
 /** " with 3+ hits vs Otters in June 2026", to follow a noun. */
 export const qualified = (filters: readonly Filter[]): string =>
-  [...filters]
+  filters
+    .filter(({ label }) => label)
     .sort((a, b) => placeOf(a) - placeOf(b))
     .map(({ label, kind }, at, all) =>
       label.startsWith("with ") && kind === "condition" && all[at - 1]?.label.startsWith("with ")

@@ -1,12 +1,14 @@
 import { dayOf } from "@/games";
 import { groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
-import { type Formats, weekdayOf } from "@/lib/time";
+import { type Day, type Formats, weekdayOf } from "@/lib/time";
 import { type Group, groupGames, type LoggedGame, type LoggedGames } from "@/stats";
 
 import type { Context, Split } from "../query";
+import { mondayOf } from "../reading/periods";
 
-const weekdayKey = cached((day: string) => String((weekdayOf(day) + 6) % 7));
+const weekdayKey = cached((day: Day) => String(weekdayOf(day)));
+const weekKey = cached(mondayOf);
 
 type Reader = { key: (logged: LoggedGame) => string; name: (logged: LoggedGame, formats: Formats) => string };
 
@@ -16,6 +18,10 @@ const READERS = {
   month: {
     key: ({ game }) => dayOf(game).slice(0, 7),
     name: ({ game }, formats) => formats.day(dayOf(game), "monthAndYear"),
+  },
+  week: {
+    key: ({ game }) => weekKey(dayOf(game)),
+    name: ({ game }, formats) => `the week of ${formats.day(weekKey(dayOf(game)), "short")}`,
   },
   weekday: {
     key: ({ game }) => weekdayKey(dayOf(game)),

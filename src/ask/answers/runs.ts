@@ -56,13 +56,20 @@ export function streak(
     runs.current.length > 0
       ? `Your current run of ${what} is ${someOf(runs.current, write)}.`
       : `You are not on a run of ${what}.`;
-  const counted = atLeast
-    ? ` You have ${plural(runs.all.filter(({ length }) => length >= atLeast).length, "run")} of ${atLeast} or more.`
-    : "";
+  if (atLeast && !current) {
+    const long = runs.all.filter(({ length }) => length >= atLeast);
+    return {
+      kind: "answer",
+      sentence: `You have ${plural(long.length, "run")} of ${atLeast} or more ${what}.${longest ? ` The longest is ${write(longest)}.` : ""}`,
+      figures: [{ text: String(long.length), caption: `Runs of ${atLeast}+` }],
+      notes: [`${gamesText(recorded.length, context)} recorded`],
+      games: latestFirst(long.flatMap((run) => run.games)),
+    };
+  }
   const shown = current ? runs.current[0] : longest;
   return {
     kind: "answer",
-    sentence: current ? now : `${best}${ender ? ` It ended on ${gameText(ender, context)}.` : ""}${counted}`,
+    sentence: current ? now : `${best}${ender ? ` It ended on ${gameText(ender, context)}.` : ""}`,
     figures: [{ text: String(shown?.length ?? 0), caption: current ? "In a row now" : "In a row" }],
     notes: [
       current ? `Longest: ${longest?.length ?? 0}` : `Current run: ${runs.current[0]?.length ?? 0}`,

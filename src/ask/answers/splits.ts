@@ -26,7 +26,8 @@ const PREPOSITIONS: Partial<Record<Split, string>> = {
   weekday: "on",
   day: "on",
 };
-const MOST_BARS = 12;
+const MOST_BARS = 30;
+const LEADERS = 6;
 const IN_TIME_ORDER = ["season", "year", "month", "day"];
 
 export const seeksHighest = (extreme: Extreme, { direction }: Measure): boolean =>
@@ -42,9 +43,9 @@ function names(
   const list = someOf(groups, ({ name, games }) => `${name} (${games.length})`, MOST_BARS);
   return {
     kind: "answer",
-    sentence: `You have ${plural(groups.length, by)} with ${isNever ? "nothing but " : ""}${what}${list && `: ${list}`}.`,
+    sentence: `You have ${isNever ? "nothing but " : ""}${what} ${PREPOSITIONS[by] ?? "in"} ${plural(groups.length, by)}${list && `: ${list}`}.`,
     figures: [{ text: String(groups.length), caption: capitalize(groups.length === 1 ? by : `${by}s`) }],
-    games: latestFirst(groups.flatMap(({ games }) => games)).sort((a, b) => b.startAt - a.startAt),
+    games: latestFirst(groups.flatMap(({ games }) => games)),
   };
 }
 
@@ -79,7 +80,7 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
     ? `${listOf(measures.map(nameOf))}${perGame ? " per game" : ""}${within(filters)}`
     : namesFor(filters, context)[1];
   const inOrder = !extreme && IN_TIME_ORDER.includes(by);
-  const shown = inOrder ? groups.slice(-MOST_BARS) : ranked.slice(0, extreme ? MOST_BARS / 2 : MOST_BARS);
+  const shown = inOrder ? groups.slice(-MOST_BARS) : ranked.slice(0, extreme ? LEADERS : MOST_BARS);
   const bars = shown.map(({ group, value, text }): Bar => ({
     key: group.key,
     label: group.name,
@@ -122,7 +123,7 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
     bars,
     ...gamesBehind(
       measure,
-      level.flatMap((one) => one.games).sort((a, b) => a.game.startAt - b.game.startAt),
+      level.flatMap((one) => one.games),
     ),
   };
 }

@@ -22,7 +22,7 @@ import {
   winRateText,
 } from "@/stats";
 
-import type { Narrowed } from "../filters";
+import { type Narrowed, withAny } from "../filters";
 import { isTeamStat, isTotal, RECORD, statOf } from "../measures";
 import type { Context, Query, Tally } from "../query";
 import {
@@ -160,10 +160,15 @@ export function figures(query: Query<"figures">, { games }: Narrowed, context: C
     known.length === 1 && !isTotal(first)
       ? `Your ${isRate(first) ? "" : perGame || first.aggregate === "avg" ? "average " : "best "}${nameOf(first)}${within(filters)} is ${all[0]?.text}`
       : `${isTeams ? "Your team" : "You"} ${verb} ${listOf(all.map(({ phrase, caption }) => (caption === "Record" ? `a ${phrase} record` : isTeams ? phrase.replace("team ", "") : phrase)))}${within(filters)}`;
+  // "How many times did I score" may count goals or games.
+  const occasions =
+    query.inTimes && isTotal(first) && !first.feat
+      ? `, in ${gamesText(games.filter(withAny(first).test).length, context)}`
+      : "";
   const recorded = known.map((measure) => recordedText(figureOf(measure, games), context.scope.sport));
   return {
     kind: "answer",
-    sentence: `${claim}.${missing && ` Not recorded: ${missing}.`}${known.includes(RECORD) ? decisionsText(games) : ""}`,
+    sentence: `${claim}${occasions}.${missing && ` Not recorded: ${missing}.`}${known.includes(RECORD) ? decisionsText(games) : ""}`,
     figures: all,
     notes: [
       ...(new Set(recorded).size === 1

@@ -12,26 +12,26 @@ const NOTICES = {
   declined: { title: "I can't answer that", icon: "alert-circle", tint: "gold" },
 } as const;
 
-/** A figure with more characters than this is set smaller, to fit the narrowest phone. */
-const WIDEST_SCORE = 8;
+/** The characters that fit across the narrowest phone at the largest size, or in half of it at the smallest. */
+const WIDEST = 7;
 
 /** The answer's figures set large, its sentence, and how much was recorded. */
 export function AnswerCard({ answer }: { answer: Answer }): ReactElement {
   const { kind, sentence, heading, figures = [], notes, progress } = answer;
   if (kind !== "answer") return <Notice {...NOTICES[kind]} message={[sentence, ...notes].join("\n")} />;
-  const size =
-    figures.length > 1 ? "title" : (figures[0]?.text.length ?? 0) > WIDEST_SCORE ? "figure" : "score";
+  const isWide = figures.some(({ text }) => text.length > WIDEST);
+  const size = figures.length > 1 ? "title" : isWide ? "figure" : "score";
   return (
     <View role="status" aria-live="polite">
       <BandCard>
         {figures.length > 0 && (
           <View className="flex-row flex-wrap gap-x-4 gap-y-3">
             {figures.map(({ text, caption }, index) => (
-              <View key={index} className="min-w-[44%] flex-1 justify-end">
+              <View key={index} className={isWide ? "w-full" : "min-w-[44%] flex-1 justify-end"}>
                 <Text variant="label" tone="gold">
                   {caption}
                 </Text>
-                <Text variant={size} maxFontSizeMultiplier={1.3}>
+                <Text variant={size} maxFontSizeMultiplier={1.1}>
                   {text}
                 </Text>
               </View>

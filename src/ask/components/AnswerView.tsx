@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { GroupedList, Pill, Reveal, Row, Rows, Section } from "@/components/ui";
+import { Columns, GroupedList, Pill, Reveal, Row, Rows, Section } from "@/components/ui";
 import { GameLine, GamesByMonth } from "@/games/components";
 import type { Game } from "@/records";
 import { MeasuredGameLine } from "@/stats/components";
@@ -9,16 +9,16 @@ import { MeasuredGameLine } from "@/stats/components";
 import type { Answer } from "../ask";
 import { AnswerCard } from "./AnswerCard";
 import { AnswerChart } from "./AnswerChart";
+import { Scroller } from "./Scroller";
 
 const OFFERS = { answer: "Ask next", empty: "Try instead", declined: "Try instead", choice: "Choose one" };
 
 type Props = { answer: Answer; onAsk: (question: string) => void };
 
-/** An answer, how its question was read, and the games behind it. */
-export function AnswerView({ answer, onAsk }: Props): ReactElement {
-  const { kind, chips, bars = [], offers = [], games = [], measure, ranked } = answer;
-  const summary = (
-    <Reveal style={{ gap: 12 }}>
+function Summary({ answer }: Pick<Props, "answer">): ReactElement {
+  const { chips, bars = [] } = answer;
+  return (
+    <View className="gap-3">
       <AnswerCard answer={answer} />
       {chips.length > 0 && (
         <View
@@ -33,17 +33,38 @@ export function AnswerView({ answer, onAsk }: Props): ReactElement {
         </View>
       )}
       {bars.length > 1 && <AnswerChart bars={bars} />}
-      {offers.length > 0 && (
-        <View className="pt-3">
-          <Section label={OFFERS[kind]}>
-            <Rows>
-              {offers.map((offer) => (
-                <Row key={offer} icon="chatbubble-outline" title={offer} onPress={() => onAsk(offer)} />
-              ))}
-            </Rows>
-          </Section>
-        </View>
-      )}
+    </View>
+  );
+}
+
+function Offers({ answer: { kind, offers = [] }, onAsk }: Props): ReactElement | null {
+  return offers.length === 0 ? null : (
+    <Section label={OFFERS[kind]}>
+      <Rows>
+        {offers.map((offer) => (
+          <Row key={offer} icon="chatbubble-outline" title={offer} onPress={() => onAsk(offer)} />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+/** An answer, how its question was read, and the games behind it. */
+export function AnswerView({ answer, onAsk }: Props): ReactElement {
+  const { games = [], measure, ranked } = answer;
+  const summary = <Summary answer={answer} />;
+  const offers = <Offers answer={answer} onAsk={onAsk} />;
+  if (games.length === 0)
+    return (
+      <Scroller>
+        <Columns first={summary} second={offers} />
+      </Scroller>
+    );
+
+  const aside = (
+    <Reveal style={{ gap: 24 }}>
+      {summary}
+      {offers}
     </Reveal>
   );
   const line = (game: Game): ReactElement =>
@@ -52,16 +73,14 @@ export function AnswerView({ answer, onAsk }: Props): ReactElement {
     ) : (
       <GameLine game={game} />
     );
-
-  if (games.length === 0) return <GamesByMonth games={games} header={summary} />;
   return ranked ? (
     <GroupedList
       groups={[{ key: "ranked", label: "In order", items: games }]}
       keyOf={({ id }) => id}
       renderRow={line}
-      aside={summary}
+      aside={aside}
     />
   ) : (
-    <GamesByMonth games={games} renderGame={line} aside={summary} />
+    <GamesByMonth games={games} renderGame={line} aside={aside} />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import {
   BandCard,
@@ -20,9 +20,9 @@ import { plural } from "@/lib/text";
 import { useTables } from "@/records/hooks";
 import { loggedGames } from "@/stats";
 import { NextStep } from "@/stats/components";
-import { useViewport } from "@/theme/hooks";
 
 import { type Suggestion, suggestionsFor } from "../suggestions";
+import { Scroller } from "./Scroller";
 
 const ICONS: Record<Suggestion["topic"], IconName> = {
   stats: "stats-chart-outline",
@@ -101,24 +101,17 @@ function NothingLogged(): ReactElement {
 /** The screen before a question, with some that the player's own games can answer. */
 export function Suggestions({ onAsk }: Props): ReactElement {
   const tables = useTables();
-  const { frame } = useViewport();
   const { own, team } = suggestionsFor(tables, useMoment().now);
   const { length } = loggedGames(tables);
   const ofTeams = <Questions label="About your teams" suggestions={team} onAsk={onAsk} />;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
-    >
-      <View className="gap-6 pb-6 pt-2" style={frame}>
-        {length > 0 ? <Invitation games={length} /> : <NothingLogged />}
-        {length > 0 ? (
-          <Columns first={<Questions label="About you" suggestions={own} onAsk={onAsk} />} second={ofTeams} />
-        ) : (
-          ofTeams
-        )}
-      </View>
-    </ScrollView>
+    <Scroller>
+      {length > 0 ? <Invitation games={length} /> : <NothingLogged />}
+      {length > 0 ? (
+        <Columns first={<Questions label="About you" suggestions={own} onAsk={onAsk} />} second={ofTeams} />
+      ) : (
+        ofTeams
+      )}
+    </Scroller>
   );
 }

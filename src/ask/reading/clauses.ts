@@ -141,8 +141,12 @@ function measuresIn(clause: Phrase, voice: Voice, question: Phrase, reading: Rea
         const measure = one.value as Measure;
         if (voice.subject === "we" && /^(goal|run|point)s (scored|allowed|conceded)$/.test(one.text))
           return as(unitMeasure(undefined, { ...voice, allows: isGivenUp(measure) }, reading));
-        if (voice.allows) return isGivenUp(measure) ? one : term("unknown", undefined, `${one.text} allowed`);
-        if (voice.scores && voice.subject === "me" && isGivenUp(measure)) return as(undefined);
+        if (voice.allows)
+          return isGivenUp(measure) || measure.direction === "workload"
+            ? one
+            : term("unknown", undefined, `${one.text} allowed`);
+        if ((voice.scores || clause.has("hit")) && voice.subject === "me" && isGivenUp(measure))
+          return as(undefined);
         return voice.subject === "we" && !isShared(measure) ? OWN_STATS_ONLY : one;
       }
       default:

@@ -52,6 +52,8 @@ function ofAmount(found: Phrase, { scope }: Reading, question: Phrase): Term | T
     limit > Math.max(4, 2 * (bestGames(measure, scope.games, "higher")?.value ?? 0))
   )
     return [term("target", number), ...found.only("measure")];
+  if (bound === "atLeast" && limit === 1 && isTotal(measure) && measure.type === "count")
+    return filterTerm(withAny(measure));
   if (bound) return filterTerm(threshold(measure, bound, limit));
   const [usual, other]: [Bound, Bound] =
     measure.direction === "lower" ? ["exactly", "atLeast"] : ["atLeast", "exactly"];
@@ -95,19 +97,33 @@ function oneGame(found: Phrase, _: Reading, question: Phrase): Term[] | false {
 }
 
 function duringStreak(found: Phrase, { scope }: Reading, question: Phrase): Term | false {
-  const isAskedOf = earlierThan(found, question).has("measure", "record", "average", "summary", "how");
+  const earlier = earlierThan(found, question);
+  const isJoined = earlier.terms.at(-1)?.tag === "and" || earlier.terms.at(-1)?.tag === "or";
+  const isAskedOf = earlier.has("measure", "record", "average", "summary", "how") && !isJoined;
+  if (found.has("amount") && !found.has("game")) return false;
   if (!found.has("during") && !(isAskedOf && found.says("streak", /^streak$/) && found.terms.length > 1))
     return false;
   const measure = found.find("measure");
   const of = found.find("result") ?? (measure ? withAny(measure) : scope.role && usualStreak(scope.role));
   if (!of) return term("unknown");
-  const side = found.has("before") ? "before" : found.has("after", "since") ? "after" : "in";
+  const side = found.has("before")
+    ? "before"
+    : found.has("after", "since")
+      ? "after"
+      : found.has("not")
+        ? "outside"
+        : "in";
   const pick: Filter["pick"] = (games) => {
     const run = longestRun(scope.games, of);
     const [from = NaN, to = NaN] = [run[0]?.game.startAt, run.at(-1)?.game.startAt];
     return games.filter(
       ({ game: { startAt } }) =>
-        ({ before: startAt < from, after: startAt > to, in: startAt >= from && startAt <= to })[side],
+        ({
+          before: startAt < from,
+          after: startAt > to,
+          outside: startAt < from || startAt > to,
+          in: startAt >= from && startAt <= to,
+        })[side],
     );
   };
   return filterTerm(windowOf(`${side} your longest run of ${of.noun?.[1] ?? `games ${of.label}`}`, pick));
@@ -115,6 +131,10 @@ function duringStreak(found: Phrase, { scope }: Reading, question: Phrase): Term
 
 /** Turns amounts of stats into filters, targets and ratios. */
 export const CONDITION_RULES: Pass[] = [
+  rule(
+    "during|before|after|since|not? me|we? extreme? amount? game? measure|result? streak ends?",
+    duringStreak,
+  ),
   rule("measure did|me|we|amount|extreme* measure", oneStat),
   rule("measure per|each amount? measure?", (found, { scope }) => {
     const [above, below = statOf(scope.role, "outs")] = found.all("measure");
@@ -182,6 +202,17 @@ export const CONDITION_RULES: Pass[] = [
       found.says("amount", /(^|\D)\.\d{3}/) && [...found.terms, term("measure", rate)]
     );
   }),
+  // Where ten is a mark of its own, "double figures" are of the scoring stat.
+  rule("amount", (found, { scope }, question) => {
+    const scoring = scope.role?.scoring.find(
+      ({ atLeast }) => atLeast === found.get("amount").number && atLeast > 1,
+    );
+    return (
+      scoring &&
+      found.get("amount").bound &&
+      !question.has("measure") && [...found.terms, term("measure", scoring.stat)]
+    );
+  }),
   rule("amount career|total? measure", ofAmount),
   rule("measure did? amount", ofAmount),
   rule("better measure compare measure", (found, _, question) => {
@@ -199,8 +230,10 @@ export const CONDITION_RULES: Pass[] = [
     const stat = scoredStat(role) ?? allowedStat(role);
     return stat ? filterTerm(opposite(withAny(stat))) : term("unknown");
   }),
-  rule("(howMany|^) game play? and howMany? (measure)", () => [term("measure", GAMES_PLAYED), term("and")]),
+  rule("(howMany|^) game did? me? play? and howMany? (measure)", () => [
+    term("measure", GAMES_PLAYED),
+    term("and"),
+  ]),
   rule("first|last|ordinal game|result|condition|measure game?", oneGame),
-  rule("during|before|after|since? me|we? extreme? target? game? measure|result? streak ends?", duringStreak),
   statsAsConditions,
 ];

@@ -1,3 +1,5 @@
+import { plural } from "@/lib/text";
+import type { GameLog } from "@/records";
 import { setsWonAndLost } from "@/sports";
 
 import { atEnd, boundText, decided, inDoubleheader, joined, LOST, threshold, WON } from "../filters";
@@ -27,6 +29,11 @@ function byScore(found: Phrase): Term {
   return filterTerm({ kind: "decider", label: `with a ${first}–${second} score`, test });
 }
 
+const bySets = (label: string, holds: (sets: GameLog["sets"]) => boolean): Term[] => [
+  filterTerm({ kind: "decider", label, test: ({ log }) => (log.sets.length > 0 ? holds(log.sets) : null) }),
+  filterTerm({ kind: "slot", label: "", test: ({ sport }) => sport.setNoun !== null }),
+];
+
 /** Turns the words that pick out games by their place, score or ending into filters. */
 export const GAME_RULES: Pass[] = [
   rule("to", (found) => found.says("to", /^-$/) && []),
@@ -54,6 +61,8 @@ export const GAME_RULES: Pass[] = [
     (_, __, question) => !question.has("better", "compare") && term("extra", "either"),
   ),
   rule("to? extra", (found, reading, question) => {
+    if (question.has("measure", "unit") && !question.has("game", "times", "result", "that", "when"))
+      return PART_OF_A_GAME;
     const how = found.get("extra");
     const mayGoFurther =
       how === "overtime" &&
@@ -64,7 +73,7 @@ export const GAME_RULES: Pass[] = [
       mayGoFurther
         ? {
             ...decided("either", reading),
-            otherwise: { ...decided(how, reading), label: "in overtime itself" },
+            otherwise: { ...decided(how, reading), label: "decided before a shootout" },
           }
         : decided(how, reading),
     );
@@ -74,11 +83,11 @@ export const GAME_RULES: Pass[] = [
   rule("during|for|from? first|last|until|after number sport|role? game|result", (found) => {
     const [count, result] = [found.get("number"), found.find("result")];
     if (!Number.isInteger(count) || count < 1) return null;
-    const window = atEnd(found.has("last") ? "last" : "first", count);
+    const window = atEnd(found.has("last") ? "last" : "first", count, result?.noun);
     return [
       ...found.only("sport", "role"),
       filterTerm(window),
-      ...(result ? [filterTerm({ ...result, swapsSide: true })] : []),
+      ...(result ? [filterTerm({ ...result, label: "", swapsSide: true })] : []),
     ];
   }),
   rule("(howMany) window", (found) => [term("game"), ...found.only("window")]),
@@ -93,6 +102,21 @@ export const GAME_RULES: Pass[] = [
       .all("number")
       .flatMap((count, index) => (stats[index] ? threshold(stats[index], "exactly", count) : []));
     return parts.length === 2 ? filterTerm(joined(parts, "and")) : term("unknown");
+  }),
+  rule("straightSets", () =>
+    bySets("in straight sets", (sets) => Math.min(...Object.values(setsWonAndLost(sets))) === 0),
+  ),
+  rule("tieBreak", () =>
+    bySets("with a 7–6 set", (sets) =>
+      sets.some(({ our, their }) => our + their === 13 && Math.max(our, their) === 7),
+    ),
+  ),
+  rule("to? number unknown", (found) => {
+    const count = found.get("number");
+    return (
+      found.says("unknown", /^(sets?|setters?)$/) &&
+      bySets(`in ${plural(count, "set")}`, ({ length }) => length === count)
+    );
   }),
   rule("by? outcome? scoreline", byScore),
   rule("(number) measure|unit|hit|game boundAfter", (found) => found.terms.slice(1).reverse()),

@@ -60,16 +60,23 @@ export const JOIN_RULES: Pass[] = [
     filterTerm(opposite(found.filter)),
   ]),
   rule(
-    `not vs|with|at|for|game* ${SETTING}`,
-    (found) => !found.says("not", /nt$|never|fail|^no$/) && filterTerm(opposite(found.filter)),
-  ),
-  rule(
     `${SETTING}|result (${SETTING}|result) (and|or)`,
     (found) =>
       found.terms[0]?.tag === found.terms[1]?.tag && [...found.terms.slice(0, 1), ...found.terms.slice(2)],
   ),
-  rule(`${FILTER}|sides game? vs|compare|or|and|with|to vs|with|at|for|that|me|we|did* ${FILTER}`, pair),
+  rule(
+    `${FILTER}|sides game? vs|compare|or|and|with|to vs|with|at|for|that|me|we|did|howMany* ${FILTER}`,
+    pair,
+  ),
   rule(`${SETTING}|window vs|compare|and me? career`, (found) => term("sides", [found.filter, CAREER])),
+  rule(
+    `${SETTING} or vs|with|at|for? ${SETTING}`,
+    (found, _, question) => !question.has("better", "compare") && filterTerm(joined(found.filters, "or")),
+  ),
+  rule(
+    `not vs|with|at|for|game* ${SETTING}`,
+    (found) => !found.says("not", /nt$|never|fail|^no$/) && filterTerm(opposite(found.filter)),
+  ),
   rule("vs (team|partner)", (found) =>
     refusal(
       `You have no opponent called ${found.filter.label.replace(/^\S+ /, "")}.`,

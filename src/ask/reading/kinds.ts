@@ -142,7 +142,7 @@ export function comparison(parts: Parts): Plan | false {
   const splitting =
     rest.findLast(({ kind }) => !["dates", "sport", "role", "team"].includes(kind)) ?? rest.at(-1);
   const sides = named ?? (splitting && !splitting.pick && [splitting, opposite(splitting)]);
-  if (!sides) return false;
+  if (!sides || (!named && words.says("compare", /than/))) return false;
   const filters = rest.filter((one) => named || one !== splitting);
   const counts =
     measures.length === 0 &&

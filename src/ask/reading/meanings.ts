@@ -7,7 +7,7 @@ const RECORD = "What's our record?";
 export const BY_MONTH = "My stats by month";
 
 export const PART_OF_A_GAME = refusal(
-  "Logs hold whole games, so periods, halves, single innings and the order of scoring aren't recorded.",
+  "Logs hold whole games, so periods, halves, overtime alone, single innings and the order of scoring aren't recorded.",
   BY_MONTH,
 );
 
@@ -33,7 +33,10 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
     term("extra", "shootout"),
     "shootout, shootouts, shoot out|outs, on penalties|pens, penalty shootout|shootouts",
   ],
-  [term("extra", "either"), "ot /|or|and|+ so, ot so, past|beyond|after regulation"],
+  [
+    term("extra", "either"),
+    "ot /|or|and|+ so, ot so, past|beyond|after regulation, tied|level after regulation",
+  ],
   [term("extra", "regulation"), "regulation, regulation|normal|regular time"],
   [term("unit", "goal"), "goal, goals"],
   [term("unit", "run"), "run, runs"],
@@ -47,7 +50,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [term("bound", "atLeast"), "at least, atleast, minimum, minimum of, no less|fewer than, > =, ≥"],
   [term("bound", "over"), "over, above, more|greater|higher|longer than, >"],
   [term("bound", "atMost"), "at most, no|not more than, < =, ≤"],
-  [term("bound", "under"), "under, below, less|fewer|lower than, sub, <"],
+  [term("bound", "under"), "under, below, less|fewer|lower|shorter than, sub, <"],
   [term("bound", "exactly"), "exactly, precisely, ="],
   [term("boundAfter", "atLeast"), "+, plus, or|and more|above|over|higher|up|greater|longer"],
   [term("boundAfter", "atMost"), "or|and fewer|less|under|below|lower"],
@@ -89,7 +92,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [
     PART_OF_A_GAME,
     `period, periods, quarter, quarters, half, halves, halftime, intermission, scoreless|shutout inning|innings,
-    consecutive|straight innings|minutes, score|scored|scoring first, comeback, comebacks, from behind, walk off|offs, walkoff, leading, trailing`,
+    consecutive|straight innings|minutes, score|scored|scoring first, the first|opening run|goal|point, comeback, comebacks, from behind, walk off|offs, walkoff, leading, trailing`,
   ],
   [
     refusal("Laceup has only your own games, so it knows no standings or league tables.", RECORD),

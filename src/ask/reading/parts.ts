@@ -46,7 +46,7 @@ function splitIn(words: Phrase, { teams }: Reading): Split | undefined {
       : words.has("play", "each", "by", "result")
         ? "weekday"
         : "day";
-  if (span) return span === "week" || span === "weekend" || words.has("since", "ago") ? undefined : span;
+  if (span) return span === "weekend" || words.has("since", "ago") ? undefined : span;
   const isOfOneGame =
     words.has("single") ||
     (isNextTo(words, "extreme", "game", "result") && !words.says("extreme", /^(most|fewest|least)/));

@@ -1,7 +1,7 @@
 import { dayOf } from "@/games";
 import { compareText } from "@/lib/lists";
 import { listOf } from "@/lib/text";
-import { type Day, dayFrom, daysBetween, partsOf, plusDays, plusMonths, weekdayOf } from "@/lib/time";
+import { type Day, dayFrom, daysBetween, nextWeekday, partsOf, plusDays, plusMonths } from "@/lib/time";
 import type { Season } from "@/records";
 import { seasonOn, seasonsOf } from "@/teams";
 
@@ -36,6 +36,8 @@ export const filterOf = ({ label, note, from, to, test }: Period): Filter => ({
 export const nameOf = ({ label }: Period): string => label.replace(/^(in|on) /, "");
 
 export const yearOf = (day: Day): number => partsOf(day).year;
+
+export const mondayOf = (day: Day): Day => nextWeekday(plusDays(day, -6), 1);
 
 export const oneDay = (day: Day, { formats }: Reading): Period => ({
   label: `on ${formats.day(day, "short")}`,
@@ -87,7 +89,7 @@ export function calendarSpan(
     const { year, month } = partsOf(plusMonths(today, steps));
     return oneMonth(year, month, reading);
   }
-  const monday = plusDays(today, steps * 7 - ((weekdayOf(today) + 6) % 7));
+  const monday = plusDays(mondayOf(today), steps * 7);
   const from = span === "week" ? monday : plusDays(monday, 5);
   return {
     label: `${span === "week" ? "in" : "on"} the ${span} of ${formats.day(from, "short")}`,

@@ -63,7 +63,8 @@ const KINDS: Kind[] = [
   { takes: "howMany howOften when who where outcome with single vs to", plan: games },
   {
     takes: `${TALLY} how summary current at by`,
-    plan: ({ measures, perGame }) => measures.length > 0 && { kind: "figures", measures, perGame },
+    plan: ({ words, measures, perGame }) =>
+      measures.length > 0 && { kind: "figures", measures, perGame, inTimes: words.has("times") },
   },
   { takes: "summary how current", plan: summary },
 ];

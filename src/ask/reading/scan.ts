@@ -98,6 +98,8 @@ function readTerm(spelt: Spelt, at: number, context: Context): Read<Term | strin
   const time = readTime(tokens, at);
   const isMeasureAt = (index: number): boolean =>
     Boolean(role && lookUp(tokens, index, (key) => measureWords(role).get(key)));
+  const isKnown = (word: string): boolean =>
+    (word !== "home" && grammar().has(word)) || Boolean(role && measureWords(role).has(word));
   const date = readDate(tokens, at);
   const readings = [
     name?.value.tag === "opponent" && expectedAt(tokens, at) === "opponent" ? name : null,
@@ -118,9 +120,7 @@ function readTerm(spelt: Spelt, at: number, context: Context): Read<Term | strin
     name,
     // Another sport's stat is kept whole, so that "own goals" is never read as goals.
     lookUp(tokens, at, (key) =>
-      statNames().has(key) && !key.split(" ").every((word) => word !== "home" && grammar().has(word))
-        ? term("unknown")
-        : undefined,
+      statNames().has(key) && !key.split(" ").every(isKnown) ? term("unknown") : undefined,
     ),
   ];
   return readings.reduce((best, read) => (read && read.next > (best?.next ?? at) ? read : best), null);

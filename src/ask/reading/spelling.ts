@@ -83,14 +83,16 @@ export function spell(source: string, tables: Tables): Spelt {
   const tokens = tokenize(source);
   const mended: Spelt["mended"] = [];
   for (const [at, token] of tokens.entries()) {
-    const wantsOpponent = expectedAt(tokens, at) === "opponent";
-    if (!isStrange(token) && !(wantsOpponent && token.text === "new")) continue;
+    const isCapital = at > 0 && /^\p{Lu}\p{Ll}/u.test(source.slice(token.start, token.end));
+    const wantsOpponent =
+      isCapital || (expectedAt(tokens, at) === "opponent" && !wordBefore(tokens, at).startsWith("play"));
+    if (!isStrange(token) && !(wantsOpponent && /^(new|st)$/.test(token.text))) continue;
     let next = at + 1;
-    while (isStrange(tokens[next])) next++;
+    while (isStrange(tokens[next]) || (textAt(tokens, next) === "." && isStrange(tokens[next + 1]))) next++;
     const code =
       wantsOpponent &&
       codeFor(
-        tokens.slice(at, next).map(({ text }) => text),
+        tokens.slice(at, next).flatMap(({ kind, text }) => (kind === "word" ? text : [])),
         tables,
       );
     const onlyNames = /^(vs|v|versus|against)$/.test(wordBefore(tokens, at));

@@ -1,6 +1,7 @@
 import { dateOrderOf, dayOf, inHalf, type StatedDate } from "@/lib/reading";
 import { nameKey, plural } from "@/lib/text";
 import { nextWeekday, partsOf, plusDays, plusMonths } from "@/lib/time";
+import { isRate } from "@/stats";
 
 import { onWeekdays, starting } from "../filters";
 import {
@@ -243,10 +244,23 @@ export const TIME_RULES: Pass[] = [
     ...found.only("period"),
   ]),
   rule("from? period onwards", openEnded),
+  rule("by|at (period)", (found) =>
+    term(found.has("by") && found.get("period").from < found.get("period").to ? "before" : "until"),
+  ),
   rule("since|after|before|until period", openEnded),
   rule("from period to|until current", openEnded),
   rule("bound (period)", (found) => found.says("bound", /^over$/) && []),
-  rule("from|during|for? period", (found) => filterTerm(filterOf(found.get("period")))),
+  rule("from|during|for? period", (found, _, question) => {
+    const given = found.get("period");
+    // An average "on July 16" may be that day's, or the one that stood on that day.
+    const mayBeRunning =
+      given.from === given.to &&
+      (question.has("average", "record", "bat") || question.all("measure").some(isRate));
+    const otherwise = mayBeRunning
+      ? filterOf({ label: `through ${nameOf(given)}`, from: DAWN, to: given.to })
+      : undefined;
+    return filterTerm({ ...filterOf(given), otherwise });
+  }),
   rule("from? after|before|at? clock", ofClock),
   rule("from? after|before number ($)", ofClock),
   rule("hours", (found, { formats }) => {

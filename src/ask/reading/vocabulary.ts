@@ -88,7 +88,7 @@ export const measureWords = cachedPer((role: Role): ReadonlyMap<string, Measure>
 });
 
 /** Something of the player's own that a question can name. */
-export type Named = { name: string; meaning: Term; aliases?: readonly string[] };
+type Named = { name: string; meaning: Term; aliases?: readonly string[] };
 
 const sameName = cached(nameKey);
 
@@ -107,25 +107,26 @@ const distinct = (names: Iterable<string | null>): string[] => [
   ...new Map([...new Set(names)].flatMap((name) => (name ? [[sameName(name), name] as const] : []))).values(),
 ];
 
-const properNames = derived(NAME_TABLES, (tables): Named[] => {
-  const each = <Item>(table: ReadonlyMap<string, Item>, nameOf: (item: Item) => string | null): string[] =>
-    distinct([...table.values()].map(nameOf));
-  const is = (name: string, other?: string | null): boolean => sameName(other ?? "") === sameName(name);
-  return [
-    ...each(tables.team, ({ name }) => name).map((name) =>
-      named(name, "team", "for", ({ team }) => is(name, team.name)),
-    ),
-    ...distinct(playedSports(tables).flatMap(({ id }) => knownOpponents(tables, id))).map((name) =>
-      named(name, "opponent", "vs", ({ game }) => is(name, game.opponent)),
-    ),
-    ...each(tables.log, ({ partner }) => partner).map((name) =>
-      named(name, "partner", "with", ({ log }) => is(name, log.partner)),
-    ),
-    ...[...tables.venue.values()].map(({ id, name }) =>
-      named(name, "venue", "at", ({ game }) => (game.venueId ? game.venueId === id : null)),
-    ),
-  ];
-});
+const is = (name: string, other: string | null): boolean =>
+  other !== null && sameName(other) === sameName(name);
+
+const fixtureNames = derived(["team", "sport", "game", "venue"], (tables): Named[] => [
+  ...distinct([...tables.team.values()].map(({ name }) => name)).map((name) =>
+    named(name, "team", "for", ({ team }) => is(name, team.name)),
+  ),
+  ...distinct(playedSports(tables).flatMap(({ id }) => knownOpponents(tables, id))).map((name) =>
+    named(name, "opponent", "vs", ({ game }) => is(name, game.opponent)),
+  ),
+  ...[...tables.venue.values()].map(({ id, name }) =>
+    named(name, "venue", "at", ({ game }) => (game.venueId ? game.venueId === id : null)),
+  ),
+]);
+
+const partnerNames = derived(["log"], (tables): Named[] =>
+  distinct([...tables.log.values()].map(({ partner }) => partner)).map((name) =>
+    named(name, "partner", "with", ({ log }) => is(name, log.partner)),
+  ),
+);
 
 /** Sports, roles and seasons, which go only by their whole names. */
 const commonNames = derived(["team", "sport", "season"], (tables): Named[] => {
@@ -167,19 +168,18 @@ function shortNames(key: string): string[] {
   );
 }
 
+const wholeKey = cached((name: string) => keyOf(name).replace(/^the (?=.)/, ""));
+
 /** What each phrase can name. A whole name hides the names that it is only a part of. */
 export const nameWords = derived(NAME_TABLES, (tables): ReadonlyMap<string, readonly Named[]> => {
-  const wholeKey = (name: string): string => keyOf(name).replace(/^the (?=.)/, "");
+  const properNames = [...fixtureNames(tables), ...partnerNames(tables)];
   const index = (names: Named[], keysOf: (one: Named) => string[]): [string, Named[]][] => {
     const pairs = names.flatMap((one) => [...new Set(keysOf(one))].map((key) => ({ key, one })));
     return [...groupBy(pairs, ({ key }) => key)].map(([key, found]) => [key, found.map(({ one }) => one)]);
   };
   return new Map([
-    ...index(properNames(tables), ({ name }) => [
-      ...shortNames(wholeKey(name)),
-      wholeKey(name).replace(/ /g, ""),
-    ]),
-    ...index([...properNames(tables), ...commonNames(tables)], ({ name, aliases = [] }) =>
+    ...index(properNames, ({ name }) => [...shortNames(wholeKey(name)), wholeKey(name).replace(/ /g, "")]),
+    ...index([...properNames, ...commonNames(tables)], ({ name, aliases = [] }) =>
       [name, ...aliases].map(wholeKey),
     ),
   ]);
@@ -200,11 +200,19 @@ const sharedWords = cached<void, Record<"common" | "ofAnySport", ReadonlySet<str
   ofAnySport: new Set(wordsOf(statNames())),
 }));
 
+const statWords = derived(
+  ["team", "sport"],
+  (tables) =>
+    new Set(
+      playedSports(tables).flatMap(({ roles }) =>
+        roles.flatMap((role) => wordsOf(measureWords(role).keys())),
+      ),
+    ),
+);
+
 /** Every single word that is spelt rightly: those in the player's names and stats, and all the rest. */
 export const spellings = derived(NAME_TABLES, (tables) => ({
   names: new Set(wordsOf(nameWords(tables).keys())),
-  stats: new Set(
-    playedSports(tables).flatMap(({ roles }) => roles.flatMap((role) => wordsOf(measureWords(role).keys()))),
-  ),
+  stats: statWords(tables),
   ...sharedWords(),
 }));

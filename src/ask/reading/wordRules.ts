@@ -1,11 +1,12 @@
 import { listOf } from "@/lib/text";
-import { groupGames } from "@/stats";
+import { careersOf, groupGames } from "@/stats";
 
 import { WON } from "../filters";
+import { statOf, unitOf } from "../measures";
 import { HOME_AND_AWAY, OTHER_PLAYERS, PART_OF_A_GAME } from "./meanings";
 import { isNextTo } from "./parts";
 import { seasonsSoFar } from "./periods";
-import { type Pass, refusal, rule, term } from "./terms";
+import { filterTerm, type Pass, refusal, rule, term } from "./terms";
 import { isStatName, measureWords } from "./vocabulary";
 
 const FEW_OPPONENTS = 16;
@@ -79,7 +80,12 @@ export const WORD_RULES: Pass[] = [
     const name = `${found.terms[1]?.text} ${found.get("result") === WON ? "won" : "lost"}`;
     const measure = role && measureWords(role).get(name.replace(/-/g, " "));
     if (measure) return term("measure", measure);
-    return found.has("did") && !found.has("unit") && term("unknown", undefined, name);
+    return (
+      found.has("did") &&
+      !found.has("unit") &&
+      !found.all("measure").some((one) => "feat" in one) &&
+      term("unknown", undefined, name)
+    );
   }),
   rule(
     "howMany unit? did me|we result",
@@ -91,6 +97,42 @@ export const WORD_RULES: Pass[] = [
     "who (did?) (score|extreme|measure|hit)",
     (_, __, question) => !question.has("me", "we") && OTHER_PLAYERS,
   ),
+  rule(
+    "ordinal ($)",
+    (_, __, { terms }) => !["me", "we", "game", undefined].includes(terms.at(-2)?.tag) && PART_OF_A_GAME,
+  ),
+  rule(
+    "(howMany|extreme) measure (did?) (me?) (not)",
+    (found) => found.get("measure").direction === "workload" && PART_OF_A_GAME,
+  ),
+  rule("measure|unit|result|game numbered number", (found) => [
+    term("ordinal", found.get("number")),
+    ...found.terms.slice(0, 1),
+  ]),
+  rule(
+    "what span",
+    (found, _, question) =>
+      found.says("span", /^day$/) &&
+      question.has("streak", "first", "last", "ordinal", "next", "reach") &&
+      term("when"),
+  ),
+  // For a player with no games in goal, "our clean sheets" can only be the team's.
+  rule("unknown", (found, { tables, scope }, question) => {
+    const isTeams =
+      scope.sport &&
+      unitOf(scope.sport) !== "point" &&
+      found.says("unknown", /^(clean sheet|shutout)s?$/) &&
+      question.has("we") &&
+      !careersOf(tables).some(({ role }) => statOf(role, "shutouts"));
+    return (
+      isTeams &&
+      filterTerm({
+        kind: "condition",
+        label: "with nothing conceded",
+        test: ({ log }) => (log.theirScore === null ? null : log.theirScore === 0),
+      })
+    );
+  }),
   rule("at (opponent)", () => HOME_AND_AWAY),
   rule(
     "plays",
@@ -107,7 +149,8 @@ export const WORD_RULES: Pass[] = [
     const isAskedFor =
       question.has("by", "each", "per", "howMany", "list", "who") ||
       isNextTo(question, "what", "split") ||
-      isNextTo(question, "extreme", "split", "record");
+      isNextTo(question, "extreme", "split", "record") ||
+      (question.has("extreme") && isNextTo(question, "vs", "split"));
     return !isAskedFor && term(found.says("split", /^team$/) ? "we" : "unknown");
   }),
   rule("unit for (perGame|$)", (found) => [term("we"), ...found.only("unit")]),

@@ -62,7 +62,7 @@ const twoYellows = atMost([yellowCards], 2);
 export const soccer = sport({
   id: "soccer",
   name: "Soccer",
-  aliases: ["footy", "futsal", "five-a-side"],
+  aliases: ["football", "footy", "futsal", "five-a-side"],
   icon: "soccer",
   combinesRoles: true,
   regulation: { length: 90, unit: "minutes" },
