@@ -2,11 +2,12 @@ import { PlayerError } from "@/lib/errors";
 import { groupBy } from "@/lib/lists";
 import { momentOf } from "@/lib/time";
 import { putLog } from "@/logs";
-import { type Committed, type Core, type Draft, type Game, stableId, type Team, UNTOUCHED } from "@/records";
+import { type Committed, type Core, type Draft, type Game, type Team, UNTOUCHED } from "@/records";
 import { ensureVenue } from "@/venues";
 
 import { fieldsOf, type Scheduled } from "./differences";
-import type { Entry } from "./entries";
+import { createGameIds, untouchedAt } from "./identity";
+import { datedByHandIn } from "./undated";
 import { missingSeasons } from "./gameLogs/seasons";
 import { type Import, reviewOf } from "./review";
 import { type AddedRow, type MatchedRow, type RemovedRow, type ReviewRow, usualVenueId } from "./rows";
@@ -14,19 +15,7 @@ import { listedNameOf } from "./sources";
 
 export type Applied = { added: number; changed: number; removed: number };
 
-/**
- * Every device derives the same id from the same row, so a schedule imported on two of them is one set of games.
- * A game that has since been moved or renamed still holds its id, and the row then takes the next.
- */
-function idFor(draft: Draft, teamId: string, entry: Entry): string {
-  const { day, time, opponentKey, repeat } = entry.unedited?.day ? entry.unedited : entry;
-  for (let attempt = 0; ; attempt++) {
-    const id = stableId("game", teamId, `${day} ${time}`, opponentKey, repeat, attempt);
-    if (!draft.get("game", id)) return id;
-  }
-}
-
-function add(draft: Draft, team: Team, importBatchId: string, row: AddedRow): Game {
+function add(draft: Draft, team: Team, importBatchId: string, row: AddedRow, id: string): Game {
   const { entry, stated, sourceSaid } = row;
   const scheduled = {
     venueId: usualVenueId(team, row),
@@ -35,7 +24,7 @@ function add(draft: Draft, team: Team, importBatchId: string, row: AddedRow): Ga
   } as Scheduled;
   const game = {
     ...scheduled,
-    id: idFor(draft, team.id, entry),
+    id,
     teamId: team.id,
     zone: entry.zone,
     timeKnown: entry.time !== null,
@@ -43,7 +32,7 @@ function add(draft: Draft, team: Team, importBatchId: string, row: AddedRow): Ga
     sourceKey: entry.sourceKey,
     imported: { ...scheduled, ...sourceSaid },
   };
-  return draft.put("game", game, entry.unedited ? draft.now : UNTOUCHED);
+  return draft.put("game", game, entry.unedited ? draft.now : untouchedAt(draft.now));
 }
 
 /** Takes the ticked rows of one game, and notes what the source now says about it. */
@@ -103,6 +92,8 @@ export const applyImport = (
     const isTaken = (row: ReviewRow): boolean => row.tickable && isChosen(row);
     const taken = rows.filter(isTaken);
     const batchId = newId();
+    const idFor = createGameIds(draft, team.id, rows);
+    const gameIds = new Map<ReviewRow, string>();
     const applied = { added: 0, changed: 0, removed: 0 };
 
     for (const row of taken) {
@@ -111,7 +102,8 @@ export const applyImport = (
         cancel(draft, row);
         continue;
       }
-      const { id } = row.kind === "added" ? add(draft, team, batchId, row) : row.game;
+      const { id } = row.kind === "added" ? add(draft, team, batchId, row, idFor(row.entry)) : row.game;
+      gameIds.set(row, id);
       if (row.log) putLog(draft, { ...row.log, id }, UNTOUCHED);
     }
     const matched = rows.filter((row) => "fields" in row);
@@ -122,9 +114,11 @@ export const applyImport = (
         draft.put("season", season, UNTOUCHED);
 
     const { sourceType, origin, listedAs } = subject.proposal;
-    if (taken.length > 0 || (listedAs !== null && listedAs !== listedNameOf(draft.tables, team.id))) {
+    const datedByHand = datedByHandIn(rows, (row) => ("fields" in row ? row.game.id : gameIds.get(row)));
+    const isNewName = listedAs !== null && listedAs !== listedNameOf(draft.tables, team.id);
+    if (taken.length > 0 || datedByHand.length > 0 || isNewName) {
       const batch = { id: batchId, teamId: team.id, createdAt: draft.now, itemCount: taken.length };
-      draft.put("importBatch", { ...batch, sourceType, origin, listedAs, follows });
+      draft.put("importBatch", { ...batch, sourceType, origin, listedAs, follows, datedByHand });
     }
     return applied;
   });

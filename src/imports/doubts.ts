@@ -1,4 +1,5 @@
-import { type Day, dayAt, type Instant, resolveWallTime, utcMidnight } from "@/lib/time";
+import { cached } from "@/lib/memo";
+import { dayAt, type Instant, utcMidnight } from "@/lib/time";
 import { LIMITS, schemas } from "@/records";
 
 import type { Doubt, ProposedGame } from "./proposal";
@@ -21,7 +22,7 @@ export function gapsIn({ day, time, zone, opponent }: ProposedGame, now: Instant
 
 const { startAt, durationMin } = schemas.game.shape;
 
-const isPossible = (day: Day): boolean => startAt.safeParse(utcMidnight(day)).success;
+const isPossibleYear = cached((year: string) => startAt.safeParse(utcMidnight(`${year}-12-31`)).success);
 const isLength = (minutes: number | null): boolean =>
   minutes !== null && durationMin.safeParse(minutes).success;
 
@@ -40,12 +41,10 @@ export function vetted(game: ProposedGame): ProposedGame {
   const doubts: Doubt[] = [];
   let { day } = game;
   let opponent = game.opponent?.trim() || null;
-  if (day !== null && !isPossible(day)) {
+  if (day !== null && !isPossibleYear(day.slice(0, 4))) {
     doubts.push({ about: "date", reason: "That year can't be right." });
     day = null;
   }
-  if (day !== null && time !== null && resolveWallTime(day, time, zone).skipped)
-    doubts.push({ about: "time", reason: "The clocks skip that time, so it was moved forward." });
   if (opponent !== null && opponent.length > LIMITS.name) {
     doubts.push({ about: "opponent", reason: "The opponent is too long to be a team's name." });
     opponent = null;

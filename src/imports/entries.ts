@@ -2,7 +2,7 @@ import { NOON } from "@/games";
 import { groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
 import { nameKey } from "@/lib/text";
-import { type Day, type Instant, instantOf } from "@/lib/time";
+import { type Day, type Instant, resolveWallTime } from "@/lib/time";
 
 import { gapsIn, vetted, withDoubts } from "./doubts";
 import type { Doubt, ProposedGame } from "./proposal";
@@ -17,8 +17,7 @@ export type Entry = ProposedGame & {
   opponentKey: string;
   /** Null without a date. Without a time, it only orders the game within its day. */
   startAt: Instant | null;
-  /** How many rows before it have the same date, time and opponent. */
-  repeat: number;
+  slot: string;
   /** The row as the source gave it, when the player has edited it. */
   unedited: Entry | null;
 };
@@ -26,6 +25,9 @@ export type Entry = ProposedGame & {
 export type DatedEntry = Entry & { day: Day; startAt: Instant };
 
 export const isDated = (entry: Entry): entry is DatedEntry => entry.startAt !== null;
+
+/** A date and an opponent, which only the games of a doubleheader share. */
+export const slotFor = (day: Day | null, opponentKey: string): string => `${day} ${opponentKey}`;
 
 /** Returns a function that says how many times it has been given this text before. */
 function createTally(): (text: string) => number {
@@ -38,6 +40,7 @@ function createTally(): (text: string) => number {
 }
 
 const REPEATED: Doubt = { about: "game", reason: "This game is listed twice." };
+const SKIPPED: Doubt = { about: "time", reason: "The clocks skip that time, so it was moved forward." };
 
 /** A game with no time starts just after the row before it, so that the day keeps the source's order. */
 function setStarts(entries: Entry[]): Entry[] {
@@ -47,10 +50,9 @@ function setStarts(entries: Entry[]): Entry[] {
     const opening = firstTime === null ? NOON : Math.max(0, firstTime - 1);
     let previous: Instant | null = null;
     for (const entry of ofDay) {
-      previous = entry.startAt =
-        entry.time === null && previous !== null
-          ? previous + 1
-          : instantOf(day, entry.time ?? opening, entry.zone);
+      const { instant, skipped } = resolveWallTime(day, entry.time ?? opening, entry.zone);
+      previous = entry.startAt = entry.time === null && previous !== null ? previous + 1 : instant;
+      if (skipped && entry.time !== null) entry.doubts = withDoubts(entry.doubts, [SKIPPED]);
     }
   }
   return entries;
@@ -61,24 +63,19 @@ export function entriesOf(
   edits: ReadonlyMap<string, Edit> = new Map(),
 ): Entry[] {
   const keyOfName = cached(nameKey);
-  const entryOf = (game: ProposedGame, key: string, unedited: Entry | null): Entry =>
-    Object.assign(vetted(game), {
-      key,
-      opponentKey: keyOfName(game.opponent ?? ""),
-      startAt: null,
-      repeat: 0,
-      unedited,
-    });
+  function entryOf(game: ProposedGame, key: string, unedited: Entry | null): Entry {
+    const row = vetted(game);
+    const opponentKey = keyOfName(game.opponent ?? "");
+    return Object.assign(row, { key, opponentKey, startAt: null, slot: slotFor(row.day, opponentKey), unedited });
+  }
 
-  const [sameText, sameSlot, sameGame] = [createTally(), createTally(), createTally()];
+  const [sameText, sameGame] = [createTally(), createTally()];
   const read = setStarts(
     games.map((game) => entryOf(game, `${sameText(game.sourceText)} ${game.sourceText}`, null)),
   );
   for (const entry of read) {
-    const { day, time, opponentKey, sourceKey, cancelled } = entry;
-    const slot = `${day} ${time} ${opponentKey}`;
-    entry.repeat = sameSlot(slot);
-    if (day !== null && time !== null && !cancelled && sameGame(`${slot} ${sourceKey}`) > 0)
+    const { day, time, slot, sourceKey, cancelled } = entry;
+    if (day !== null && time !== null && !cancelled && sameGame(`${time} ${slot} ${sourceKey}`) > 0)
       entry.doubts.push(REPEATED);
   }
   if (edits.size === 0) return read;

@@ -4,8 +4,9 @@ import type { Game, Tables } from "@/records";
 
 import { type Entry, isDated } from "./entries";
 import { likelyMoves, movesById } from "./moves";
-import { asImported, type Pair, pairUp } from "./pairing";
+import { asImported, type Pair, pairUp, slotOf } from "./pairing";
 import { importsSharing, wholeSource } from "./sources";
+import { gamesDatedByHand } from "./undated";
 
 /** How an import's rows, each named by its key, stand to the team's games. */
 export type Matching = {
@@ -38,15 +39,22 @@ export function match(
     ({ key, time, opponent, cancelled }) =>
       !pairs.has(key) && time !== null && opponent !== null && !cancelled,
   );
-  const removable = teamGames.filter(
+  const unlisted = teamGames.filter(
     (game) => game.importBatchId !== null && !game.cancelled && !paired.has(game) && !tables.log.has(game.id),
   );
 
-  const certain = movesById(added, removable);
-  const follows = importsSharing(tables, teamId, origin, [...paired, ...certain.values()]);
+  const certain = movesById(added, unlisted);
+  // One too many on a listed date, as when each device imported its own copy, ties its import to this one too.
+  const slots = new Set(unlisted.length > 0 ? dated.map(slotOf) : []);
+  const spare = unlisted.filter((game) => slots.has(asImported(game).slot));
+  const follows = importsSharing(tables, teamId, origin, [...paired, ...certain.values(), ...spare]);
   const source = wholeSource(tables, teamId, follows);
-  const missing = removable
-    .filter(({ importBatchId }) => source.has(importBatchId ?? ""))
+  for (const [key, game] of gamesDatedByHand(tables, source, entries, first)) {
+    if (!paired.has(game)) pairs.set(key, { game, guessed: false });
+    paired.add(game);
+  }
+  const missing = unlisted
+    .filter((game) => source.has(game.importBatchId ?? "") && !paired.has(game))
     .map((game) => ({ game, covered: first <= asImported(game).day && asImported(game).day <= last }));
 
   // Moving a season's first game shortens the dates that it covers. A screenshot of one month says nothing of the rest.

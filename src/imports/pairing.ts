@@ -5,30 +5,31 @@ import { nameKey } from "@/lib/text";
 import { type Day, dayAt, type Instant } from "@/lib/time";
 import type { Game } from "@/records";
 
-import type { DatedEntry } from "./entries";
+import { type DatedEntry, slotFor } from "./entries";
 
 /** Where a row or a saved game stands in a schedule. */
-type Place = { day: Day; startAt: Instant; opponentKey: string; sourceKey: string | null };
+type Place = { day: Day; startAt: Instant; opponentKey: string; slot: string; sourceKey: string | null };
 
 export type Placed = Place & { game: Game };
 
 /** `guessed` when only the nearness of their times says that the two belong together. */
 export type Pair = { game: Game; guessed: boolean };
 
-export const asSaved = cachedPer((game: Game): Placed => {
-  const { startAt, sourceKey, opponent } = game;
-  return { game, day: dayOf(game), startAt, sourceKey, opponentKey: nameKey(opponent) };
-});
+function placed(game: Game, day: Day, { startAt, opponent }: Pick<Game, "startAt" | "opponent">): Placed {
+  const opponentKey = nameKey(opponent);
+  return { game, day, startAt, opponentKey, slot: slotFor(day, opponentKey), sourceKey: game.sourceKey };
+}
+
+export const asSaved = cachedPer((game: Game): Placed => placed(game, dayOf(game), game));
 
 /** Where its source last had a game, by which it is still found after the player has moved or renamed it. */
-export const asImported = cachedPer((game: Game): Placed => {
+export function asImported(game: Game): Placed {
   const { startAt, opponent } = game.imported ?? game;
   if (startAt === game.startAt && opponent === game.opponent) return asSaved(game);
-  return { ...asSaved(game), day: dayAt(startAt, game.zone), startAt, opponentKey: nameKey(opponent) };
-});
+  return placed(game, dayAt(startAt, game.zone), { startAt, opponent });
+}
 
-export const slotOf = ({ day, opponentKey }: Pick<Place, "day" | "opponentKey">): string =>
-  `${day} ${opponentKey}`;
+export const slotOf = ({ slot }: Pick<Place, "slot">): string => slot;
 
 export const inTimeOrder = <Item extends Place>(items: readonly Item[]): Item[] =>
   [...items].sort((a, b) => a.startAt - b.startAt);
@@ -46,10 +47,10 @@ export function joinBy(
   waiting.delete(null);
   const joined = new Set<DatedEntry | Placed>();
   for (const entry of entries) {
-    const placed = waiting.get(keyOf(entry))?.pop();
-    if (!placed) continue;
-    join(entry, placed.game);
-    joined.add(entry).add(placed);
+    const saved = waiting.get(keyOf(entry))?.pop();
+    if (!saved) continue;
+    join(entry, saved.game);
+    joined.add(entry).add(saved);
   }
   const isLeft = (item: DatedEntry | Placed): boolean => !joined.has(item);
   return { entries: entries.filter(isLeft), games: games.filter(isLeft) };
@@ -76,10 +77,12 @@ function liveStart(place: DatedEntry | Placed): Instant | null {
   return isLive ? place.startAt : null;
 }
 
+const sourceKeyOf = ({ sourceKey }: Place): string | null => sourceKey;
+
 /** Pairs rows with a team's games, one to one: by date and opponent, and what is left by an unchanged start. */
 export function pairUp(entries: readonly DatedEntry[], teamGames: readonly Game[]): Map<string, Pair> {
   const pairs = new Map<string, Pair>();
-  const days = new Set(entries.map(({ day }) => day));
+  const slots = new Set(entries.map(slotOf));
   const free = new Set(teamGames);
   const join = (entry: DatedEntry, game: Game, guessed = false): void => {
     pairs.set(entry.key, { game, guessed });
@@ -87,7 +90,7 @@ export function pairUp(entries: readonly DatedEntry[], teamGames: readonly Game[
   };
 
   function joinSlot(slot: Sides): void {
-    let left = joinBy(slot, ({ sourceKey }) => sourceKey, join);
+    let left = slot.entries.some(sourceKeyOf) ? joinBy(slot, sourceKeyOf, join) : slot;
     const uneven = left.entries.length !== left.games.length;
     if (uneven) left = joinBy(left, ({ startAt }) => startAt, join);
     const [rows, games] = [inTimeOrder(left.entries), inTimeOrder(left.games)];
@@ -97,13 +100,14 @@ export function pairUp(entries: readonly DatedEntry[], teamGames: readonly Game[
   }
 
   const unpaired = (): DatedEntry[] => entries.filter(({ key }) => !pairs.has(key));
-  const slots = new Set(entries.map(slotOf));
-  const asListed = (game: Game): Placed =>
-    slots.has(slotOf(asImported(game))) ? asImported(game) : asSaved(game);
+  function asListed(game: Game): Placed {
+    const listed = asImported(game);
+    return slots.has(listed.slot) ? listed : asSaved(game);
+  }
 
   for (const place of [asListed, asSaved]) {
     const gamesIn = groupBy(
-      [...free].map(place).filter(({ day }) => days.has(day)),
+      [...free].map(place).filter(({ slot }) => slots.has(slot)),
       slotOf,
     );
     for (const [slot, ofSlot] of groupBy(unpaired(), slotOf)) {

@@ -68,12 +68,13 @@ export function reviewOf(
   }
 
   function matchedRows(entry: Entry, { game, guessed }: Pair, move: Move | null): MatchedRow[] {
-    const reading = readingOf(entry, game);
-    const { stated, sourceSaid } = reading;
+    const { key, stated, sourceSaid } = readingOf(entry, game);
     const { news, byHand } = differencesOf(game, stated, now);
     const chosen = entry.unedited !== null || move !== null;
     const { log, doubts: unread } = logIn(entry, game);
-    const doubts = [...entry.doubts, ...(guessed && !chosen ? [GUESSED] : []), ...unread];
+    // A row with no date has a game only when the player has given it its date before.
+    const own = entry.day === null ? entry.doubts.filter(({ about }) => about !== "date") : entry.doubts;
+    const doubts = [...own, ...(guessed && !chosen ? [GUESSED] : []), ...unread];
     const row: MatchedRow = {
       kind: "unchanged",
       fields: [],
@@ -85,8 +86,7 @@ export function reviewOf(
       log,
       doubts,
       move,
-      ...reading,
-    };
+ key, entry, stated, sourceSaid };
     if (news.length + byHand.length === 0 && !log) return [row];
 
     // What the player has just entered or confirmed is not something to protect them from.

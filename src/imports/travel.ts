@@ -3,7 +3,8 @@ import { nameKey } from "@/lib/text";
 import { instantOf, type Zone } from "@/lib/time";
 import type { Game } from "@/records";
 
-import { asSaved, slotOf } from "./pairing";
+import { slotFor } from "./entries";
+import { asSaved } from "./pairing";
 import type { ProposedGame } from "./proposal";
 
 /**
@@ -18,13 +19,13 @@ export function inHomeZone(
   const elsewhere = teamGames.filter(({ zone, timeKnown }) => timeKnown && zone !== deviceZone);
   if (elsewhere.length === 0) return rows;
   const zoneByClock = new Map(
-    elsewhere.map((game) => [`${wallTimeOf(game).time} ${slotOf(asSaved(game))}`, game.zone]),
+    elsewhere.map((game) => [`${wallTimeOf(game).time} ${asSaved(game).slot}`, game.zone]),
   );
   const starts = new Set(teamGames.map(({ startAt }) => startAt));
   let [homeZone, lead] = [deviceZone, 0];
   for (const { day, time, zone, opponent } of rows) {
     if (zone !== deviceZone || day === null || time === null) continue;
-    const agreeing = zoneByClock.get(`${time} ${slotOf({ day, opponentKey: nameKey(opponent ?? "") })}`);
+    const agreeing = zoneByClock.get(`${time} ${slotFor(day, nameKey(opponent ?? ""))}`);
     if (starts.has(instantOf(day, time, zone))) lead--;
     else if (agreeing) [homeZone, lead] = [agreeing, lead + 1];
   }

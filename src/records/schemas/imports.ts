@@ -14,4 +14,6 @@ export const importBatch = z.object({
   listedAs: z.string().nullable().default(null),
   /** The earlier imports that were found to be the same source. */
   follows: z.array(id).default([]),
+  /** The rows whose date the player had to fill in, each by a digest of its text, and the games that they were. */
+  datedByHand: z.array(z.object({ row: id, gameId: id })).default([]),
 });
