@@ -6,12 +6,12 @@ import { type Committed, type Core, type Draft, type Game, type Team, UNTOUCHED 
 import { ensureVenue } from "@/venues";
 
 import { fieldsOf, type Scheduled } from "./differences";
-import { createGameIds, untouchedAt } from "./identity";
-import { datedByHandIn } from "./undated";
 import { missingSeasons } from "./gameLogs/seasons";
+import { createGameIds, untouchedAt } from "./identity";
 import { type Import, reviewOf } from "./review";
 import { type AddedRow, type MatchedRow, type RemovedRow, type ReviewRow, usualVenueId } from "./rows";
 import { listedNameOf } from "./sources";
+import { datedByHandIn } from "./undated";
 
 export type Applied = { added: number; changed: number; removed: number };
 

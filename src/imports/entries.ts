@@ -66,7 +66,13 @@ export function entriesOf(
   function entryOf(game: ProposedGame, key: string, unedited: Entry | null): Entry {
     const row = vetted(game);
     const opponentKey = keyOfName(game.opponent ?? "");
-    return Object.assign(row, { key, opponentKey, startAt: null, slot: slotFor(row.day, opponentKey), unedited });
+    return Object.assign(row, {
+      key,
+      opponentKey,
+      startAt: null,
+      slot: slotFor(row.day, opponentKey),
+      unedited,
+    });
   }
 
   const [sameText, sameGame] = [createTally(), createTally()];

@@ -86,7 +86,11 @@ export function reviewOf(
       log,
       doubts,
       move,
- key, entry, stated, sourceSaid };
+      key,
+      entry,
+      stated,
+      sourceSaid,
+    };
     if (news.length + byHand.length === 0 && !log) return [row];
 
     // What the player has just entered or confirmed is not something to protect them from.

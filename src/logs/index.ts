@@ -1,3 +1,4 @@
 export { type LogInput, putLog } from "./commands";
+export { distinctLabelOf } from "./labels";
 export { deriveResult } from "./result";
 export { featsOf, setScores } from "./summary";

@@ -124,7 +124,9 @@ describe("a row whose date the player filled in", () => {
   it("is asked about again once its game is deleted, and in the next season's schedule", async () => {
     const { core, apply, rows, review, games } = await owls();
     await apply(proposalOf(PICTURE, { origin: "League" }), dating(rows));
-    expect(review(proposalOf([smudged, "09-15 19:00 Hawks"], { origin: "League" }))[0]).toBe("[ ] added ? 21:15 Elks");
+    expect(review(proposalOf([smudged, "09-15 19:00 Hawks"], { origin: "League" }))[0]).toBe(
+      "[ ] added ? 21:15 Elks",
+    );
     await deleteGame(core, games()[1].id);
     expect(review(PICTURE)[1]).toBe("[ ] added ? 21:15 Elks");
   });
@@ -144,7 +146,10 @@ describe("on two devices", () => {
 
   it("gives one set of games, at the later import's times, when the league retimed some in between", async () => {
     const retimed = ["01-13 20:00 Otters", SEASON[1], "01-20 20:45 Hawks"];
-    for (const [earlier, later] of [[SEASON, retimed], [retimed, SEASON]]) {
+    for (const [earlier, later] of [
+      [SEASON, retimed],
+      [retimed, SEASON],
+    ]) {
       const [phone, tablet] = [await owls(), await owls({}, { now: "2027-01-09T10:00" })];
       await phone.apply(earlier);
       await tablet.apply(later);

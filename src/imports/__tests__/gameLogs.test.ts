@@ -38,6 +38,22 @@ describe("which column is which", () => {
     expect(labels).toMatchObject({ GF: "Our score", GA: "Their score", GOALS: "Goals", a: "Assists" });
   });
 
+  it("reads each row in the role that a Position column names", async () => {
+    const sheet = sheetOf("Position|AB|H|IP", "Batter|4|2|", "Pitcher||7|5.2", "|3|1|");
+    const { logs, sport, team, plan } = await reading(sheet, "softball");
+    expect(logs.map(({ roles, stats }) => [roles, stats])).toEqual([
+      [["batter"], { atBats: 4, hits: 2 }],
+      [["pitcher"], { hitsAllowed: 7, outs: 17 }],
+      [["batter"], { atBats: 3, hits: 1 }],
+    ]);
+    expect(totalsOf(sport, team, plan.roles, logs).totals).toEqual(
+      expect.arrayContaining([
+        { label: "Hits", value: "3", recorded: 2 },
+        { label: "Hits allowed as pitcher", value: "7", recorded: 1 },
+      ]),
+    );
+  });
+
   it("takes PF and PA as the score only when both are there", async () => {
     expect((await reading(sheetOf("PF|PA|PTS", "61|55|12"), "basketball")).logs[0]).toMatchObject({
       ourScore: 61,
@@ -70,7 +86,7 @@ describe("which column is which", () => {
       roles: ["pitcher"],
       stats: { outs: 17, hitsAllowed: 4, strikeoutsThrown: 7 },
     });
-    expect((await reading(sheetOf("AB|H|R|BB|SO", "4|2|1|0|1"), "baseball")).plan.role.id).toBe("batter");
+    expect((await reading(sheetOf("AB|H|R|BB|SO", "4|2|1|0|1"), "baseball")).plan.roles[0].id).toBe("batter");
   });
 
   it("reads time as minutes, as a clock, or as seconds when the header says so", async () => {
@@ -150,7 +166,7 @@ describe("bringing logs in", () => {
 
   it("leaves blanks unknown, in the logs and in the totals shown first", async () => {
     const { core, team, sport, plan, logs, games, tables } = await reading(SHEET);
-    const { totals, note } = totalsOf(sport, team, plan.role, logs.filter(Boolean));
+    const { totals, note } = totalsOf(sport, team, plan.roles, logs.filter(Boolean));
     expect(totals).toEqual(
       expect.arrayContaining([
         { label: "Games", value: "2" },

@@ -35,7 +35,9 @@ export function ColumnsSheet({ sport, columns, plan, onPlan, onClose }: Props): 
   const [chosen, setChosen] = useState<Column | null>(null);
 
   function section(label: string, used: boolean): ReactElement | null {
-    const listed = columns.filter(({ header }) => plan.meanings.has(header) === used);
+    const listed = columns.filter(
+      ({ header }) => plan.meanings.has(header) === used && header !== plan.roleColumn?.header,
+    );
     if (listed.length === 0) return null;
     return (
       <Section label={label}>
@@ -63,12 +65,12 @@ export function ColumnsSheet({ sport, columns, plan, onPlan, onClose }: Props): 
       footer={<Button label="Done" onPress={onClose} />}
       onClose={onClose}
     >
-      {sport.roles.length > 1 && (
+      {sport.roles.length > 1 && !plan.roleColumn && (
         <Segmented
           label="Role in these games"
           choices={sport.roles.map((role) => ({ value: role, label: role.name }))}
-          value={plan.role}
-          onChange={(role) => onPlan(planFor(sport, role, columns))}
+          value={plan.roles[0] ?? null}
+          onChange={(role) => onPlan(planFor(sport, [role], columns))}
         />
       )}
       {section("Used", true)}
@@ -83,7 +85,7 @@ export function ColumnsSheet({ sport, columns, plan, onPlan, onClose }: Props): 
             label={chosen.header}
             choices={[
               { value: LEFT_OUT, label: "Leave it out" },
-              ...meaningsIn(sport, plan.role).map((value) => ({ value, label: labelOf(value) })),
+              ...meaningsIn(sport, plan.roles).map((value) => ({ value, label: labelOf(value) })),
             ]}
             value={plan.meanings.get(chosen.header) ?? LEFT_OUT}
             onChange={(meaning) => {

@@ -62,9 +62,10 @@ export function LogOfferCard({
   const [choosing, setChoosing] = useState(false);
   const [showingAll, setShowingAll] = useState(false);
   const logs = ticked.flatMap((row) => ("log" in row && row.log) || []);
-  const { totals, note } = totalsOf(sport, team, plan.role, logs);
+  const { totals, note } = totalsOf(sport, team, plan.roles, logs);
   const seasons = missingSeasons(tables, team.id, ticked).map(({ name }) => name);
-  const leftOut = columns.length - plan.meanings.size;
+  const used = plan.meanings.size + Number(plan.roleColumn !== undefined);
+  const leftOut = columns.length - used;
   return (
     <>
       <Rows>
@@ -79,7 +80,7 @@ export function LogOfferCard({
           <Row
             icon="grid-outline"
             title="Columns"
-            detail={dotted(`${plan.meanings.size} used`, leftOut > 0 && `${leftOut} left out`)}
+            detail={dotted(`${used} used`, leftOut > 0 && `${leftOut} left out`)}
             onPress={() => setChoosing(true)}
           />
         )}

@@ -2,7 +2,7 @@ import { deriveResult } from "@/logs";
 import { type GameLog, LIMITS } from "@/records";
 
 import type { Doubt } from "../proposal";
-import { isBlank, type LogPlan, type Meaning, readCount, readStat, saysSatOut } from "./columns";
+import { isBlank, type LogPlan, type Meaning, meaningAs, readCount, readStat, saysSatOut } from "./columns";
 import { readOutcome } from "./outcome";
 
 export type ImportedLog = Omit<GameLog, "id" | "updatedAt" | "loggedAt" | "resultOverridden">;
@@ -54,6 +54,7 @@ function finished({ forfeit, scoresInOneCell, ...log }: Building): ImportedLog {
     ...log,
     ...(reversed && scoresInOneCell && { ourScore: log.theirScore, theirScore: log.ourScore }),
     ...(reversed &&
+      !forfeit &&
       log.ourScore === null && { sets: log.sets.map(({ our, their }) => ({ our: their, their: our })) }),
     result: forfeit && (result === "W" || result === "L") ? `forfeit${result}` : result,
   };
@@ -61,24 +62,30 @@ function finished({ forfeit, scoresInOneCell, ...log }: Building): ImportedLog {
 
 /** The log in a row's cells. Blanks stay unknown, and a row with nothing else has no log. */
 export function readLog(
-  { role, meanings, alsoTheirScore }: LogPlan,
+  { roles: inSheet, roleColumn, meanings, alsoTheirScore }: LogPlan,
   cells: Readonly<Record<string, string>> = {},
 ): LogReading {
-  const filled = Object.entries(cells).filter(([header, cell]) => meanings.has(header) && !isBlank(cell));
-  if (filled.some(([, cell]) => saysSatOut(cell))) return NO_LOG;
+  const roles = roleColumn?.rolesIn.get(cells[roleColumn.header] ?? "") ?? inSheet.slice(0, 1);
+  const filled = Object.entries(cells).flatMap(([header, cell]) => {
+    const planned = meanings.get(header);
+    const meaning = planned && !isBlank(cell) && meaningAs(roles, planned, header);
+    return meaning ? { meaning, header, cell } : [];
+  });
+  if (filled.some(({ cell }) => saysSatOut(cell))) return NO_LOG;
   const log: Building = {
     ...{ ourScore: null, theirScore: null, result: null, decidedIn: null, partner: null },
-    ...{ roles: [role.id], stats: {}, sets: [], forfeit: false, scoresInOneCell: false },
+    ...{ roles: roles.map(({ id }) => id), stats: {}, sets: [], forfeit: false, scoresInOneCell: false },
   };
   const doubts: Doubt[] = [];
-  for (const [header, cell] of filled) {
-    if (!take(log, meanings.get(header) as Meaning, header, cell))
+  for (const { meaning, header, cell } of filled) {
+    if (!take(log, meaning, header, cell))
       doubts.push({
         about: "game",
         reason: `Couldn't read “${cell.slice(0, 40)}” under ${header}, so it stays unknown.`,
       });
   }
-  const against = filled.find(([header]) => header === alsoTheirScore);
-  if (against && log.ourScore !== null && log.theirScore === null) take(log, "theirScore", ...against);
+  const against = filled.find(({ header }) => header === alsoTheirScore);
+  if (against && log.ourScore !== null && log.theirScore === null)
+    take(log, "theirScore", against.header, against.cell);
   return { log: doubts.length < filled.length ? finished(log) : null, doubts };
 }

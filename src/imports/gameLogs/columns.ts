@@ -1,8 +1,10 @@
+import { distinctLabelOf } from "@/logs";
 import type { Team } from "@/records";
 import { parseStat, type Role, rolesOf, type Sport, type Stat } from "@/sports";
 
 import type { ProposedGame } from "../proposal";
 import { readOutcome } from "./outcome";
+import { type RoleColumn, roleColumnOf } from "./roles";
 
 /** The parts of a log beside its stats, each with the headers that it goes by. */
 const LOG_PARTS = {
@@ -32,10 +34,12 @@ export type Column = { header: string; cells: string[] };
 
 /** Which column is which stat or result. A column that is not in `meanings` is left out. */
 export type LogPlan = {
-  role: Role;
+  /** Several only when the sheet says which each game had. */
+  roles: readonly Role[];
   meanings: ReadonlyMap<string, Meaning>;
   /** A goalie's GA beside GF is both their own stat and the other team's score. */
   alsoTheirScore?: string;
+  roleColumn?: RoleColumn;
 };
 
 const COUNT = { type: "count" } as const;
@@ -56,11 +60,15 @@ export function columnsOf(games: readonly ProposedGame[]): Column[] {
   return [...columns.values()].filter(({ cells }) => cells.length > 0);
 }
 
-export function meaningsIn(sport: Sport, role: Role): Meaning[] {
+const statsIn = (roles: readonly Role[]): Stat[] => [
+  ...new Set(roles.flatMap(({ main, further }) => [...main, ...further])),
+];
+
+export function meaningsIn(sport: Sport, roles: readonly Role[]): Meaning[] {
   const parts = (Object.keys(LOG_PARTS) as LogPart[]).filter(
     (part) => (part !== "sets" || sport.setNoun !== null) && (part !== "partner" || sport.hasDoubles),
   );
-  return [...role.main, ...role.further, ...parts];
+  return [...statsIn(roles), ...parts];
 }
 
 export const labelOf = (meaning: Meaning): string =>
@@ -83,6 +91,12 @@ function isNamed(meaning: Meaning, header: string): boolean {
   const spellings = [header, bare, bare.replace(SECONDS, "$1minutes")].map(plain);
   const { key, label, abbr, one, many, aliases } = meaning;
   return [key, label, abbr, one, many, ...aliases].some((name) => spellings.includes(plain(name)));
+}
+
+/** What a column holds in a game played in these roles. A pitcher's row reads a batter's "H" as hits allowed. */
+export function meaningAs(roles: readonly Role[], meaning: Meaning, header: string): Meaning | undefined {
+  if (typeof meaning === "string" || roles.some(({ stats }) => stats.includes(meaning))) return meaning;
+  return statsIn(roles).find((stat) => isNamed(stat, header));
 }
 
 /** Enough cells to tell what a column holds. */
@@ -129,16 +143,20 @@ function scoreColumns(columns: readonly Column[]): [ours?: Column, theirs?: Colu
   return [ours, theirs];
 }
 
-export function planFor(sport: Sport, role: Role, columns: readonly Column[]): LogPlan {
+export function planFor(sport: Sport, roles: readonly Role[], columns: readonly Column[]): LogPlan {
   const meanings = new Map<string, Meaning>();
-  const free = new Set(meaningsIn(sport, role));
+  const free = new Set(meaningsIn(sport, roles));
   const [ours, theirs] = scoreColumns(columns);
   const goesBy = (meaning: Meaning, column: Column): boolean =>
     column === ours
       ? meaning === "ourScore"
       : isNamed(meaning, column.header) || (column === theirs && meaning === "theirScore");
+  // A stat's own label comes before another's nickname: beside pitching, "Walks" is still the batter's.
+  const labelled = new Map(statsIn(roles).map((stat) => [plain(distinctLabelOf(sport, stat)), stat]));
   for (const column of columns) {
-    const meaning = [...free].find((one) => goesBy(one, column) && fits(one, column));
+    const exact = labelled.get(plain(column.header));
+    const candidates = exact && free.has(exact) ? [exact] : [...free].filter((one) => goesBy(one, column));
+    const meaning = candidates.find((one) => fits(one, column));
     if (!meaning || isRunning(column)) continue;
     meanings.set(column.header, meaning);
     if (!isShared(meaning)) free.delete(meaning);
@@ -146,28 +164,37 @@ export function planFor(sport: Sport, role: Role, columns: readonly Column[]): L
   const results = free.has("ourScore") || free.has("theirScore") ? columns.filter(holdsResults) : [];
   if (results[0] && !results.some(({ header }) => meanings.has(header)))
     meanings.set(results[0].header, "outcome");
-  return { role, meanings, alsoTheirScore: free.has("theirScore") ? theirs?.header : undefined };
+  return { roles, meanings, alsoTheirScore: free.has("theirScore") ? theirs?.header : undefined };
 }
 
 /** A pitcher's sheet also has at-bats and doubles, so a role's main stats count for more than how many columns fit. */
-function fitOf({ role, meanings }: LogPlan): number {
+function fitOf({ roles, meanings }: LogPlan): number {
+  const main = roles.flatMap((role) => role.main);
   const found = new Set(meanings.values());
-  const shareOfMain = role.main.filter((stat) => found.has(stat)).length / Math.max(1, role.main.length);
+  const shareOfMain = main.filter((stat) => found.has(stat)).length / Math.max(1, main.length);
   return meanings.size + (shareOfMain === 1 ? meanings.size : shareOfMain);
 }
 
-/** The plan of the role that fits the columns best, the team's own where several do. Null when none does. */
-export function proposePlan(sport: Sport, team: Team, columns: readonly Column[]): LogPlan | null {
+/** The plan of the role that fits the columns best, the team's own where several do. */
+function bestFit(sport: Sport, team: Team, columns: readonly Column[]): LogPlan {
   const plans = [...new Set([...rolesOf(sport, team), ...sport.roles])].map((role) =>
-    planFor(sport, role, columns),
+    planFor(sport, [role], columns),
   );
   const [own] = plans as [LogPlan];
   // Another role is in the running only with a column that the team's own can't explain.
   const rivals = plans.filter(({ meanings }) =>
     [...meanings.keys()].some((header) => !own.meanings.has(header)),
   );
-  const best = rivals.reduce((first, plan) => (fitOf(plan) > fitOf(first) ? plan : first), own);
-  return best.meanings.size > 0 ? best : null;
+  return rivals.reduce((first, plan) => (fitOf(plan) > fitOf(first) ? plan : first), own);
+}
+
+/** Null when no column holds a stat or a result. */
+export function proposePlan(sport: Sport, team: Team, columns: readonly Column[]): LogPlan | null {
+  const roleColumn = roleColumnOf(sport, columns);
+  const named = new Set([...(roleColumn?.rolesIn.values() ?? [])].flat());
+  const roles = [...new Set([...rolesOf(sport, team), ...sport.roles])].filter((role) => named.has(role));
+  const plan = roleColumn ? { ...planFor(sport, roles, columns), roleColumn } : bestFit(sport, team, columns);
+  return plan.meanings.size > 0 ? plan : null;
 }
 
 /** Gives a column a meaning, which the column that had it loses, or leaves it out. */
