@@ -15,6 +15,10 @@ type Kind = GameKind | "unsaved" | "last" | "test";
 /** A game keeps its ids when it moves, so that its notifications are replaced in place. */
 export const idOf = (kind: Kind, gameId?: string): string => (gameId ? `${kind}:${gameId}` : kind);
 
+/** Every id under which a game can be pending or showing, for the widget to remove while the app is closed. */
+export const notificationIdsOf = (gameId: string): string[] =>
+  [...TIMED_KINDS, "moved" as const].map((kind) => idOf(kind, gameId));
+
 export function readId(id: string): { kind: Kind; gameId: string | null } {
   const [kind, ...rest] = id.split(":");
   return { kind: kind as Kind, gameId: rest.join(":") || null };

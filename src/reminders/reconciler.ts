@@ -6,8 +6,7 @@ import type { Core, ReadableStore } from "@/records";
 
 import type { Access, Notifier } from "./notifier";
 import { createPass } from "./pass";
-
-const TABLES_READ = ["game", "team", "venue", "availability", "log"] as const;
+import { watchSituation } from "./watch";
 
 /** A headless task ends when its pass does, so the first tries don't wait. */
 const TRIES_AT_ONCE = 3;
@@ -53,15 +52,11 @@ export function createReconciler(core: Core, notifier: Notifier): ReminderReconc
 
   function watch(): () => void {
     watching = true;
-    const stopSettings = core.settings.store.subscribe(() => void reconcile());
-    const stopRecords = core.records.store.subscribe((tables, before) => {
-      if (TABLES_READ.some((type) => tables[type] !== before[type])) void reconcile();
-    });
+    const stop = watchSituation(core, () => void reconcile());
     return () => {
       watching = false;
       clearTimeout(retry);
-      stopSettings();
-      stopRecords();
+      stop();
     };
   }
 
