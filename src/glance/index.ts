@@ -1,10 +1,3 @@
-import type { Reconciler } from "@/lib/tasks";
-import type { Core } from "@/records";
-
-export type GlanceServices = object;
-export type Glance = Reconciler;
-
-export const createGlance = (_core: Core, _services: GlanceServices): Glance => ({
-  watch: () => () => undefined,
-  reconcile: async () => undefined,
-});
+export { createGlance, type Glance, type GlanceServices } from "./glance";
+export { type Choice, choiceFor } from "./inbox";
+export { type GlanceGame, OPEN_THE_APP, type Snapshot } from "./snapshot";

@@ -10,11 +10,16 @@ import type { Category, GameKind } from "./kinds";
 export type Content = { title: string; body: string; category: Category };
 
 /** Remembers how a game's date reads. Dates are slow to write on a phone, and every pass needs the same ones. */
-export function cachedDates<Value>(write: (game: Game, formats: Formats) => Value): (game: Game, region: Region) => Value {
+export function cachedDates<Value>(
+  write: (game: Game, formats: Formats) => Value,
+): (game: Game, region: Region) => Value {
   const writerIn = cached((region: string) =>
-    cachedPer((game: Game) => write(game, formatsFor({ ...(JSON.parse(region) as Region), now: game.startAt }))),
+    cachedPer((game: Game) =>
+      write(game, formatsFor({ ...(JSON.parse(region) as Region), now: game.startAt })),
+    ),
   );
-  return (game, { zone, locale, uses24Hours }) => writerIn(JSON.stringify({ zone, locale, uses24Hours }))(game);
+  return (game, { zone, locale, uses24Hours }) =>
+    writerIn(JSON.stringify({ zone, locale, uses24Hours }))(game);
 }
 
 const startOf = cachedDates(
