@@ -8,5 +8,11 @@ export type Outcome = { grids: Grid[] } | { refusal: string };
 
 export type WorkerMessage = Outcome | { progress: Progress };
 
+/** `done` counts pages or pictures, and the share of the one in hand. */
+export function progressOf(noun: "page" | "picture", done: number, count: number): Progress {
+  const which = count === 1 ? `the ${noun}` : `${noun} ${Math.min(count, Math.floor(done) + 1)} of ${count}`;
+  return { fraction: done / count, label: `Reading ${which}` };
+}
+
 export const READER_STOPPED = "The reader stopped before it was done. Try fewer pages or pictures at a time.";
 export const CANCELLED = "The import was cancelled.";

@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent } from "react";
 import type { Progress } from "@/readers";
 
 import { type Outcome, READER_STOPPED, type ScanRequest } from "../messages";
-import { runWorker } from "./runWorker";
+import { readInWorkers } from "./runWorker";
 
 type Props = {
   kind: ScanRequest["kind"];
@@ -34,9 +34,11 @@ async function fetchRequest({ kind, fileSizes, readPart }: Props): Promise<ScanR
 /** Does one read and draws nothing. On a phone it is a web view, because Hermes has no WebAssembly. */
 export default function ScanEngine(props: Props): null {
   const read = useEffectEvent(async (signal: AbortSignal) => {
-    const outcome = await runWorker(fetchRequest(props), props.onProgress, signal).catch(() => ({
-      refusal: READER_STOPPED,
-    }));
+    const outcome = await fetchRequest(props)
+      .then((request) => readInWorkers(request, props.onProgress, signal))
+      .catch(() => ({
+        refusal: READER_STOPPED,
+      }));
     if (!signal.aborted) await props.onFinish(outcome);
   });
   useEffect(() => {

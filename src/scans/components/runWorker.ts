@@ -1,6 +1,6 @@
 import type { Progress } from "@/readers";
 
-import type { Outcome, ScanRequest, WorkerMessage } from "../messages";
+import { type Outcome, progressOf, type ScanRequest, type WorkerMessage } from "../messages";
 
 /** Set by public/scanner.js. */
 declare const laceupScannerUrl: string;
@@ -17,21 +17,42 @@ const load = (): Promise<unknown> =>
     throw error;
   }));
 
-/** Reads in a web worker of its own. Aborting the signal ends the worker at once and frees its memory. */
-export async function runWorker(
-  request: Promise<ScanRequest>,
-  onProgress: (progress: Progress) => unknown,
-  signal: AbortSignal,
-): Promise<Outcome> {
-  const [message] = await Promise.all([request, load()]);
-  signal.throwIfAborted();
+type Report = (progress: Progress) => unknown;
+
+function runWorker(request: ScanRequest, onProgress: Report, signal: AbortSignal): Promise<Outcome> {
   const worker = new Worker(laceupScannerUrl);
   signal.addEventListener("abort", () => worker.terminate());
   const { port1, port2 } = new MessageChannel();
-  worker.postMessage(message, [port2, ...message.files.map((file) => file.buffer)]);
+  worker.postMessage(request, [port2, ...request.files.map((file) => file.buffer)]);
   return new Promise((resolve, reject) => {
     worker.onerror = reject;
     port1.onmessage = ({ data }: MessageEvent<WorkerMessage>) =>
       "progress" in data ? onProgress(data.progress) : resolve(data);
   });
+}
+
+/** Reads in web workers, two of them for several pictures. Aborting the signal ends them and frees their memory. */
+export async function readInWorkers(
+  request: ScanRequest,
+  onProgress: Report,
+  signal: AbortSignal,
+): Promise<Outcome> {
+  await load();
+  signal.throwIfAborted();
+  const { kind, files } = request;
+  if (files.length < 2) return runWorker(request, onProgress, signal);
+
+  const middle = Math.ceil(files.length / 2);
+  const done = [0, 0];
+  const outcomes = await Promise.all(
+    [files.slice(0, middle), files.slice(middle)].map((half, index) => {
+      const report: Report = ({ fraction }) => {
+        done[index] = fraction * half.length;
+        onProgress(progressOf("picture", done[0]! + done[1]!, files.length));
+      };
+      return runWorker({ kind, files: half }, report, signal);
+    }),
+  );
+  const refused = outcomes.find((outcome) => "refusal" in outcome);
+  return refused ?? { grids: outcomes.flatMap((outcome) => ("grids" in outcome ? outcome.grids : [])) };
 }

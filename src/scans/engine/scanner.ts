@@ -5,7 +5,7 @@ import type { Gray } from "../ink/gray";
 import { readPicture } from "../ink/readPicture";
 import type { Recognizer } from "../ink/readStrip";
 import { gridOf } from "../layout/grid";
-import { CANCELLED } from "../messages";
+import { CANCELLED, progressOf } from "../messages";
 import type { Page } from "../page";
 import { openPicture } from "./picture";
 import type { Platform } from "./platform";
@@ -20,13 +20,12 @@ export function createScanner(platform: Platform): Scanner {
   async function readAll({ noun, count, load }: Sheets, { onProgress, signal }: Watch): Promise<Grid[]> {
     const grids: Grid[] = [];
     for (let index = 0; index < count; index++) {
-      const label = count === 1 ? `Reading the ${noun}` : `Reading ${noun} ${index + 1} of ${count}`;
       let reported = -1;
       const step = (share: number): void => {
         if (signal?.aborted) throw new PlayerError(CANCELLED);
         if (share - reported < 0.05) return;
         reported = share;
-        onProgress?.({ fraction: (index + share) / count, label });
+        onProgress?.(progressOf(noun, index + share, count));
       };
       step(0);
       const sheet = await load(index);

@@ -5,7 +5,7 @@ import { addDays, format, set } from "date-fns";
 
 import { seededRandom } from "../../../dev/sample/random";
 
-export const TEAM = "Night Owls";
+const TEAM = "Night Owls";
 
 const OPPONENTS = [
   ...[
@@ -74,7 +74,6 @@ export const LAYOUTS = {
     ${each(games, (game, when) => `${date(when("EEE MMM d, yyyy"))}<section><span>${when("h:mm a")}</span><div>${sides(game).join(" vs ")}<br><small>${game.venue}</small></div></section>`)}`,
 };
 
-export type Layout = keyof typeof LAYOUTS;
 export type Look = { dark?: boolean; font?: string; density?: number; scroll?: number; css?: string };
 
 /** A typeface of our own, so that the pictures are the same on every machine. */
