@@ -20,7 +20,7 @@ export function isOrnament(ink: Ink, { box, shapes }: Proof, text: string, isDou
   if (!/[\p{L}\d@&|![\]]/u.test(text) && (!isDoubted || aspect < 2.6)) return true;
   if (isDoubted && size < 0.4) return true;
   if (aspect >= 2.6 || /^(vs?\.?|at|@|\d\d+)$/.test(text)) return false;
-  const isFigureShaped = aspect > 0.22 && aspect < (isDoubted ? 0.6 : 0.85);
+  const isFigureShaped = aspect > 0.22 && aspect < (isDoubted ? 0.6 : text === "4" ? 0.95 : 0.85);
   if (/^\d$/.test(text)) return size > 1.3 && !isFigureShaped;
   const isShort = text.replace(/[^\p{L}\d]/gu, "").length <= 2;
   if (isShort && (size > 1.3 || /^\p{Ll}$/u.test(text) || isInBadge(ink, box))) return true;

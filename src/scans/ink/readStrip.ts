@@ -41,7 +41,7 @@ function withoutIcons(words: Word[], mayStartWithIcon: boolean): Word[] {
   );
 }
 
-/** The engine learnt from whole lines and takes a lone 1 for a 4, so a lone shape is shown three times over. */
+/** The engine learnt from whole lines and is unsure of a lone figure, so that is shown three times over. */
 function wordsIn(proof: Proof, { height, stretch, raw }: Look, recognize: Recognizer): Word[] {
   if (proof.shapes === 1 && widthOf(proof.box) < 0.95 * heightOf(proof.box)) {
     const words = recognize(printed(proof, height, stretch, 3), raw);
