@@ -1,6 +1,6 @@
 import { groupBy } from "@/lib/lists";
 
-import { type Box, heightOf, middleX, middleY, overlapY, widthOf } from "../page";
+import { type Box, heightOf, middleX, middleY, overlapY, quantile, widthOf } from "../page";
 import type { Blob } from "./blobs";
 import type { Edges } from "./edges";
 import { blank, type Gray } from "./gray";
@@ -10,6 +10,8 @@ export type Drawing = { rules: Box[]; frames: Box[]; mask: Gray };
 
 /** Enough to see the stripes of a table. */
 const FAINTEST = 5;
+/** In letter heights, taller than any letter of a title. */
+const TALL_RULE = 3.5;
 
 /** Long unbroken edges that run one way, each a pixel thick. */
 function straightEdges({ across, down, noise }: Edges, upright: boolean, shortest: number): Box[] {
@@ -39,14 +41,25 @@ function straightEdges({ across, down, noise }: Edges, upright: boolean, shortes
   return found;
 }
 
+/** A rule is as strong all along. A letter's stem that a JPEG's ripple has lengthened is not. */
+function isEven(edge: Box, { width, data }: Gray): boolean {
+  const strengths = Array.from(
+    { length: heightOf(edge) },
+    (_, y) => data[(edge.top + y) * width + edge.left]!,
+  );
+  return quantile(strengths, 0.2) >= 0.5 * quantile(strengths, 0.8);
+}
+
 /** An upright edge little taller than a letter is a rule only where it joins others, or lines up with one. */
 function uprightRules(edges: Edges, level: readonly Box[], letterHeight: number): Box[] {
   const meetsLevel = (x: number, y: number): boolean =>
     level.some((rule) => Math.abs(rule.top - y) <= 2 && rule.left <= x && rule.right > x);
   const isSure = (edge: Box): boolean =>
     heightOf(edge) / letterHeight >=
-    3.5 - [edge.top, edge.bottom].filter((y) => meetsLevel(edge.left, y)).length;
-  const candidates = straightEdges(edges, true, 1.4 * letterHeight);
+    TALL_RULE - [edge.top, edge.bottom].filter((y) => meetsLevel(edge.left, y)).length;
+  const candidates = straightEdges(edges, true, 1.4 * letterHeight).filter(
+    (edge) => heightOf(edge) >= TALL_RULE * letterHeight || isEven(edge, edges.across),
+  );
   const sure = groupBy(candidates.filter(isSure), ({ left }) => left);
   return candidates.filter((edge) =>
     sure.get(edge.left)?.some((rule) => overlapY(rule, edge) > -12 * letterHeight),
