@@ -27,9 +27,13 @@ async function main(): Promise<void> {
     });
   }
 
-  const phones = SCREENS.map((name) => `<img width="390" style="border-radius: 32px" src="data:image/png;base64,${shots.get(name)}">`);
+  const phones = SCREENS.map(
+    (name) => `<img width="390" style="border-radius: 32px" src="data:image/png;base64,${shots.get(name)}">`,
+  );
   const sheet = await browser.newPage({ deviceScaleFactor: 1.5 });
-  await sheet.setContent(`<main style="display: inline-flex; gap: 24px; padding: 24px; background: ${PALETTES.light.line}">${phones.join("")}</main>`);
+  await sheet.setContent(
+    `<main style="display: inline-flex; gap: 24px; padding: 24px; background: ${PALETTES.light.line}">${phones.join("")}</main>`,
+  );
   await sheet.locator("main").screenshot({ path: "docs/screens.png" });
   await browser.close();
   site.close();

@@ -73,7 +73,5 @@ export function GameCalendarRow({ game }: { game: Game }): ReactElement {
 
 export function TeamCalendarRow({ team }: { team: Team }): ReactElement {
   const link = useTables().calendarLink.get(team.id);
-  return (
-    <CalendarSwitch id={team.id} link={link} title="Add all games" offer="To your calendar, later ones too" />
-  );
+  return <CalendarSwitch id={team.id} link={link} title="Add all games" offer="To your calendar" />;
 }

@@ -9,6 +9,7 @@ import { useMoment } from "@/lib/hooks";
 import { MINUTE } from "@/lib/time";
 import type { Game } from "@/records";
 import { useCore, useTables } from "@/records/hooks";
+import { ShareGameButton } from "@/share/components";
 import { venueOf } from "@/venues";
 import { DirectionsButton } from "@/venues/components";
 
@@ -22,8 +23,18 @@ export function GameDayControls({ game }: { game: Game }): ReactElement {
   const venue = venueOf(tables, game);
   const openLog = (): void => navigation.navigate("LogGame", { gameId: game.id });
 
-  if (status === "logged")
-    return <Button small variant="secondary" icon="create-outline" label="Edit log" onPress={openLog} />;
+  if (status === "logged") {
+    return (
+      <View className="flex-row flex-wrap gap-2.5">
+        <View className="grow">
+          <Button small variant="secondary" icon="create-outline" label="Edit log" onPress={openLog} />
+        </View>
+        <View className="grow">
+          <ShareGameButton game={game} />
+        </View>
+      </View>
+    );
+  }
   if (status === "cancelled") {
     const restore = (): Promise<boolean> =>
       attemptWithUndo(changeGame(core, game.id, { cancelled: false }), "Game is back on");

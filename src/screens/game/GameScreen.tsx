@@ -12,7 +12,6 @@ import { GameLogSections } from "@/logs/components";
 import type { Game } from "@/records";
 import { useTables } from "@/records/hooks";
 import { GameRemindersSection } from "@/reminders/components";
-import { ShareGameButton } from "@/share/components";
 import { venueOf } from "@/venues";
 import { VenueSection } from "@/venues/components";
 
@@ -41,7 +40,6 @@ export function GameScreen({ game }: { game: Game }): ReactElement {
             <Card>
               <Scoreboard game={game} />
               <GameDayControls game={game} />
-              <ShareGameButton game={game} />
             </Card>
             <GameLogSections game={game} />
             <Section label="Details">

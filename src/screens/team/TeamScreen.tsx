@@ -91,7 +91,13 @@ export function TeamScreen({ team }: { team: Team }): ReactElement {
       <GamesByMonth
         {...views[tab]}
         renderGame={(game) => (
-          <GameLine game={game} detail={dotted(startTimeOf(game, formats), venueOf(tables, game)?.name)} />
+          <GameLine
+            game={game}
+            detail={dotted(
+              startTimeOf(game, formats),
+              game.venueId !== team.defaultVenueId && venueOf(tables, game)?.name,
+            )}
+          />
         )}
         aside={aside}
         header={

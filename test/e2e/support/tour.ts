@@ -59,7 +59,9 @@ export const TOUR: Record<string, Leg> = {
 
   async logging(page, visit) {
     await tab(page, "Home").click();
-    await button(page, /^Log the game against Bat/).first().click();
+    await button(page, /^Log the game against Bat/)
+      .first()
+      .click();
     await fillLog(page, { us: 14, them: 9, stats: { "At-bats": 7, Hits: 7 } });
     await visit("log");
     await tap(page, "Save game");
@@ -81,7 +83,9 @@ export const TOUR: Record<string, Leg> = {
     }
     await tap(page, /^Otters,/);
     await visit("games behind a figure");
-    await button(page, /^vs Otters/).first().click();
+    await button(page, /^vs Otters/)
+      .first()
+      .click();
     await visit("logged game");
     await tap(page, "Share game");
     await visit("share card");
