@@ -44,10 +44,10 @@ export function joined(filters: readonly Filter[], word: "and" | "or"): Filter {
   return { kind: first.kind, label: listOf(labels, word), test: combined(filters, word === "or") };
 }
 
+const withArticle = (noun: string): string => `${/^([aeiou]|RBI|11)/.test(noun) ? "an" : "a"} ${noun}`;
+
 function oppositeLabel({ label, noun, kind }: Filter): string {
-  if (noun) return `without a ${noun[0]}`;
-  if (label.startsWith("with 1+ ") && !label.includes(" and "))
-    return `with no ${label.slice(5).replace(/\b1\+ /g, "")}`;
+  if (noun) return `without ${withArticle(noun[0])}`;
   if (label.startsWith("with ") && !label.startsWith("with no ")) return label.replace("with", "without");
   return kind === "opponent" ? label.replace("vs", "vs everyone but") : `not ${label}`;
 }
@@ -125,11 +125,13 @@ export const moreThan = (larger: Stat, smaller: Stat): Filter => ({
 });
 
 /** Games with any of a stat. */
-export const withAny = (measure: Measure): Filter => ({
-  ...threshold(measure, "over", 0),
-  label: `with 1+ ${isRate(measure) ? measure.label : measure.many}`,
-  ...(!isRate(measure) && measure.feat && { label: `in ${measure.many}`, noun: [measure.one, measure.many] }),
-});
+export function withAny(measure: Measure): Filter {
+  const filter = threshold(measure, "over", 0);
+  if (isRate(measure) || measure.signed) return filter;
+  return measure.feat
+    ? { ...filter, label: `in ${measure.many}`, noun: [measure.one, measure.many] }
+    : { ...filter, label: `with ${withArticle(measure.one)}` };
+}
 
 export type Decider = "overtime" | "shootout" | "either" | "regulation";
 

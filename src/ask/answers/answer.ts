@@ -16,18 +16,20 @@ import { isOutcome } from "../filters";
 import type { Context, Filter, Refusal } from "../query";
 
 /** What one scope has to say. */
-export type Finding = {
+export type Finding = Pick<Refusal, "misses"> & {
   /** "empty" is a question that was understood, and whose answer the logs don't hold. */
   kind: "answer" | "empty" | Refusal["kind"];
   sentence: string;
   /** It is empty for want of entries, not of games. */
   isBlank?: boolean;
-  /** Stands in for a sentence that only spells out the bars, wherever those are drawn. */
-  heading?: string;
+  /** The sentence without what it spells out of the bars or games, for where those are shown. */
+  brief?: string;
   /** Set large. */
   figures?: readonly { text: string; caption: string }[];
   /** How many games were recorded, and what was assumed. */
   notes?: readonly (string | false | null | undefined)[];
+  /** How the question was read. */
+  chips?: readonly string[];
   /** The games behind it, in the order to list them, and the measure to show beside each. */
   games?: readonly Game[];
   measure?: Measure;

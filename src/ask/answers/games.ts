@@ -52,10 +52,14 @@ export function matchingGames(
   const line = named[0] && named.length === 1 ? lineText(named[0]) : "";
   const isPlainResult =
     filters.filter(isOutcome).length === 1 && filters.some((one) => one === WON || one === LOST);
+  const outOf = hasOutcome ? `, out of ${gamesText(among.length, context)}${isFew ? "" : ` (${share})`}` : "";
+  const claim = `${verdict}You have ${count}${outOf}`;
+  const decisions = isPlainResult ? decisionsText(among) : "";
   const { extraWins, extraLosses } = winLossOf(games);
   return {
     kind: "answer",
-    sentence: `${verdict}You have ${count}${hasOutcome ? `, out of ${gamesText(among.length, context)}${isFew ? "" : ` (${share})`}` : ""}${list && `: ${list}`}.${line}${isPlainResult ? decisionsText(among) : ""}`,
+    sentence: `${claim}${list && `: ${list}`}.${line}${decisions}`,
+    brief: isFew ? undefined : `${claim}.${line}${decisions}`,
     figures: [
       {
         text: asShare && hasOutcome ? share : String(games.length),
@@ -78,7 +82,8 @@ export function doubleheaders({ filters }: Query<"doubleheaders">, _: Narrowed, 
   const [swept, lost] = [WON, LOST].map(
     ({ test }) => days.filter((day) => day.length > 1 && day.every(test)).length,
   );
-  const results = days.length > 0 ? ` You swept ${swept} and were swept in ${lost}.` : "";
+  const halved = days.filter((day) => day.some(WON.test) && day.some(LOST.test)).length;
+  const results = days.length > 0 ? ` You swept ${swept}, split ${halved} and were swept in ${lost}.` : "";
   return {
     kind: "answer",
     sentence: `You played in ${plural(days.length, "doubleheader")}${qualified(settings)}.${results}`,
@@ -170,6 +175,7 @@ export function extremeGames(
   return {
     ...shared,
     sentence: `Your ${what}: ${list}.`,
+    brief: `These ${gamesText(ranked.length, context)} hold your ${what}.`,
     ranked: true,
     games: ranked.map(({ logged }) => logged.game),
   };

@@ -8,7 +8,7 @@ import { doubleheaders, edge, extremeGames, matchingGames } from "./games";
 import { milestone, streak } from "./runs";
 import { schedule, scheduled } from "./schedule";
 import { comparison, split } from "./splits";
-import { figures, nameOf, summary } from "./tallies";
+import { decisionsText, figures, nameOf, summary } from "./tallies";
 
 type OfLogs = Exclude<Query["kind"], "schedule">;
 type Answerer<Kind extends OfLogs> = (query: Query<Kind>, narrowed: Narrowed, context: Context) => Finding;
@@ -95,7 +95,7 @@ function otherMeasures(query: Query, { scope }: Context): string[] {
     : [];
 }
 
-export function answer(query: Query, context: Context): Finding {
+function find(query: Query, context: Context): Finding {
   if (query.kind === "schedule") return schedule(query, context);
   const finding = fromLogs(query, context);
   const upcoming = { kind: "schedule", list: "upcoming", filters: query.filters } as const;
@@ -109,6 +109,10 @@ export function answer(query: Query, context: Context): Finding {
       assumed && `Judged by ${nameOf(assumed)}`,
       ...(finding.notes ?? []),
       ...uncounted(query, context),
+      query.kind !== "games" &&
+        filtersIn(query).some(({ kind }) => kind === "result") &&
+        decisionsText(context.scope.games) &&
+        "Wins and losses are the team's",
       ...filtersIn(query).map(({ note }) => note),
     ],
     offers: assumed && otherMeasures(query, context),
@@ -135,10 +139,15 @@ function headingOf(query: Query): string | undefined {
 }
 
 /** How a question was read, a few words for each part of its query. */
-export const chipsOf = (query: Query): string[] =>
+const chipsOf = (query: Query): string[] =>
   [
     headingOf(query),
     ...measuresIn(query).map(shortLabel),
     "perGame" in query && query.perGame && "per game",
     ...filtersIn(query).map(({ label }) => label.replace(/^(in|on) (the |your )?/, "")),
   ].flatMap((chip) => (chip ? (chip.startsWith("vs ") ? chip : capitalize(chip)) : []));
+
+export const answer = (query: Query, context: Context): Finding => ({
+  ...find(query, context),
+  chips: [...chipsOf(query), ...(context.scope.sport ? [context.scope.name] : [])],
+});

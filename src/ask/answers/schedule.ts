@@ -80,11 +80,11 @@ export function schedule(query: Query<"schedule">, context: Context): Finding {
       games,
     };
   }
+  const claim = `${count && next ? `These are your next ${plural(games.length, "game")}` : `You have ${next ? plural(games.length, "game") : "no games"} ${state}`}${qualified(filters)}`;
   return {
     kind: "answer",
-    sentence: next
-      ? `${count ? "These are your next" : "You have"} ${plural(games.length, "game")}${count ? "" : ` ${state}`}${qualified(filters)}: ${someOf(games, write)}.`
-      : `You have no games ${state}${qualified(filters)}.`,
+    sentence: next ? `${claim}: ${someOf(games, write)}.` : `${claim}.`,
+    brief: games.length > 1 ? `${claim}.` : undefined,
     figures: [{ text: String(games.length), caption: capitalize(state) }],
     notes: [next && games.length === 1 && list === "upcoming" && REPLIES[availabilityOf(tables, next.id)]],
     games,

@@ -94,7 +94,7 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
     return {
       kind: "answer",
       sentence: `${capitalize(what)} by ${by}: ${shown.map(({ group, text, phrase }) => `${group.name} ${measures.length > 1 ? phrase : text}`).join("; ")}.`,
-      heading: `${capitalize(what)} by ${by}`,
+      brief: `${capitalize(what)} by ${by}`,
       notes: [
         shown.length < groups.length &&
           `The ${inOrder ? "latest" : "best"} ${shown.length} of ${groups.length}`,
@@ -147,6 +147,8 @@ export function comparison(query: Query<"comparison">, _: Narrowed, context: Con
     return blanks > 0
       ? notRecorded(`games ${sides[0]?.label}`, blanks, context)
       : noGames([...filters, ...sides.slice(0, 1)], context);
+  if (results.some(({ side, games }) => side.negated && games.length === involved.size))
+    return noGames([...filters, ...sides.slice(0, 1)], context);
   if (measure && results.every(({ value }) => value === null))
     return notRecorded(nameOf(measure), involved.size, context);
   const what = measure ? listOf(measures.map(nameOf)) + within(filters) : namesFor(filters, context)[1];

@@ -183,6 +183,7 @@ export function figures(query: Query<"figures">, { games }: Narrowed, context: C
 export function summary({ filters }: Query<"summary">, { games }: Narrowed, context: Context): Finding {
   const { role } = context.scope;
   const headlines = role ? knownHeadlines(role, games, HEADLINES) : [];
+  const fewest = Math.min(...headlines.map(({ recorded }) => recorded));
   const results = winLossText(winLossOf(games));
   const phrases = [...headlines.map(figurePhrase), ...(results ? [`a ${results} record`] : [])];
   if (phrases.length === 0) return notRecorded("your stats or the result", games.length, context);
@@ -195,10 +196,7 @@ export function summary({ filters }: Query<"summary">, { games }: Narrowed, cont
     figures: headlines.map((figure) => ({ text: figureText(figure), caption: figureCaption(figure) })),
     notes: [
       gamesText(games.length, context),
-      ...headlines.map(
-        (figure) =>
-          figure.recorded < games.length && `${shortLabel(figure.measure)}: ${figure.recorded} recorded`,
-      ),
+      fewest < games.length && `Each stat is recorded in ${fewest} or more of them`,
     ],
     games: latestFirst(games),
   };

@@ -17,7 +17,7 @@ const WIDEST = 7;
 
 /** The answer's figures set large, its sentence, and how much was recorded. */
 export function AnswerCard({ answer }: { answer: Answer }): ReactElement {
-  const { kind, sentence, heading, figures = [], notes, progress } = answer;
+  const { kind, sentence, brief, figures = [], notes, progress } = answer;
   if (kind !== "answer") return <Notice {...NOTICES[kind]} message={[sentence, ...notes].join("\n")} />;
   const isWide = figures.some(({ text }) => text.length > WIDEST);
   const size = figures.length > 1 ? "title" : isWide ? "figure" : "score";
@@ -38,8 +38,12 @@ export function AnswerCard({ answer }: { answer: Answer }): ReactElement {
             ))}
           </View>
         )}
-        {(heading ?? sentence).split("\n").map((line) => (
-          <Text key={line} variant={figures.length > 0 ? "body" : "heading"} selectable>
+        {(brief ?? sentence).split("\n").map((line) => (
+          <Text
+            key={line}
+            variant={figures.length > 0 || sentence.includes("\n") ? "body" : "heading"}
+            selectable
+          >
             {line}
           </Text>
         ))}

@@ -87,7 +87,10 @@ function hitting(
   if (clause.has("measure", "unit", "summary") || (isOne(after, "amount") && clause.has("result")))
     return "verb";
   if (word?.text === "bat" && question.has("howMany")) return undefined;
-  const countsGames = question.has("streak", "howMany", "first", "last") || isOne(before, "not");
+  const asksHowWell = isOne(question.terms[0], "how", "what") && question.terms[1]?.text === "did";
+  const countsGames =
+    (question.has("streak", "howMany", "first", "last") && !isOne(after, "during") && !asksHowWell) ||
+    isOne(before, "not");
   if (word?.tag === "hit" && countsGames && !isOne(after, "amount")) return hits;
   return isOne(after, "game", "span") && question.has("extreme") && !clause.says("span", /month|season|year/)
     ? statOf(role, "hits")

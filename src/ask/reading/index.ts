@@ -28,7 +28,7 @@ function readingOf(words: Phrase, context: Context): Reading {
     owners.length > 0
       ? scope.games.filter((logged) => owners.every((any) => any.some(({ test }) => test(logged))))
       : scope.games;
-  const isHabit = words.has("extreme", "better", "howOften", "how", "average", "away", "record");
+  const isHabit = words.has("extreme", "better", "howOften", "how", "average", "away", "record", "perGame");
   const isPresent = words.says("did", /^(is|are)$/) || /^whe\w+s$/.test(words.terms[0]?.text ?? "");
   const asksOfAFixture =
     isPresent &&

@@ -5,7 +5,7 @@ import { isTotal, leadingMeasure, leadingStat, MARGIN, RECORD } from "../measure
 import type { Query, Refusal, Request, Tally } from "../query";
 import { usualStreak } from "../streaks";
 import { stored } from "./conditionRules";
-import { isNextTo, NEEDS_A_CAREER, notUnderstood, type Parts } from "./parts";
+import { NEEDS_A_CAREER, notUnderstood, type Parts } from "./parts";
 
 export type Plan = (Request & Partial<Pick<Query, "filters" | "assumed">>) | Refusal;
 
@@ -42,11 +42,7 @@ export function schedule({ words, outcomes, reading }: Parts): Plan | false {
     (reading.looksAhead && "upcoming");
   if (!list) return false;
   if (outcomes.length > 0)
-    return notUnderstood(
-      words
-        .only("next", "upcoming", "plays", "unlogged", "cancelled", "missed", "when")
-        .map(({ text }) => text),
-    );
+    return notUnderstood(words.texts("next", "upcoming", "plays", "unlogged", "cancelled", "missed", "when"));
   const isOne = words.has("next")
     ? !words.says("game", /s$/)
     : words.has("when") && !words.has("dates") && list === "upcoming";
@@ -60,15 +56,14 @@ export function streak({ words, outcomes, settings, measures, reading }: Parts):
     !words.has("split", "span", "who");
   const isImplied =
     (words.says("extreme", /longest/) && outcomes.length > 0) ||
-    (goesWithout && isNextTo(words, "extreme", "game") && words.says("extreme", /most/));
+    (goesWithout && words.hasPair("extreme", "game") && words.says("extreme", /most/));
   if (!words.has("streak", "drought") && !isImplied) return false;
   const { role } = reading.scope;
   const of =
     outcomes.length > 0 ? joined(outcomes, "and") : words.has("we") ? WON : role && usualStreak(role);
   if (!of) return NEEDS_A_CAREER;
   const extreme = words.find("extreme");
-  if (extreme === "fewest" || (extreme && words.has("target")))
-    return notUnderstood(words.only("extreme").map(({ text }) => text));
+  if (extreme === "fewest" || (extreme && words.has("target"))) return notUnderstood(words.texts("extreme"));
   const isBad = words.has("drought", "between") || (extreme === "worst" && outcomes.length === 0);
   return {
     kind: "streak",
@@ -83,18 +78,16 @@ export function streak({ words, outcomes, settings, measures, reading }: Parts):
 
 export function milestone({ words, measures, outcomes, reading }: Parts): Plan | false {
   const number = words.find("target", "ordinal");
-  if ((number === undefined && !words.has("away")) || isNextTo(words, "ordinal", "extreme")) return false;
+  if ((number === undefined && !words.has("away")) || words.hasPair("ordinal", "extreme")) return false;
   const { role } = reading.scope;
   const ordinal = words.only("ordinal")[0]?.text;
   const [named, ...more] = measures;
   const isOfGames =
     outcomes.length > 0 ||
-    (words.has("game") &&
-      (!ordinal || isNextTo(words, "ordinal", "game", "career", "sport", "role", "team")));
+    (words.has("game") && (!ordinal || words.hasPair("ordinal", "game", "career", "sport", "role", "team")));
   const stat = named ?? (isOfGames ? GAMES_PLAYED : role && leadingStat(role));
   if (!stat || (!role && !words.has("we") && outcomes.length === 0)) return NEEDS_A_CAREER;
-  if (!isTotal(stat) || more.length > 0)
-    return notUnderstood(words.only("target", "ordinal", "away").map(({ text }) => text));
+  if (!isTotal(stat) || more.length > 0) return notUnderstood(words.texts("target", "ordinal", "away"));
   if (named || isOfGames || number === undefined)
     return { kind: "milestone", stat, target: number && stored(stat, number) };
   const counted = [
@@ -167,12 +160,14 @@ export function extremeGame({ words, measures, outcomes, reading }: Parts): Plan
     words.find("extreme") ??
     (words.has("record") &&
       own.length > 0 &&
-      (words.has("single") || isNextTo(words, "record", "for")) &&
+      (words.has("single") || words.hasPair("record", "for")) &&
       "best");
   if (!extreme) return false;
   const count = words.find("amount")?.number ?? words.find("ordinal");
-  if (own.length > 1 || new Set(words.all("extreme")).size > 1)
-    return notUnderstood(words.only("extreme").map(({ text }) => text));
+  const isOfSeveral =
+    words.has("amount") && !words.hasPair("amount", "extreme") && !words.hasPair("extreme", "amount");
+  if (isOfSeveral) return notUnderstood(words.texts("amount"));
+  if (own.length > 1 || new Set(words.all("extreme")).size > 1) return notUnderstood(words.texts("extreme"));
   if (own[0]) return { kind: "extreme", measure: own[0], extreme, count };
   if (outcomes.includes(WON) || outcomes.includes(LOST)) {
     if (words.says("extreme", /^(most|fewest|least)/))
@@ -198,7 +193,7 @@ export function edge({ words, measures }: Parts): Plan | false {
   if (measures.length > 0 || (words.has("first") && words.has("last"))) return false;
   if (words.terms.slice(0, Math.max(0, since)).some(({ tag }) => tag === "condition" || tag === "result"))
     return false;
-  const counted = isNextTo(words, "howMany", "game") ? "games" : "days";
+  const counted = words.hasPair("howMany", "game") ? "games" : "days";
   if (!words.has("since", "ago", "howLong") && words.has("howMany")) return false;
   return {
     kind: "edge",

@@ -3,7 +3,7 @@ import { isRate, type Measure } from "@/stats";
 import { isOutcome } from "../filters";
 import { RECORD } from "../measures";
 import type { Filter, Refusal, Split, Tally } from "../query";
-import type { Phrase, Reading, Tag } from "./terms";
+import type { Phrase, Reading } from "./terms";
 
 /** A question after its words have been put together. */
 export type Parts = Tally & {
@@ -28,9 +28,6 @@ export const notUnderstood = (words: readonly string[]): Refusal => ({
   sentence: `I didn't understand “${words.join("”, “")}” in that question.`,
 });
 
-export const isNextTo = ({ terms }: Phrase, first: Tag, ...second: Tag[]): boolean =>
-  terms.some(({ tag }, at) => tag === first && second.includes(terms[at + 1]?.tag as Tag));
-
 function splitIn(words: Phrase, { teams }: Reading): Split | undefined {
   const [named, span] = [words.find("split"), words.find("span")];
   if (
@@ -49,7 +46,7 @@ function splitIn(words: Phrase, { teams }: Reading): Split | undefined {
   if (span) return span === "weekend" || words.has("since", "ago") ? undefined : span;
   const isOfOneGame =
     words.has("single") ||
-    (isNextTo(words, "extreme", "game", "result") && !words.says("extreme", /^(most|fewest|least)/));
+    (words.hasPair("extreme", "game", "result") && !words.says("extreme", /^(most|fewest|least)/));
   const asksWho = words.has("who") && !words.has("first", "last", "window", "dates", "sides", "better");
   if (!(words.has("extreme") || asksWho) || isOfOneGame) return undefined;
   return words.has("where")
@@ -69,8 +66,8 @@ export function partsOf(words: Phrase, reading: Reading): Parts | Refusal {
   const isBareAverage =
     words.has("average") &&
     (named.length === 0 ||
-      isNextTo(words, "average", "and") ||
-      (isNextTo(words, "and", "average") && !isNextTo(words, "average", "measure")));
+      words.hasPair("average", "and") ||
+      (words.hasPair("and", "average") && !words.hasPair("average", "measure")));
   const average = reading.scope.role?.rates.find(({ key }) =>
     /^(avg|gaa|era|pointsPerGame|goalsPerGame)$/.test(key),
   );

@@ -17,7 +17,7 @@ import {
 } from "./kinds";
 import { BY_MONTH } from "./meanings";
 import { NOTHING_READ, notUnderstood, type Parts, partsOf } from "./parts";
-import { FILTER, type Phrase, type Reading, type Term } from "./terms";
+import { FILTER, type Phrase, type Reading } from "./terms";
 import { isStatName } from "./vocabulary";
 
 /** A kind of question: the further words that it can account for, and its query where the question is of that kind. */
@@ -78,8 +78,7 @@ const withOwnMeasure = (refusal: Refusal, measure?: Measure): Refusal => ({
 
 /** The query that accounts for every word, or why there is none. */
 export function plan(words: Phrase, reading: Reading): Query | Refusal {
-  const textsOf = (terms: readonly Term[]): string[] => terms.map(({ text }) => text);
-  const unknown = textsOf(words.only("unknown"));
+  const unknown = words.texts("unknown");
   if (words.has("refusal"))
     return { ...withOwnMeasure(words.get("refusal"), words.find("measure")), misses: unknown.length };
   const [word = ""] = unknown;
@@ -104,7 +103,9 @@ export function plan(words: Phrase, reading: Reading): Query | Refusal {
       words.only("target", "ordinal"),
     ].flatMap((same) => same.slice(1));
     const left = [...words.terms.filter(({ tag }) => !taken.includes(tag)), ...repeats];
-    return left.length > 0 ? notUnderstood(textsOf(left)) : { filters: parts.filters, ...planned };
+    return left.length > 0
+      ? notUnderstood([...new Set(left.map(({ text }) => text))])
+      : { filters: parts.filters, ...planned };
   }
   return {
     kind: "declined",

@@ -93,6 +93,15 @@ export class Phrase {
     return this.only(tag).some(({ text }) => words.test(text));
   }
 
+  /** Whether a term with the first tag comes right before one with any of the others. */
+  hasPair(first: Tag, ...second: Tag[]): boolean {
+    return this.terms.some(({ tag }, at) => tag === first && second.includes(this.terms[at + 1]?.tag as Tag));
+  }
+
+  texts(...tags: Tag[]): string[] {
+    return this.only(...tags).map(({ text }) => text);
+  }
+
   get filters(): Filter[] {
     return this.all(...FILTER_TAGS);
   }

@@ -75,7 +75,7 @@ function named(fits: (name: string) => boolean, reading: Reading): Period | null
 }
 
 /** The player's own winter seasons where there are any, and else December to February. */
-function ofQuarter(found: Phrase, reading: Reading): Period {
+function ofQuarter(found: Phrase, reading: Reading, question: Phrase): Period {
   const [month, word] = [found.get("quarter"), found.only("quarter")[0]?.text ?? ""];
   const inYear = (year: number): Period =>
     months(year, month, 3, () => `${word} ${month === 12 ? `${year}–${String(year + 1).slice(2)}` : year}`);
@@ -85,9 +85,14 @@ function ofQuarter(found: Phrase, reading: Reading): Period {
       named((name) => nameKey(name).includes(word) && name.includes(String(year)), reading) ??
       inYear(month === 12 ? year - 1 : year)
     );
+  const saysThis = question.all("quarter").filter((other) => other === month).length > 1;
   const own = seasonsSoFar(reading).filter(({ name }) => nameKey(name).includes(word));
   if (own.length > 0 && !reading.looksAhead)
-    return ofSeasons(seasonsBack(own, found.has("last") ? 1 : 0, 1, reading), reading, `last ${word}`);
+    return ofSeasons(
+      seasonsBack(own, found.has("last") ? 1 : 0, 1, { ...reading, saysThis }),
+      reading,
+      `last ${word}`,
+    );
   return found.has("last") ? lastFinished(inYear, reading) : yearly(inYear, reading);
 }
 
@@ -157,7 +162,7 @@ export const TIME_RULES: Pass[] = [
     return period(found.has("last") ? lastFinished(inYear, reading) : yearly(inYear, reading));
   }),
   rule("(quarter|seasonName|years) span", (found) => found.get("span") === "season" && []),
-  rule("this|last? quarter year?", (found, reading) => period(ofQuarter(found, reading))),
+  rule("this|last? quarter year?", (found, reading, question) => period(ofQuarter(found, reading, question))),
   rule("seasonName", (found, reading) => {
     const wanted = found.get("seasonName");
     return period(
@@ -244,8 +249,11 @@ export const TIME_RULES: Pass[] = [
     ...found.only("period"),
   ]),
   rule("from? period onwards", openEnded),
-  rule("by|at (period)", (found) =>
-    term(found.has("by") && found.get("period").from < found.get("period").to ? "before" : "until"),
+  rule(
+    "by|at (period)",
+    (found, _, question) =>
+      !question.has("teamStat") &&
+      term(found.has("by") && found.get("period").from < found.get("period").to ? "before" : "until"),
   ),
   rule("since|after|before|until period", openEnded),
   rule("from period to|until current", openEnded),

@@ -1,43 +1,147 @@
 import { listOf } from "@/lib/text";
 import { careersOf, groupGames } from "@/stats";
 
-import { WON } from "../filters";
-import { statOf, unitOf } from "../measures";
+import { threshold, WON } from "../filters";
+import { statOf, teamStatsOf, unitOf } from "../measures";
 import { HOME_AND_AWAY, OTHER_PLAYERS, PART_OF_A_GAME } from "./meanings";
-import { isNextTo } from "./parts";
 import { seasonsSoFar } from "./periods";
-import { filterTerm, type Pass, refusal, rule, term } from "./terms";
+import { filterTerm, type Pass, type Phrase, type Reading, refusal, rule, type Term, term } from "./terms";
 import { isStatName, measureWords } from "./vocabulary";
 
 const FEW_OPPONENTS = 16;
 
-/** Words whose part depends on their neighbours. These run before dates are read. */
-export const WORD_RULES: Pass[] = [
+function strangeOpponent(found: Phrase, { tables, scope }: Reading): Term | false {
+  const name = found.texts("unknown").join(" ");
+  const opponents = groupGames(tables, scope.games, "opponent").map((group) => group.name);
+  const hint =
+    opponents.length > 0 && opponents.length <= FEW_OPPONENTS
+      ? ` You have played ${listOf(opponents.sort())}.`
+      : "";
+  return (
+    !isStatName(name) && refusal(`You have no opponent called “${name}”.${hint}`, "Our record by opponent")
+  );
+}
+
+/** In "how many sets did we win", winning is a part of the stat. */
+function wonOrLost(found: Phrase, { scope: { role } }: Reading): Term | false {
+  const name = `${found.terms[1]?.text} ${found.get("result") === WON ? "won" : "lost"}`;
+  const measure = role && measureWords(role).get(name.replace(/-/g, " "));
+  if (measure) return term("measure", measure);
+  const countsGames = found.has("unit") || found.all("measure").some((one) => "feat" in one);
+  return found.has("did") && !countsGames && term("unknown", undefined, name);
+}
+
+/** For a player with no games in goal, "our clean sheets" can only be the team's. */
+function teamShutouts(found: Phrase, { tables, scope: { sport } }: Reading, question: Phrase): Term | false {
+  if (
+    !sport ||
+    unitOf(sport) === "point" ||
+    !question.has("we") ||
+    !found.says("unknown", /^(clean sheet|shutout)s?$/)
+  )
+    return false;
+  return (
+    !careersOf(tables).some(({ role }) => statOf(role, "shutouts")) &&
+    filterTerm(threshold(teamStatsOf(sport).allowed, "exactly", 0))
+  );
+}
+
+/** Nothing is being split in "team record" or "vs winning teams". */
+function unaskedSplit(found: Phrase, _: Reading, question: Phrase): Term | false {
+  const isAskedFor =
+    question.has("by", "each", "per", "howMany", "list", "who") ||
+    question.hasPair("what", "split") ||
+    question.hasPair("extreme", "split", "record") ||
+    (question.has("extreme") && question.hasPair("vs", "split"));
+  return !isAskedFor && term(found.says("split", /^team$/) ? "we" : "unknown");
+}
+
+const opensWith = ({ terms: [first] }: Phrase, words: RegExp): boolean => words.test(first?.text ?? "");
+
+/** Words with two meanings, of which their neighbours choose the less usual. */
+const SECOND_MEANINGS: Pass[] = [
+  // So how many…; SO wins.
   rule(
     "(^) measure|unknown (howMany|howOften|howLong|how|what|who|when|where|did)",
-    (found) => found.terms[0]?.text === "so" && [],
+    (found) => opensWith(found, /^so$/) && [],
   ),
   rule(
     "measure|unknown (result|record)",
     (found, { scope }) =>
-      found.terms[0]?.text === "so" && Boolean(scope.sport?.deciders.shootout) && term("extra", "shootout"),
+      opensWith(found, /^so$/) && Boolean(scope.sport?.deciders.shootout) && term("extra", "shootout"),
+  ),
+  // Did I record, pitch, draw a walk, or strike out batters.
+  rule(
+    "(me|we) record",
+    (found, _, question) =>
+      opensWith(found, /^(i|we)$/) && question.has("did") && !question.has("partner") && [],
   ),
   rule(
-    "(me|we) record (number|bound|measure|unit|not|first|last|ordinal|$)",
-    (found, _, question) => /^(i|we)$/.test(found.terms[0]?.text ?? "") && question.has("did") && [],
+    "(me) (last|first|career*) measure",
+    (found) => opensWith(found, /^i$/) && found.says("measure", /^pitch$/) && term("play"),
   ),
-  rule("(did) (me|we) record", (found) => /^(i|we)$/.test(found.terms[1]?.text ?? "") && []),
+  rule(
+    "result",
+    (found, _, question) =>
+      opensWith(found, /^(draw|drew|drawn)$/) && question.says("measure", /^(walk|bb)/) && [],
+  ),
+  rule("batters", (_, __, question) =>
+    question.all("measure").some(({ key }) => /Thrown$|^walksAllowed/.test(key)) ? [] : term("unknown"),
+  ),
+  // The longest run of wins; back-to-back wins; how many days did the streak last.
   rule("(extreme) unit (result|game|not|with)", (found) => found.says("unit", /^run$/) && term("streak")),
-  rule("followUp (number)", (found) => found.says("followUp", /only|just/) && term("bound", "exactly")),
   rule(
-    "bound (did|me|we|career|last|first|this|$)",
-    (found) => found.says("bound", /^(over|exactly)$/) && [],
+    "backToBack game?",
+    (_, __, question) => !question.has("record", "average") && [term("number", 2), term("streak")],
   ),
+  rule("(streak) (did|me|we*) last|bound ($)", () => []),
+  rule("(howMany) span", (found, _, question) => found.get("span") === "day" && question.has("streak") && []),
+  // Only 1 goal; over my career; goals plus assists; 2-3 hits; a plus-minus of -2; goal number 50.
+  rule("followUp (number)", (found) => opensWith(found, /only|just/) && term("bound", "exactly")),
+  rule("bound (did|me|we|career|last|first|this|$)", (found) => opensWith(found, /^(over|exactly)$/) && []),
   rule("(measure|unit) boundAfter (measure|unit)", () => term("and")),
+  rule("scoreline (measure|unit|hit)", (found) => {
+    const [low, high] = found.get("scoreline");
+    return low < high && [term("number", low), term("until"), term("number", high)];
+  }),
   rule(
-    "first|last|ordinal measure",
-    (found) => found.says("measure", /^(inning|minute|at.bat|pitch)$/) && PART_OF_A_GAME,
+    "to number",
+    (found, _, question) =>
+      opensWith(found, /^-$/) &&
+      question.all("measure").some((one) => "signed" in one) &&
+      term("number", -found.get("number")),
   ),
+  rule("measure|unit|result|game numbered number", (found) => [
+    term("ordinal", found.get("number")),
+    ...found.terms.slice(0, 1),
+  ]),
+  // What day was my first goal; the first team I played; most in one season; with Priya as my partner.
+  rule(
+    "what span",
+    (found, _, question) =>
+      found.says("span", /^day$/) &&
+      question.has("streak", "first", "last", "ordinal", "next", "reach") &&
+      term("when"),
+  ),
+  rule(
+    "(first|last|next) split",
+    (found) => (found.get("split") === "team" || found.get("split") === "opponent") && term("game"),
+  ),
+  rule(
+    "number (span|split)",
+    (found, _, question) => found.get("number") === 1 && question.has("extreme") && [],
+  ),
+  rule("(partner) me? split", (found) => found.get("split") === "partner" && []),
+  rule("split", unaskedSplit),
+  // Who do we play most.
+  rule(
+    "plays",
+    (found, { looksAhead }) => !looksAhead && [term(opensWith(found, / we /) ? "we" : "me"), term("play")],
+  ),
+];
+
+/** Wordings that leave something unsaid. */
+const IMPLIED: Pass[] = [
   // "What am I hitting?" is about the season under way.
   rule(
     "(what|how) (did) (me) bat current? ($)",
@@ -45,57 +149,34 @@ export const WORD_RULES: Pass[] = [
       found.says("did", /^am$/) &&
       seasonsSoFar(reading).length > 0 && [...found.only("bat"), term("this"), term("span", "season")],
   ),
-  rule("batters", (_, __, question) =>
-    question.all("measure").some(({ key }) => /Thrown$|^walksAllowed/.test(key)) ? [] : term("unknown"),
-  ),
-  rule(
-    "backToBack game?",
-    (_, __, question) => !question.has("record", "average") && [term("number", 2), term("streak")],
-  ),
-  rule("vs unknown unknown*", (found, { tables, scope }) => {
-    const name = found
-      .only("unknown")
-      .map(({ text }) => text)
-      .join(" ");
-    const opponents = groupGames(tables, scope.games, "opponent").map((group) => group.name);
-    const hint =
-      opponents.length > 0 && opponents.length <= FEW_OPPONENTS
-        ? ` You have played ${listOf(opponents.sort())}.`
-        : "";
-    return (
-      !isStatName(name) && refusal(`You have no opponent called “${name}”.${hint}`, "Our record by opponent")
-    );
-  }),
-  rule(
-    "(me) (last|first|career*) measure",
-    (found) => found.says("me", /^i$/) && found.says("measure", /^pitch$/) && term("play"),
-  ),
-  rule(
-    "result",
-    (found, _, question) =>
-      found.says("result", /^(draw|drew|drawn)$/) && question.says("measure", /^(walk|bb)/) && [],
-  ),
-  // In "how many sets did we win", winning is a part of the stat.
-  rule("(howMany|extreme) measure|unknown|unit did? me|we result", (found, { scope: { role } }) => {
-    const name = `${found.terms[1]?.text} ${found.get("result") === WON ? "won" : "lost"}`;
-    const measure = role && measureWords(role).get(name.replace(/-/g, " "));
-    if (measure) return term("measure", measure);
-    return (
-      found.has("did") &&
-      !found.has("unit") &&
-      !found.all("measure").some((one) => "feat" in one) &&
-      term("unknown", undefined, name)
-    );
-  }),
+  rule("(howMany|extreme) measure|unknown|unit did? me|we result", wonOrLost),
+  rule("unknown", teamShutouts),
+  // How many did we win by; goals for; highest score.
   rule(
     "howMany unit? did me|we result",
     (found, _, question) =>
       question.has("by") && !question.has("number") && [term("teamStat", "margin"), ...found.only("result")],
   ),
-  rule("(did) partner (score|hit|did|$)", () => OTHER_PLAYERS),
+  rule("unit for (perGame|$)", (found) => [term("we"), ...found.only("unit")]),
   rule(
-    "who (did?) (score|extreme|measure|hit)",
-    (_, __, question) => !question.has("me", "we") && OTHER_PLAYERS,
+    "extreme|average score",
+    (found, _, question) =>
+      found.says("score", /^score$/) && !question.has("me") && [term("we"), ...found.terms],
+  ),
+  // In "did the Otters score", the opponent is the subject.
+  rule("(did|times|that) opponent (score|hit|result|measure|me|we|did|$)", (found) => [
+    term("they"),
+    ...found.only("opponent"),
+  ]),
+  rule("with (partner|team|sport|role|opponent)", () => []),
+];
+
+/** Plain words that together ask for something that logs don't hold. */
+const OUT_OF_REACH: Pass[] = [
+  // In the first inning; in the third; innings without a run.
+  rule(
+    "first|last|ordinal measure",
+    (found) => found.says("measure", /^(inning|minute|at.bat|pitch)$/) && PART_OF_A_GAME,
   ),
   rule(
     "ordinal ($)",
@@ -105,75 +186,15 @@ export const WORD_RULES: Pass[] = [
     "(howMany|extreme) measure (did?) (me?) (not)",
     (found) => found.get("measure").direction === "workload" && PART_OF_A_GAME,
   ),
-  rule("measure|unit|result|game numbered number", (found) => [
-    term("ordinal", found.get("number")),
-    ...found.terms.slice(0, 1),
-  ]),
+  // Did Priya score; who has the most goals; which pitcher.
+  rule("(did) partner (score|hit|did|$)", () => OTHER_PLAYERS),
   rule(
-    "what span",
-    (found, _, question) =>
-      found.says("span", /^day$/) &&
-      question.has("streak", "first", "last", "ordinal", "next", "reach") &&
-      term("when"),
+    "who (did?) (score|extreme|measure|hit)",
+    (_, __, question) => !question.has("me", "we", "split") && OTHER_PLAYERS,
   ),
-  // For a player with no games in goal, "our clean sheets" can only be the team's.
-  rule("unknown", (found, { tables, scope }, question) => {
-    const isTeams =
-      scope.sport &&
-      unitOf(scope.sport) !== "point" &&
-      found.says("unknown", /^(clean sheet|shutout)s?$/) &&
-      question.has("we") &&
-      !careersOf(tables).some(({ role }) => statOf(role, "shutouts"));
-    return (
-      isTeams &&
-      filterTerm({
-        kind: "condition",
-        label: "with nothing conceded",
-        test: ({ log }) => (log.theirScore === null ? null : log.theirScore === 0),
-      })
-    );
-  }),
+  rule("(what|vs) role (did|$)", () => OTHER_PLAYERS),
   rule("at (opponent)", () => HOME_AND_AWAY),
-  rule(
-    "plays",
-    (found, { looksAhead }) => !looksAhead && [term(found.says("plays", / we /) ? "we" : "me"), term("play")],
-  ),
-  rule("(streak) last ($)", () => []),
-  rule("(howMany) span", (found, _, question) => found.get("span") === "day" && question.has("streak") && []),
-  rule(
-    "number (span|split)",
-    (found, _, question) => found.get("number") === 1 && question.has("extreme") && [],
-  ),
-  // Nothing is being split in "team record" or "vs winning teams".
-  rule("split", (found, _, question) => {
-    const isAskedFor =
-      question.has("by", "each", "per", "howMany", "list", "who") ||
-      isNextTo(question, "what", "split") ||
-      isNextTo(question, "extreme", "split", "record") ||
-      (question.has("extreme") && isNextTo(question, "vs", "split"));
-    return !isAskedFor && term(found.says("split", /^team$/) ? "we" : "unknown");
-  }),
-  rule("unit for (perGame|$)", (found) => [term("we"), ...found.only("unit")]),
-  rule(
-    "extreme score",
-    (found, _, question) =>
-      found.says("score", /^score$/) && !question.has("me") && [term("we"), ...found.terms],
-  ),
-  rule("scoreline (measure|unit|hit)", (found) => {
-    const [low, high] = found.get("scoreline");
-    return low < high && [term("number", low), term("until"), term("number", high)];
-  }),
-  rule(
-    "to number",
-    (found, _, question) =>
-      found.says("to", /^-$/) &&
-      question.all("measure").some((one) => "signed" in one) &&
-      term("number", -found.get("number")),
-  ),
-  rule("with (partner|team|sport|role|opponent)", () => []),
-  rule("(partner) split", (found) => found.get("split") === "partner" && []),
-  rule("(did|times|that) opponent (score|hit|result|measure|me|we|did|$)", (found) => [
-    term("they"),
-    ...found.only("opponent"),
-  ]),
+  rule("vs unknown unknown*", strangeOpponent),
 ];
+
+export const WORD_RULES = [...SECOND_MEANINGS, ...IMPLIED, ...OUT_OF_REACH];
