@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent } from "react";
 import type { Progress } from "@/readers";
 
 import { type Outcome, READER_STOPPED, type ScanRequest } from "../messages";
-import { readInWorkers } from "./runWorker";
+import { readInWorkers } from "./workers";
 
 type Props = {
   kind: ScanRequest["kind"];

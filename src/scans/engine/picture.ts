@@ -3,7 +3,7 @@ import { imageMeta } from "image-meta";
 import { PlayerError } from "@/lib/errors";
 
 import type { Gray } from "../ink/gray";
-import { drawn, type Platform } from "./platform";
+import { type Decoded, drawn, type Platform } from "./platform";
 
 export const MOST_MEGAPIXELS = 64;
 
@@ -11,7 +11,7 @@ export const MOST_MEGAPIXELS = 64;
 const READ_PIXELS = 6_000_000;
 const NARROWEST = 750;
 
-async function decode(bytes: Uint8Array, platform: Platform): Promise<ImageBitmap> {
+async function decode(bytes: Uint8Array, platform: Platform): Promise<Decoded> {
   const { width, height } = imageMeta(bytes);
   if (width * height > MOST_MEGAPIXELS * 1e6) {
     throw new PlayerError(
@@ -35,5 +35,6 @@ export async function openPicture(bytes: Uint8Array, platform: Platform): Promis
     context.imageSmoothingEnabled = scale < 1;
     context.imageSmoothingQuality = "high";
     context.drawImage(picture, 0, 0, width, height);
+    picture.close?.();
   });
 }

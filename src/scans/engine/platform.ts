@@ -1,10 +1,12 @@
 import { type Gray, grayOf } from "../ink/gray";
 
+export type Decoded = CanvasImageSource & { width: number; height: number; close?: () => void };
+
 /** All that the engine needs from where it runs: a web worker, or Node. */
 export type Platform = {
   createCanvas: (width: number, height: number) => OffscreenCanvas;
   /** Turns the picture as its EXIF data says. */
-  decodePicture: (bytes: Uint8Array) => Promise<ImageBitmap>;
+  decodePicture: (bytes: Uint8Array) => Promise<Decoded>;
   /** One of the files that ship with the app, by its name in files.json. */
   loadFile: (name: string) => Promise<Uint8Array<ArrayBuffer>>;
 };

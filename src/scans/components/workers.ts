@@ -44,15 +44,15 @@ export async function readInWorkers(
 
   const middle = Math.ceil(files.length / 2);
   const done = [0, 0];
-  const outcomes = await Promise.all(
-    [files.slice(0, middle), files.slice(middle)].map((half, index) => {
-      const report: Report = ({ fraction }) => {
-        done[index] = fraction * half.length;
-        onProgress(progressOf("picture", done[0]! + done[1]!, files.length));
-      };
-      return runWorker({ kind, files: half }, report, signal);
-    }),
-  );
+  const halves = [files.slice(0, middle), files.slice(middle)].map((half, index) => {
+    const report: Report = ({ fraction }) => {
+      done[index] = fraction * half.length;
+      onProgress(progressOf("picture", done[0]! + done[1]!, files.length));
+    };
+    return runWorker({ kind, files: half }, report, signal);
+  });
+  const first = await Promise.race(halves);
+  const outcomes = "refusal" in first ? [first] : await Promise.all(halves);
   const refused = outcomes.find((outcome) => "refusal" in outcome);
   return refused ?? { grids: outcomes.flatMap((outcome) => ("grids" in outcome ? outcome.grids : [])) };
 }
