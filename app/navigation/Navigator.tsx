@@ -1,7 +1,6 @@
 import { createStaticNavigation, DefaultTheme, type StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
-import { enableScreens } from "react-native-screens";
 
 import { usePalette, useScheme } from "@/theme/hooks";
 
@@ -18,9 +17,6 @@ import { teamRoutes } from "../routes/teams";
 import { Hosts } from "./Hosts";
 import { screenLayout } from "./ScreenRecords";
 import { tabs } from "./tabs";
-
-// The default on a phone. In a browser it keeps hidden tabs out of the keyboard's way.
-enableScreens();
 
 const stack = createNativeStackNavigator({
   initialRouteName: "Tabs",

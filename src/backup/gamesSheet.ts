@@ -3,6 +3,7 @@ import { groupBy } from "@/lib/lists";
 import { cached } from "@/lib/memo";
 import { capitalize } from "@/lib/text";
 import { type Instant, isoTime } from "@/lib/time";
+import { distinctLabelOf } from "@/logs";
 import type { Game, Highlight, Tables } from "@/records";
 import { enteredStats, formatStat, rolesOf, sportById, type Stat } from "@/sports";
 import { seasonOn } from "@/teams";
@@ -63,10 +64,11 @@ function gameCells(tables: Tables, game: Game, highlights: Highlight[], now: Ins
 export async function writeGamesSheet(tables: Tables, now: Instant): Promise<string> {
   const highlights = groupBy(tables.highlight.values(), ({ gameId }) => gameId);
   // A custom sport's own record also has the stats that the player has since hidden.
-  const statsOf = cached(
-    (sportId: string): readonly StatColumn[] =>
-      tables.sport.get(sportId)?.statDefs ?? enteredStats(sportById(tables, sportId)),
-  );
+  const statsOf = cached((sportId: string): StatColumn[] => {
+    const sport = sportById(tables, sportId);
+    const stats = tables.sport.get(sportId)?.statDefs ?? enteredStats(sport);
+    return stats.map((stat) => ({ ...stat, label: distinctLabelOf(sport, stat) }));
+  });
   const headers = new Set<string>(["Date"]);
   const data = gamesInOrder(tables).map((game) => {
     const row = Object.assign(

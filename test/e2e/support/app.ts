@@ -71,7 +71,7 @@ export const setClock = (page: Page, wallTime: string) =>
 export async function pick(page: Page, label: string, value: string) {
   await button(page, new RegExp(`^${label}: `)).click();
   await page.getByLabel(/^Pick a/).fill(value);
-  await button(page, "Done").click();
+  await button(sheet(page), "Done").click();
 }
 
 /** Fills in and saves the team form that is open. */

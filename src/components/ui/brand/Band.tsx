@@ -1,6 +1,6 @@
 import { type ReactElement, useId } from "react";
 import { View } from "react-native";
-import Svg, { Defs, Pattern, Polygon, Rect } from "react-native-svg";
+import Svg, { Defs, Path, Pattern, Polygon, Rect } from "react-native-svg";
 
 import { usePalette } from "@/theme/hooks";
 
@@ -10,6 +10,9 @@ type Props = {
   /** In place of near-black. */
   color?: string;
 };
+
+/** The diagonal of a tile and of its neighbours' corners. iOS can't rotate a pattern, so they are drawn slanted. */
+const STRIPES = "M-7 -7L35 35M-7 21L7 35M21 -7L35 7";
 
 /** Gold pinstripes on near-black, filling its parent behind the content. */
 export function Band({ slanted = false, color }: Props): ReactElement {
@@ -23,14 +26,8 @@ export function Band({ slanted = false, color }: Props): ReactElement {
     >
       <Svg width="100%" height="100%">
         <Defs>
-          <Pattern
-            id={stripes}
-            width={20}
-            height={20}
-            patternUnits="userSpaceOnUse"
-            patternTransform="rotate(-45)"
-          >
-            <Rect width={2} height={20} fill={palette["gold-fill"]} fillOpacity={0.09} />
+          <Pattern id={stripes} width={28} height={28} patternUnits="userSpaceOnUse">
+            <Path d={STRIPES} stroke={palette["gold-fill"]} strokeOpacity={0.09} strokeWidth={2} />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${stripes})`} />

@@ -71,6 +71,7 @@ export function GroupedList<Item>({
         <ScrollView
           className="flex-1"
           contentContainerClassName="pb-6 pt-2"
+          keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
         >
           {aside}

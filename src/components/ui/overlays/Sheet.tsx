@@ -12,6 +12,7 @@ import { RoundButton } from "../controls/RoundButton";
 import { Reveal } from "../frames/Reveal";
 import { Text } from "../Text";
 import { OneAtATime } from "./OneAtATime";
+import { SheetFailure } from "./SheetFailure";
 
 type Props = {
   title: string;
@@ -80,6 +81,7 @@ export function Sheet({
                     {message ? <Text tone="muted">{message}</Text> : null}
                     {children}
                   </ScrollView>
+                  <SheetFailure />
                   {footer ? <View className="gap-3 px-5">{footer}</View> : null}
                 </View>
               </Reveal>

@@ -20,6 +20,19 @@ export function showToast(message: string, undo?: Undo): void {
   });
 }
 
+/** At the top, where the keyboard can't cover it. */
+function toastFailure(message: string): void {
+  Toast.show({ type: "failed", text1: message, position: "top", visibilityTime: 6000 });
+}
+
+const failureShowers: (typeof toastFailure)[] = [];
+
+/** Hands failures to `show` in place of a toast, until the returned function is called. */
+export function divertFailures(show: typeof toastFailure): () => void {
+  failureShowers.push(show);
+  return () => void failureShowers.splice(failureShowers.indexOf(show), 1);
+}
+
 /**
  * Waits for a command and says whether it worked. A failure is shown to the player: a `PlayerError` in its own
  * words, and any other as `otherwise`.
@@ -32,13 +45,7 @@ export async function attempt(
     await work;
     return true;
   } catch (error) {
-    // At the top, where neither the keyboard nor a sheet covers it.
-    Toast.show({
-      type: "failed",
-      text1: messageFor(error, otherwise),
-      position: "top",
-      visibilityTime: 6000,
-    });
+    (failureShowers.at(-1) ?? toastFailure)(messageFor(error, otherwise));
     return false;
   }
 }
