@@ -1,6 +1,6 @@
 import { dayOf, setAvailability } from "@/games";
 import { plusDays } from "@/lib/time";
-import { putLog } from "@/logs";
+import { putLog, setScores } from "@/logs";
 import { sportById } from "@/sports";
 import { seasonOn, seasonsOf } from "@/teams";
 
@@ -52,6 +52,17 @@ describe("which column is which", () => {
         { label: "Hits allowed as pitcher", value: "7", recorded: 1 },
       ]),
     );
+  });
+
+  it("takes several scores in a cell as sets only in a sport that has them, and never their tally", async () => {
+    const cells = ["W 5-3 (2-1, 1-1, 2-1)", "2-2 (3-4 pens)", "L 1-4 (10-3)"];
+    expect((await reading(sheetOf("Result", ...cells), "soccer")).logs).toMatchObject([
+      { ourScore: 5, theirScore: 3, result: "W", sets: [] },
+      { ourScore: 2, theirScore: 2, result: "L", decidedIn: "shootout", sets: [] },
+      { ourScore: 1, theirScore: 4, result: "L", sets: [] },
+    ]);
+    const { logs } = await reading(sheetOf("Result", "L 2-1 (25-20, 20-25, 10-15)"), "volleyball");
+    expect([logs[0].result, setScores(logs[0])]).toEqual(["L", "25–20, 20–25, 10–15"]);
   });
 
   it("takes PF and PA as the score only when both are there", async () => {

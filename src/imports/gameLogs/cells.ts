@@ -3,7 +3,7 @@ import { type GameLog, LIMITS } from "@/records";
 
 import type { Doubt } from "../proposal";
 import { isBlank, type LogPlan, type Meaning, meaningAs, readCount, readStat, saysSatOut } from "./columns";
-import { readOutcome } from "./outcome";
+import { asLogged, readOutcome } from "./outcome";
 
 export type ImportedLog = Omit<GameLog, "id" | "updatedAt" | "loggedAt" | "resultOverridden">;
 
@@ -12,12 +12,12 @@ export type LogReading = { log: ImportedLog | null; doubts: readonly Doubt[] };
 
 export const NO_LOG: LogReading = { log: null, doubts: [] };
 
-type Building = ImportedLog & { forfeit: boolean; scoresInOneCell: boolean };
+type Building = ImportedLog & { forfeit: boolean; scoresInOneCell: boolean; hasSets: boolean };
 
 function takeOutcome(log: Building, cell: string, asSets: boolean): boolean {
   const outcome = readOutcome(cell);
   if (!outcome) return false;
-  const { scores, ...verdict } = outcome;
+  const { scores, ...verdict } = asLogged(outcome, log.hasSets);
   if (
     scores.some(({ our, their }) => Math.max(our, their) > LIMITS.score) ||
     log.sets.length + scores.length > LIMITS.sets
@@ -45,7 +45,7 @@ function take(log: Building, meaning: Meaning, header: string, cell: string): bo
   return true;
 }
 
-function finished({ forfeit, scoresInOneCell, ...log }: Building): ImportedLog {
+function finished({ forfeit, scoresInOneCell, hasSets, ...log }: Building): ImportedLog {
   const derived = deriveResult(log);
   const result = log.result ?? derived;
   // Many people write the winner's score first, so "L 5-3" was lost 3–5.
@@ -62,7 +62,7 @@ function finished({ forfeit, scoresInOneCell, ...log }: Building): ImportedLog {
 
 /** The log in a row's cells. Blanks stay unknown, and a row with nothing else has no log. */
 export function readLog(
-  { roles: inSheet, roleColumn, meanings, alsoTheirScore }: LogPlan,
+  { roles: inSheet, roleColumn, meanings, alsoTheirScore, hasSets }: LogPlan,
   cells: Readonly<Record<string, string>> = {},
 ): LogReading {
   const roles = roleColumn?.rolesIn.get(cells[roleColumn.header] ?? "") ?? inSheet.slice(0, 1);
@@ -75,6 +75,7 @@ export function readLog(
   const log: Building = {
     ...{ ourScore: null, theirScore: null, result: null, decidedIn: null, partner: null },
     ...{ roles: roles.map(({ id }) => id), stats: {}, sets: [], forfeit: false, scoresInOneCell: false },
+    hasSets,
   };
   const doubts: Doubt[] = [];
   for (const { meaning, header, cell } of filled) {

@@ -40,6 +40,7 @@ export type LogPlan = {
   /** A goalie's GA beside GF is both their own stat and the other team's score. */
   alsoTheirScore?: string;
   roleColumn?: RoleColumn;
+  hasSets: boolean;
 };
 
 const COUNT = { type: "count" } as const;
@@ -164,7 +165,8 @@ export function planFor(sport: Sport, roles: readonly Role[], columns: readonly 
   const results = free.has("ourScore") || free.has("theirScore") ? columns.filter(holdsResults) : [];
   if (results[0] && !results.some(({ header }) => meanings.has(header)))
     meanings.set(results[0].header, "outcome");
-  return { roles, meanings, alsoTheirScore: free.has("theirScore") ? theirs?.header : undefined };
+  const alsoTheirScore = free.has("theirScore") ? theirs?.header : undefined;
+  return { roles, meanings, alsoTheirScore, hasSets: sport.setNoun !== null };
 }
 
 /** A pitcher's sheet also has at-bats and doubles, so a role's main stats count for more than how many columns fit. */

@@ -1,4 +1,6 @@
+import { deriveResult } from "@/logs";
 import type { GameLog } from "@/records";
+import { setsWonAndLost } from "@/sports";
 
 type ScorePair = GameLog["sets"][number];
 type Outcome = Partial<Pick<GameLog, "result" | "decidedIn">> & {
@@ -38,4 +40,20 @@ export function readOutcome(text: string): Outcome | undefined {
     Object.assign(outcome, meaning[1]);
   }
   return scores.length + words.length > 0 ? outcome : undefined;
+}
+
+/**
+ * Keeps the scores that a log holds. In a sport with sets, "2-1 (25-20, 20-25, 15-10)" opens with their tally. In
+ * any other, what follows the score is its periods, a running record or the shootout that settled it.
+ */
+export function asLogged(outcome: Outcome, hasSets: boolean): Outcome {
+  const [first, ...rest] = outcome.scores;
+  if (!first || rest.length === 0) return outcome;
+  if (hasSets) {
+    const { won, lost } = setsWonAndLost(rest);
+    const isTally = first.our + first.their === rest.length && [won, lost].includes(first.our);
+    return isTally ? { ...outcome, scores: rest } : outcome;
+  }
+  const isShootout = outcome.decidedIn === "shootout" && first.our === first.their;
+  return { ...(isShootout && { result: deriveResult({ sets: rest.slice(-1) }) }), ...outcome, scores: [first] };
 }
