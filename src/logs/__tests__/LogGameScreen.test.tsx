@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitForElementToBeRemoved } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitForElementToBeRemoved } from "@testing-library/react-native";
 
 import { createPhotos } from "@/highlights";
 import { PhotosProvider } from "@/highlights/hooks";
@@ -22,7 +22,7 @@ async function openForm(team = {}, picked = []) {
       <LogGameScreen game={game} />
     </PhotosProvider>,
   );
-  return { device, tables, system };
+  return { core, game, device, tables, system };
 }
 
 it("starts blank, gives 0 in one tap and clears it with another", async () => {
@@ -59,6 +59,19 @@ it("follows the score until the result is overridden, and offers the way back", 
   expect(screen.getByRole("radio", { name: "Tie" })).toBeChecked();
   press("Use the score");
   expect(screen.getByRole("radio", { name: "Loss" })).toBeChecked();
+});
+
+it("shows a log that sync brings while the form is untouched, and never replaces what was typed", async () => {
+  const { core, game } = await openForm();
+  const arrives = (updatedAt, goals) =>
+    act(() =>
+      core.records.merge([{ type: "log", id: game.id, updatedAt, data: { stats: { goals }, loggedAt: 1 } }], true),
+    );
+  await arrives(1, 2);
+  expect(shown("Goals", "Assists")).toEqual(["2", ""]);
+  press("Increase Assists");
+  await arrives(2, 3);
+  expect(shown("Goals", "Assists")).toEqual(["2", "1"]);
 });
 
 it("stops at seven sets", async () => {

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useReducer, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 
@@ -28,7 +28,7 @@ import { WarningsSheet } from "./WarningsSheet";
 
 type Saving = FilledLog & { thenLog: Game | undefined };
 
-export function LogGameScreen({ game }: { game: Game }): ReactElement {
+function OpenLog({ game, onOutdated }: { game: Game; onOutdated: () => void }): ReactElement {
   const core = useCore();
   const navigation = useNavigation();
   const tables = useTables();
@@ -48,6 +48,10 @@ export function LogGameScreen({ game }: { game: Game }): ReactElement {
     defaultValues,
   });
   const { isDirty, errors } = useFormState({ control });
+  const outdated = (tables.log.get(game.id) ?? stored) !== stored && !isDirty;
+  useEffect(() => {
+    if (outdated) onOutdated();
+  }, [outdated, onOutdated]);
   const { guard, leave } = useLeaveGuard(isDirty);
   const [doubted, setDoubted] = useState<(Saving & { warnings: string[] }) | null>(null);
   const next = stored ? undefined : nextToLog(tables, now, game.id);
@@ -126,4 +130,10 @@ export function LogGameScreen({ game }: { game: Game }): ReactElement {
       {guard}
     </DetailPage>
   );
+}
+
+/** A nudge can open this before sync brings the other device's log. An untouched form then starts again from that. */
+export function LogGameScreen({ game }: { game: Game }): ReactElement {
+  const [turn, startAgain] = useReducer((count: number) => count + 1, 0);
+  return <OpenLog key={turn} game={game} onOutdated={startAgain} />;
 }
