@@ -55,5 +55,9 @@ export function asLogged(outcome: Outcome, hasSets: boolean): Outcome {
     return isTally ? { ...outcome, scores: rest } : outcome;
   }
   const isShootout = outcome.decidedIn === "shootout" && first.our === first.their;
-  return { ...(isShootout && { result: deriveResult({ sets: rest.slice(-1) }) }), ...outcome, scores: [first] };
+  return {
+    ...(isShootout && { result: deriveResult({ sets: rest.slice(-1) }) }),
+    ...outcome,
+    scores: [first],
+  };
 }

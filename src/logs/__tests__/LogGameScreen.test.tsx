@@ -65,7 +65,10 @@ it("shows a log that sync brings while the form is untouched, and never replaces
   const { core, game } = await openForm();
   const arrives = (updatedAt, goals) =>
     act(() =>
-      core.records.merge([{ type: "log", id: game.id, updatedAt, data: { stats: { goals }, loggedAt: 1 } }], true),
+      core.records.merge(
+        [{ type: "log", id: game.id, updatedAt, data: { stats: { goals }, loggedAt: 1 } }],
+        true,
+      ),
     );
   await arrives(1, 2);
   expect(shown("Goals", "Assists")).toEqual(["2", ""]);

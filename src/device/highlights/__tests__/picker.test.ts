@@ -34,7 +34,10 @@ jest.mock("expo-image-manipulator", () => {
       },
       async renderAsync() {
         const name = `file:///${size.width}x${size.height}`;
-        return held({ ...size, saveAsync: async ({ format, compress }) => ({ uri: `${name}@${compress}.${format}` }) });
+        return held({
+          ...size,
+          saveAsync: async ({ format, compress }) => ({ uri: `${name}@${compress}.${format}` }),
+        });
       },
     });
     return context;
