@@ -4,7 +4,6 @@ import { useStore } from "zustand";
 import { AskServicesProvider } from "@/ask/hooks";
 import { CalendarProvider } from "@/calendar/hooks";
 import { SchemeView, SystemProvider, ToastHost } from "@/components/ui";
-import { GlanceProvider } from "@/glance/hooks";
 import { PhotosProvider } from "@/highlights/hooks";
 import { MomentProvider } from "@/lib/hooks";
 import { CoreProvider, TablesProvider } from "@/records/hooks";
@@ -43,7 +42,6 @@ export function Providers({ services, runtime, children }: Props): ReactElement 
     layer(AskServicesProvider, services),
     layer(RemindersProvider, runtime.reminders),
     layer(CalendarProvider, runtime.calendar),
-    layer(GlanceProvider, runtime.glance),
     layer(PhotosProvider, runtime.photos),
     layer(SyncProvider, runtime.sync),
   ];

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { CelebrationHost } from "@/achievements/components";
-import { GlanceHost } from "@/glance/components";
 import { ReminderHost } from "@/reminders/components";
 import { ScanHost } from "@/scans/components";
 import { IncomingShareHost } from "@/sources/components";
@@ -12,7 +11,6 @@ export function Hosts({ children }: { children: ReactNode }): ReactElement {
     <>
       {children}
       <ReminderHost />
-      <GlanceHost />
       <IncomingShareHost />
       <ScanHost />
       <CelebrationHost />

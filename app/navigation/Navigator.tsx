@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import { usePalette, useScheme } from "@/theme/hooks";
 
 import { gameRoutes } from "../routes/games";
-import { glanceRoutes } from "../routes/glance";
 import { reviewRoutes } from "../routes/imports";
 import { logRoutes } from "../routes/logs";
 import { patternRoutes } from "../routes/patterns";
@@ -33,7 +32,6 @@ const stack = createNativeStackNavigator({
     ...logRoutes,
     ...statsRoutes,
     ...reminderRoutes,
-    ...glanceRoutes,
     ...syncRoutes,
   },
 });

@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 variant="caption"
                 tone={tone}
                 weight={chosen ? "bold" : "regular"}
-                maxFontSizeMultiplier={1.3}
+                capped
                 numberOfLines={1}
               >
                 {name}

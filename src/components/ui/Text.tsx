@@ -36,15 +36,35 @@ const VARIANTS = {
 
 const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
-type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone; weight?: Weight };
+type Props = TextProps & {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  weight?: Weight;
+  /** Grows only a little with the text size, for bars and scoreboards, which have no room to wrap. */
+  capped?: boolean;
+};
 
 /** All text. A variant sets the size, weight and tone; `className` is for layout only. */
-export function Text({ variant = "body", tone, weight, className, style, ...rest }: Props): ReactElement {
+export function Text({
+  variant = "body",
+  tone,
+  weight,
+  capped,
+  className,
+  style,
+  ...rest
+}: Props): ReactElement {
   const [size, usualWeight, usualTone] = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      className={clsx(size, WEIGHTS[weight ?? usualWeight], TONES[tone ?? usualTone], className)}
+      maxFontSizeMultiplier={capped ? 1.25 : 2}
+      className={clsx(
+        size,
+        WEIGHTS[weight ?? usualWeight],
+        TONES[tone ?? usualTone],
+        capped && "capped",
+        className,
+      )}
       style={style ? StyleSheet.flatten([TABULAR, style]) : TABULAR}
       {...rest}
     />

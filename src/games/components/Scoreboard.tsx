@@ -32,7 +32,7 @@ function Side({ name, color }: { name: string; color?: string }): ReactElement {
   return (
     <View className="flex-1 items-center gap-2">
       <Crest name={name} color={color} size={52} />
-      <Text variant="strong" numberOfLines={3} className="max-w-full text-center">
+      <Text variant="strong" capped numberOfLines={3} className="max-w-full text-center">
         {name}
       </Text>
     </View>
@@ -65,12 +65,12 @@ export function Scoreboard({ game }: { game: Game }): ReactElement {
           <Text
             variant="figure"
             tone={game.cancelled ? "muted" : "brand"}
-            maxFontSizeMultiplier={1.3}
+            capped
             className={clsx(game.cancelled && "line-through")}
           >
             {score ?? digits ?? "vs"}
           </Text>
-          <Text variant="caption" className="text-center">
+          <Text variant="caption" capped className="text-center">
             {dotted(!score && time.replace(digits ?? "", "").trim(), formats.day(dayOf(game)))}
           </Text>
         </View>

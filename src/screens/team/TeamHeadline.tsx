@@ -16,25 +16,25 @@ export function TeamHeadline({ team }: { team: Team }): ReactElement {
   const season = currentSeason(tables, team.id, useToday());
   const record = season && recordInSeason(tables, season);
   return (
-    <View className="flex-row flex-wrap items-center gap-3">
+    <View className="flex-row items-center gap-3">
       <Crest name={team.name} color={team.color} size={52} />
-      <View className="shrink grow basis-24">
-        <Text variant="heading" numberOfLines={2}>
+      <View className="flex-1">
+        <Text capped variant="heading" numberOfLines={2}>
           {team.name}
         </Text>
         <View className="flex-row items-center gap-1.5">
           <SportIcon sport={sportById(tables, team.sportId)} size={16} tone="muted" />
-          <Text variant="detail" className="shrink">
+          <Text capped variant="detail" className="shrink">
             {sportAndRole(tables, team)}
           </Text>
         </View>
       </View>
       {season && record ? (
         <View className="max-w-[40%] items-end">
-          <Text variant="heading" tone="gold">
+          <Text capped variant="heading" tone="gold">
             {record}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text capped variant="caption" numberOfLines={1}>
             {season.name}
           </Text>
         </View>

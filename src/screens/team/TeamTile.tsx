@@ -18,7 +18,7 @@ export function TeamTile({ team, next }: { team: Team; next: string }): ReactEle
         <TeamHeadline team={team} />
         <View className="flex-row items-center gap-2 rounded-control bg-well px-3 py-2.5">
           <Icon name="calendar-outline" tone="brand" size={16} />
-          <Text variant="detail" tone="ink" numberOfLines={1} className="flex-1">
+          <Text variant="detail" tone="ink" className="flex-1">
             {next}
           </Text>
         </View>

@@ -22,6 +22,7 @@ export function DetailPage({ title, subtitle, action, ...frame }: Props): ReactE
       <View className="flex-1">
         <Text
           variant="heading"
+          capped
           role="heading"
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -31,7 +32,7 @@ export function DetailPage({ title, subtitle, action, ...frame }: Props): ReactE
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={2} className="text-center">
+          <Text variant="caption" capped numberOfLines={2} className="text-center">
             {subtitle}
           </Text>
         ) : null}

@@ -10,7 +10,7 @@ type Props = FrameProps & { title: string; action?: ReactNode };
 export function TabPage({ title, action, ...frame }: Props): ReactElement {
   const header = (
     <View className="min-h-11 flex-row items-center justify-between gap-3">
-      <Text variant="title" role="heading">
+      <Text variant="title" capped role="heading">
         {title}
       </Text>
       {action}

@@ -31,7 +31,7 @@ export function Row(props: RowProps): ReactElement {
     <>
       {leading ?? (icon && <IconTile icon={icon} tint={tint} />)}
       <View className="flex-1">
-        <Text variant="strong" tone={tint === "loss" ? "loss" : "ink"} numberOfLines={2}>
+        <Text variant="strong" tone={tint === "loss" ? "loss" : "ink"} numberOfLines={3}>
           {title}
         </Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}
