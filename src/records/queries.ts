@@ -48,8 +48,9 @@ export const readVersions = (
     [JSON.stringify(keys.map(({ type, id }) => [type, id]))],
   );
 
+/** In the order in which they are stored, so that a batch of them lies on a few pages. */
 export const readUnsynced = (database: Database): Promise<VersionRef[]> =>
-  selectJson(database, REF, "records WHERE NOT synced");
+  selectJson(database, REF, "(SELECT type, id, updated_at FROM records WHERE NOT synced ORDER BY +rowid)");
 
 /** One statement, and so one transaction, however many records it holds. */
 export async function writeVersions(
