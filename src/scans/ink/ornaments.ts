@@ -13,8 +13,20 @@ function isInBadge({ drawing, strips }: Ink, box: Box): boolean {
   return frame !== undefined && strips.filter((strip) => intersects(frame, strip)).length === 1;
 }
 
+/** As tall as a letter and right under the start of a word, like the II of a name that has wrapped. */
+const isWrappedTail = ({ strips, letterHeight }: Ink, box: Box): boolean =>
+  Math.abs(heightOf(box) / letterHeight - 0.85) < 0.2 &&
+  strips.some(
+    (above) =>
+      widthOf(above) > 2 * letterHeight &&
+      Math.abs(above.left - box.left) < 0.3 * letterHeight &&
+      box.top > above.bottom &&
+      box.top - above.bottom < letterHeight,
+  );
+
 /** Whether some ink is a logo, an icon or a speck. OCR makes a letter or two of any of them. */
 export function isOrnament(ink: Ink, { box, shapes }: Proof, text: string, isDoubted: boolean): boolean {
+  if (isWrappedTail(ink, box) && !/[©®]/.test(text)) return false;
   const size = heightOf(box) / ink.letterHeight;
   const aspect = widthOf(box) / Math.max(heightOf(box), ink.letterHeight);
   if (!/[\p{L}\d@&|![\]]/u.test(text) && (!isDoubted || aspect < 2.6)) return true;
