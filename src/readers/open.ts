@@ -108,6 +108,15 @@ async function openFiles(files: PickedFile[], options: OpenOptions): Promise<Con
   return openContent(contents[0] ?? "", options);
 }
 
+function illegibleIn(contents: Contents): string[] {
+  const what = contents.sourceType === "pdf" ? "Page" : "Picture";
+  return ("grids" in contents ? contents.grids : []).flatMap(({ rows, fromPicture }, index) =>
+    fromPicture && rows.length === 0
+      ? [`${what} ${index + 1} couldn't be read, so its games are missing.`]
+      : [],
+  );
+}
+
 function nameOf(input: SourceInput): string {
   if (input.kind !== "files") return input.kind === "page" ? input.address : "Pasted text";
   return input.files.length > 1 ? `${input.files.length} pictures` : (input.files[0]?.name ?? "");
@@ -124,7 +133,7 @@ export async function open(input: SourceInput, options: OpenOptions): Promise<Op
 
   const origin = input.kind === "page" ? input.address : "name" in contents ? contents.name : null;
   const source = { sourceType: contents.sourceType, origin, name: nameOf(input) };
-  const propose = createProposer(entries, source);
+  const propose = createProposer(entries, source, illegibleIn(contents));
   if (!propose)
     throw new PlayerError(
       NO_GAMES[source.sourceType] ?? "No games were found. Each game needs a date and an opponent.",

@@ -3,8 +3,8 @@ import { strToU8, zipSync } from "fflate";
 
 import { PlayerError } from "@/lib/errors";
 
-import { LIMITS, openSource } from "..";
-import { calendarOf, fileOf, GAMES, gamesIn } from "./support";
+import { LIMITS, openSource, propose } from "..";
+import { calendarOf, contextOf, fileOf, GAMES, gamesIn } from "./support";
 import { workbookOf } from "./workbooks";
 
 const open = (files, options) => openSource({ kind: "files", files }, { scanner: null, ...options });
@@ -69,6 +69,21 @@ test("a page is known by its address, and pasted text by none", async () => {
     sourceType: "text",
     origin: null,
   });
+});
+
+test("a picture in which nothing is legible is named", async () => {
+  const grids = [[[{ text: "Jan 13 9:15 PM vs Otters" }]], []].map((rows) => ({ rows, fromPicture: true }));
+  const source = await open([fileOf(PICTURE), fileOf(PICTURE)], {
+    scanner: { readPictures: async () => grids },
+  });
+  expect(propose(source, contextOf()).notices).toEqual([
+    "Picture 2 couldn't be read, so its games are missing.",
+  ]);
+});
+
+test("an export with a zone column is on the 24-hour clock, and its empty venues stay empty", async () => {
+  const sheet = "Date,Time,Time zone,Opponent,Venue,Role\n2027-01-13,10:00,America/New_York,Otters,,Field";
+  expect(await gamesIn(sheet)).toEqual(["2027-01-13 10:00 Otters"]);
 });
 
 function zipClaiming(size) {

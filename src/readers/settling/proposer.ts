@@ -80,6 +80,7 @@ function skippedNotice(counts: [number, string, string?][]): string[] {
 export function createProposer(
   entries: Entry[],
   source: Omit<OpenedSource, "propose">,
+  warnings: string[],
 ): OpenedSource["propose"] | null {
   tidyNames(entries);
   const league = leagueOf(entries);
@@ -142,6 +143,7 @@ export function createProposer(
         ...(isRaised(NO_HALF) ? [HALF_QUESTION] : []),
       ],
       notices: [
+        ...warnings,
         ...choice.notices,
         ...(games.length > 0 ? skipped : []),
         ...(placed.length < own.length

@@ -61,7 +61,7 @@ function zoneFor(letters: string | null, { moment }: ReadingContext): Zone {
 type Start = Pick<ProposedGame, "day" | "time" | "zone" | "doubts">;
 
 function wallStartOf(
-  { time, offset }: Entry,
+  { time, offset, zone: statedZone }: Entry,
   day: Day | null,
   zone: Zone,
   clock: ReturnType<typeof clockOf>,
@@ -71,8 +71,11 @@ function wallStartOf(
   if (offset !== null && day)
     return { ...wallTimeAt(utcMidnight(day) + (time.minutes - offset) * MINUTE, zone), zone, doubts: [] };
   const likelier = likelierTime(time.minutes, day);
+  // A program that names a time zone writes two-digit hours on the 24-hour clock.
+  const is24h =
+    clock === "24h" || (statedZone !== null && (time.half === "padded" || time.minutes >= 10 * 60));
   const isOpen =
-    clock !== "24h" &&
+    !is24h &&
     (time.half === "open" || (time.half === "padded" && (clock === "12h" || likelier !== time.minutes)));
   if (!isOpen) return { day, time: time.minutes, zone, doubts: [] };
   const chosen =

@@ -55,7 +55,7 @@ function timeColumnsOf(columns: Profile[], date: Profile | undefined): Profile[]
 
 function venueColumnsOf(free: Profile[], hasHeader: boolean): Profile[] {
   const headed = free.filter(({ role, cells }) => role === "venue" && cells.length > 0);
-  if (headed.length > 0) return headed;
+  if (free.some(({ role }) => role === "venue")) return headed;
   const unknown = free.filter(({ role, dates, times }) => role === null && dates + times < 0.5);
   const places = unknown.filter(({ places: share }) => share >= 0.4);
   if (places.length > 0 || hasHeader) return places;
