@@ -32,7 +32,7 @@ export {
   teamsIn,
 } from "./loggedGames";
 export { countedStats, GAMES_PLAYED, milestonesOf } from "./milestones";
-export { recentForm, type WinLoss, winLossNote, winLossOf, winLossText, winRateText } from "./results";
+export { recentForm, winLossNote, winLossOf, winLossText, winRateText } from "./results";
 export { scoringStreakName, scoringStreaksIn, type StreakKind, winStreaksIn } from "./scope";
 export type { Selection } from "./selection";
 export { scoredAtLeast, type Streak, streaksOf, type StreakTest, streakText, wonOutright } from "./streaks";
@@ -43,7 +43,6 @@ export {
   figureText,
   formulaText,
   gameNoun,
-  gameValueText,
   outcomeText,
   perGameText,
   recordedText,

@@ -45,6 +45,10 @@ describe("figures", () => {
     ["how many goals did I have in my point streak", "4"],
     ["goals apart from October and December", "2"],
     ["goals by October 14", "6"],
+    ["goals in the first 2 weeks of October", "4"],
+    ["assists since my first hat trick", "2"],
+    ["do we have a winning record against the Hawks", "2-1-0"],
+    ["how many times were we held to 1 goal", "3"],
     ["goals in my 4th game", "3"],
     ["what percent of my hits were home runs", "14.3%"],
     ["how often do we win when I get an assist", "75%"],
@@ -156,6 +160,7 @@ describe("follow-ups", () => {
     [["when was my last goal", "and my first?"], "Jan 7, 2026"],
     [["how many hockey wins", "how many of those were in overtime"], "1"],
     [["goals this season", "how many hat tricks"], "2"],
+    [["goals this season", "just tell me my assists"], "5"],
   ])("%j", (questions, figure) => expect(figuresOf(asked(...questions))).toEqual([figure]));
 });
 

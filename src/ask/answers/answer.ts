@@ -58,11 +58,11 @@ export const qualified = (filters: readonly Filter[]): string =>
   filters
     .filter(({ label }) => label)
     .sort((a, b) => placeOf(a) - placeOf(b))
-    .map(({ label, kind }, at, all) =>
-      label.startsWith("with ") && kind === "condition" && all[at - 1]?.label.startsWith("with ")
-        ? ` and ${label.replace(/^with /, "")}`
-        : ` ${label}`,
-    )
+    .map(({ label, kind }, at, all) => {
+      const before = all[at - 1];
+      if (kind !== "condition" || before?.kind !== kind) return ` ${label}`;
+      return ` and ${before.label.startsWith("with ") ? label.replace(/^with /, "") : label}`;
+    })
     .join("");
 
 /** The same after a figure: " in games with 3+ hits". */

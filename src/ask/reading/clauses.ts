@@ -177,7 +177,8 @@ export const MEASURE_RULES: Pass[] = [
   rule("(measure|unit) that (me|we)", (found) => found.says("that", /^that$/) && []),
   rule(
     "(game|times|window) me|we|they",
-    (found) =>
+    (found, _, question) =>
+      !question.hasPair("howMany", "times") &&
       /^(i|ive|we|weve|they)$/.test(found.terms[1]?.text ?? "") && [
         term("that", undefined, "that"),
         ...found.terms.slice(1),

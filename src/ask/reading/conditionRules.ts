@@ -1,22 +1,11 @@
 import { parseStat } from "@/sports";
 import { bestGames, GAMES_PLAYED, isRate, type Measure } from "@/stats";
 
-import {
-  type Bound,
-  joined,
-  LAST_GAME,
-  moreThan,
-  nthGame,
-  opposite,
-  threshold,
-  windowOf,
-  withAny,
-} from "../filters";
+import { type Bound, joined, moreThan, opposite, threshold, withAny } from "../filters";
 import { allowedStat, isTotal, ratioOf, scoredStat, shareOf, statOf, storedPerUnit } from "../measures";
-import type { Filter } from "../query";
-import { longestRun, usualStreak } from "../streaks";
 import { statsAsConditions } from "./clauses";
-import { filterTerm, type Pass, Phrase, type Reading, rule, type Term, term } from "./terms";
+import { filterTerm, type Pass, type Phrase, type Reading, rule, type Term, term } from "./terms";
+import { aroundAGame, aroundAStreak, inOneGame } from "./windowRules";
 
 /** A number as its measure is stored: 5.2 innings as 17 outs, 90 per cent as 0.9, a "300" hitter as .300. */
 export function stored(measure: Measure, number: number): number {
@@ -25,10 +14,7 @@ export function stored(measure: Measure, number: number): number {
   return measure.display === "average" && number > 5 ? number / (number > 100 ? 1000 : 100) : number;
 }
 
-const earlierThan = (found: Phrase, { terms }: Phrase): Phrase =>
-  new Phrase(terms.slice(0, terms.indexOf(found.terms[0] as Term)));
-
-/** A bare "3 hits" is three or more, and a bare "1 goal against" exactly one. The answer gives the other reading too. */
+/** A bare "3 hits" is three or more, but "1 hit" and "2 goals against" are exact. The answer gives the other reading too. */
 function ofAmount(found: Phrase, { scope }: Reading, question: Phrase): Term | Term[] | null {
   const [measure, { bound, number }] = [found.get("measure"), found.get("amount")];
   const limit = stored(measure, number);
@@ -56,7 +42,7 @@ function ofAmount(found: Phrase, { scope }: Reading, question: Phrase): Term | T
     return filterTerm(withAny(measure));
   if (bound) return filterTerm(threshold(measure, bound, limit));
   const [usual, other]: [Bound, Bound] =
-    measure.direction === "lower" ? ["exactly", "atLeast"] : ["atLeast", "exactly"];
+    measure.direction === "lower" || number === 1 ? ["exactly", "atLeast"] : ["atLeast", "exactly"];
   return filterTerm(
     limit === 0 && !isRate(measure) && !measure.signed
       ? opposite(withAny(measure))
@@ -79,62 +65,9 @@ function oneStat(found: Phrase): Term[] | false {
   );
 }
 
-/** "Last game" is a window when something is asked of that game, and else the game that is being asked for. */
-function oneGame(found: Phrase, _: Reading, question: Phrase): Term[] | false {
-  const earlier = earlierThan(found, question);
-  const next = question.terms[earlier.terms.length + found.terms.length];
-  const isAskedOf =
-    earlier.has("measure", "result", "condition") ||
-    question.has("howMany", "summary") ||
-    next?.tag === "measure";
-  if (!isAskedOf || question.has("since", "ago", "away", "until", "reach")) return false;
-  const measure = found.find("measure");
-  const outcomes = measure ? [withAny(measure)] : found.filters;
-  return [
-    found.has("last") ? LAST_GAME : nthGame(found.find("ordinal") ?? 1),
-    ...outcomes.map((one) => ({ ...one, swapsSide: true })),
-  ].map(filterTerm);
-}
-
-function duringStreak(found: Phrase, { scope }: Reading, question: Phrase): Term | false {
-  const earlier = earlierThan(found, question);
-  const isJoined = earlier.terms.at(-1)?.tag === "and" || earlier.terms.at(-1)?.tag === "or";
-  const isAskedOf = earlier.has("measure", "record", "average", "summary", "how") && !isJoined;
-  if (found.has("amount") && !found.has("game")) return false;
-  if (!found.has("during") && !(isAskedOf && found.says("streak", /^streak$/) && found.terms.length > 1))
-    return false;
-  const measure = found.find("measure");
-  const of = found.find("result") ?? (measure ? withAny(measure) : scope.role && usualStreak(scope.role));
-  if (!of) return term("unknown");
-  const side = found.has("before")
-    ? "before"
-    : found.has("after", "since")
-      ? "after"
-      : found.has("not")
-        ? "outside"
-        : "in";
-  const pick: Filter["pick"] = (games) => {
-    const run = longestRun(scope.games, of);
-    const [from = NaN, to = NaN] = [run[0]?.game.startAt, run.at(-1)?.game.startAt];
-    return games.filter(
-      ({ game: { startAt } }) =>
-        ({
-          before: startAt < from,
-          after: startAt > to,
-          outside: startAt < from || startAt > to,
-          in: startAt >= from && startAt <= to,
-        })[side],
-    );
-  };
-  return filterTerm(windowOf(`${side} your longest run of ${of.noun?.[1] ?? `games ${of.label}`}`, pick));
-}
-
 /** Turns amounts of stats into filters, targets and ratios. */
 export const CONDITION_RULES: Pass[] = [
-  rule(
-    "during|before|after|since|not? me|we? extreme? amount? game? measure|result? streak ends?",
-    duringStreak,
-  ),
+  aroundAStreak,
   rule("measure did|me|we|amount|extreme* measure", oneStat),
   rule("measure per|each amount? measure?", (found, { scope }) => {
     const [above, below = statOf(scope.role, "outs")] = found.all("measure");
@@ -234,6 +167,7 @@ export const CONDITION_RULES: Pass[] = [
     term("measure", GAMES_PLAYED),
     term("and"),
   ]),
-  rule("first|last|ordinal game|result|condition|measure game?", oneGame),
+  aroundAGame,
+  inOneGame,
   statsAsConditions,
 ];

@@ -16,11 +16,14 @@ const PARTS: Tag[][] = [
 
 const LINKS: Tag[] = ["and", "followUp", "vs", "with", "at", "for"];
 
+export const opensMidway = ([first]: readonly Term[]): boolean =>
+  /^(and|what about|how about|same .+)$/.test(first?.text ?? "");
+
 /** It opens with "and" or "what about", points back with "those", or is nothing but a name or a time. */
 export function isFollowUp(terms: readonly Term[]): boolean {
   const words = new Phrase(terms);
   const isBare = words.has(...SETTINGS) && words.only(...LINKS, ...SETTINGS).length === terms.length;
-  return terms[0]?.tag === "and" || terms[0]?.tag === "followUp" || words.has("those") || isBare;
+  return opensMidway(terms) || words.has("those") || isBare;
 }
 
 /** The whole question that a follow-up stands for. */

@@ -48,7 +48,7 @@ export const GAME_RULES: Pass[] = [
     filterTerm(inDoubleheader(reading, found.get("number"))),
   ),
   rule("doubleheader", (found, reading, question) => {
-    const before = question.terms[question.terms.indexOf(found.terms[0] as Term) - 1];
+    const before = question.before(found).terms.at(-1);
     if (before?.tag === "howMany" || question.has("sweep")) return null;
     const asOne =
       question.has("extreme") &&

@@ -4,7 +4,7 @@ import { teamsIn } from "@/stats";
 import type { Context, Query, Refusal } from "../query";
 import { MEASURE_RULES } from "./clauses";
 import { CONDITION_RULES } from "./conditionRules";
-import { continued, isFollowUp } from "./followUps";
+import { continued, isFollowUp, opensMidway } from "./followUps";
 import { GAME_RULES } from "./gameRules";
 import { JOIN_RULES } from "./joinRules";
 import { plan } from "./plan";
@@ -60,7 +60,6 @@ export function read(
     reading = readingOf(new Phrase(turns.flat()), context);
     terms = turns.map((turn) => rewritten(turn, PHRASE_RULES, reading)).reduce(continued);
   }
-  const opensMidway = !follows && (terms[0]?.tag === "and" || terms[0]?.tag === "followUp");
   const words = new Phrase(
     rewritten(
       terms.filter(({ tag }) => tag !== "followUp"),
@@ -70,7 +69,8 @@ export function read(
   );
   const query = plan(words, reading);
   if (
-    !opensMidway ||
+    follows ||
+    !opensMidway(terms) ||
     !words.has("dates", "opponent") ||
     words.has("measure", "record", "result", "summary", "how", "howMany", "game", "streak")
   )

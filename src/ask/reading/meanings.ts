@@ -49,7 +49,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [term("teamStat", "margin"), "margin, margins, by how much|many"],
   [term("bound", "atLeast"), "at least, atleast, minimum, minimum of, no less|fewer than, > =, ≥"],
   [term("bound", "over"), "over, above, more|greater|higher|longer than, >"],
-  [term("bound", "atMost"), "at most, no|not more than, < =, ≤"],
+  [term("bound", "atMost"), "at most, held|limited|kept to, no|not more than, < =, ≤"],
   [term("bound", "under"), "under, below, less|fewer|lower|shorter than, sub, <"],
   [term("bound", "exactly"), "exactly, precisely, ="],
   [term("boundAfter", "atLeast"), "+, plus, or|and more|above|over|higher|up|greater|longer"],

@@ -98,6 +98,11 @@ export class Phrase {
     return this.terms.some(({ tag }, at) => tag === first && second.includes(this.terms[at + 1]?.tag as Tag));
   }
 
+  /** The terms before a run of its own. */
+  before(run: Phrase): Phrase {
+    return new Phrase(this.terms.slice(0, this.terms.indexOf(run.terms[0] as Term)));
+  }
+
   texts(...tags: Tag[]): string[] {
     return this.only(...tags).map(({ text }) => text);
   }

@@ -177,6 +177,24 @@ export const TIME_RULES: Pass[] = [
     return found.get("span") === "season" && period(named(fits, reading) ?? oneYear(year));
   }),
   rule("year", (found) => period(oneYear(found.get("year")))),
+  rule("first|last number? span period", (found, { formats }) => {
+    const [{ from, to }, span, count] = [found.get("period"), found.get("span"), found.find("number") ?? 1];
+    if (
+      (span !== "week" && span !== "day") ||
+      !isCount(count) ||
+      partsOf(from).date !== 1 ||
+      from >= to ||
+      to === DUSK
+    )
+      return term("unknown");
+    const days = count * (span === "week" ? 7 : 1);
+    const start = found.has("first") ? from : plusDays(to, 1 - days);
+    return period({
+      label: `in the ${plural(days, "day")} from ${formats.day(start, "short")}`,
+      from: start,
+      to: plusDays(start, days - 1),
+    });
+  }),
   rule("last number? span", (found, reading) => {
     const [count, span] = [found.find("number") ?? 1, found.get("span")];
     if (!isCount(count) || span === "weekend" || !(found.has("number") || found.says("last", /past/)))
@@ -194,16 +212,6 @@ export const TIME_RULES: Pass[] = [
     });
   }),
   rule("this (period)", () => []),
-  rule("first|last span period", (found, { formats }) => {
-    const { from, to } = found.get("period");
-    if (found.get("span") !== "week" || partsOf(from).date !== 1 || from === to) return term("unknown");
-    const start = found.has("first") ? from : plusDays(to, -6);
-    return period({
-      label: `in the 7 days from ${formats.day(start, "short")}`,
-      from: start,
-      to: plusDays(start, 6),
-    });
-  }),
   rule("first|last span this span", () => term("unknown")),
   rule(
     "number span ago",

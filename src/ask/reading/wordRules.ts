@@ -88,6 +88,8 @@ const SECOND_MEANINGS: Pass[] = [
   rule("batters", (_, __, question) =>
     question.all("measure").some(({ key }) => /Thrown$|^walksAllowed/.test(key)) ? [] : term("unknown"),
   ),
+  // A winning record.
+  rule("result (record)", (found) => opensWith(found, /ing$/) && []),
   // The longest run of wins; back-to-back wins; how many days did the streak last.
   rule("(extreme) unit (result|game|not|with)", (found) => found.says("unit", /^run$/) && term("streak")),
   rule(
