@@ -1,5 +1,5 @@
 import { capitalize, listOf, plural } from "@/lib/text";
-import { DASH, rolesOf } from "@/sports";
+import { DASH } from "@/sports";
 import {
   countsTowards,
   figureCaption,
@@ -11,6 +11,7 @@ import {
   isRate,
   knownHeadlines,
   leastIn,
+  type LoggedGame,
   type LoggedGames,
   type Measure,
   perGameText,
@@ -107,19 +108,19 @@ export const gamesBehind = (
   ),
 });
 
+const hasPitched = ({ log }: LoggedGame): boolean => log.roles.includes("pitcher");
+
 /** A pitcher's wins and losses are not the team's, and either may be meant. */
 export function decisionsText(games: LoggedGames): string {
-  const pitchers = games.map(({ sport, team, log }) =>
-    rolesOf(sport, team, log.roles).find((role) => role.id === "pitcher"),
-  );
-  const pitcher = pitchers.find(Boolean);
+  const pitcher = games.find(hasPitched)?.sport.roles.find(({ id }) => id === "pitcher");
+  if (!pitcher) return "";
   const [wins, losses] = ["pitchingWins", "pitchingLosses"].map((key) => {
     const stat = statOf(pitcher, key);
     return (stat && figureOf(stat, games).value) ?? 0;
   });
   if (wins || losses)
     return ` Those are the team's results; your own record as pitcher is ${wins}-${losses}.`;
-  return pitchers.every(Boolean)
+  return games.every(hasPitched)
     ? " Those are the team's results; your own decisions as pitcher aren't recorded."
     : "";
 }
