@@ -103,6 +103,7 @@ const config: ExpoConfig = {
             name: "NextGame",
             label: "Next game",
             description: "See your next game and say In or Out.",
+            previewImage: "./modules/glance/widget-preview.png",
             minWidth: "140dp",
             minHeight: "150dp",
             targetCellWidth: 4,
