@@ -55,6 +55,12 @@ export const ALL_LANGUAGES: CalendarNames = {
   months: new Map([...ENGLISH.months, ...indexed(OTHER_MONTHS, 1)]),
 };
 
+/** How many letters were left out, added or mistyped. Two that changed places count as one. */
+export function slipsBetween(word: string, typed: string): number {
+  const edits = distance(word, typed);
+  return edits === 2 && [...word].sort().join() === [...typed].sort().join() ? 1 : edits;
+}
+
 const LOOKS_LIKE_WEEKDAY = /^[mtwfs].{2,8}(?:da?y|dya|ady|d[ae][ity]?|ay)s?$/;
 const LOOKALIKES = /^(?:to|some|week|work|fun|mid|may|match)days?$|^(?:sundae|sandy|moody|fray)s?$/;
 
@@ -63,9 +69,8 @@ export function misspeltWeekday(word: string): number | null {
   if (!LOOKS_LIKE_WEEKDAY.test(word) || LOOKALIKES.test(word)) return null;
   const singular = word.replace(/s$/, "");
   const slips = WEEKDAYS.map((name) => {
-    const edits = name[0] === singular[0] ? distance(name, singular) : Infinity;
-    const isSwap = edits === 2 && [...name].sort().join() === [...singular].sort().join();
-    return isSwap ? 1 : edits <= (name.length > 6 ? 2 : 1) ? edits : Infinity;
+    const edits = name[0] === singular[0] ? slipsBetween(name, singular) : Infinity;
+    return edits <= (name.length > 6 ? 2 : 1) ? edits : Infinity;
   });
   const fewest = Math.min(...slips);
   const weekday = slips.indexOf(fewest);

@@ -158,8 +158,10 @@ export const lengthOf = (time: StatedTime, until: StatedTime): number =>
 export function readTimeRange(tokens: Tokens, at: number): Read<TimeRange> | null {
   const first = readTime(tokens, at);
   if (!first) return null;
-  const second = RANGE_WORDS.has(textAt(tokens, first.next)) ? readTime(tokens, first.next + 1) : null;
-  const isSetApart = textAt(tokens, first.next) === "-" && !tokens[first.next]?.glued;
+  const link = textAt(tokens, first.next);
+  const isRange = RANGE_WORDS.has(link) || (link === "and" && textAt(tokens, at - 1) === "between");
+  const second = isRange ? readTime(tokens, first.next + 1) : null;
+  const isSetApart = link === "-" && !tokens[first.next]?.glued;
   // In "7pm - 8 weeks" and "Rink 2 - 7pm" the dash only separates.
   if (
     !second ||

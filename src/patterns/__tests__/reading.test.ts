@@ -96,7 +96,7 @@ describe("answers", () => {
     ["Thu 7pm Reds 4 weeks", "Reds", "Thu 7pm vs Reds 4 weeks"],
     ["Thu 7pm vs Reds for 8 or 10 weeks", "10 weeks", "Thu 7pm vs Reds for 10 weeks"],
     ["Thu 7pm vs Reds for 4 weeks (not school holidays)", "Ignore that", "Thu 7pm vs Reds for 4 weeks"],
-    ["Thu 7pm vs Hit or Miss x4", "It's one team", 'Thu 7pm vs "Hit or Miss" x4'],
+    ["Thu 7pm vs Trick or Treat x4", "It's one team", 'Thu 7pm vs "Trick or Treat" x4'],
     ["Mon 7pm and Thu 9pm vs Reds", "8 weeks", "Mon 7pm and Thu 9pm vs Reds for 8 weeks"],
     [
       "1/13 7:00 v A\n1/20 8:15 v B\n1/27 7:00 v C",

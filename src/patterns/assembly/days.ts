@@ -9,6 +9,8 @@ import { periodNearNow } from "./dates";
 import { type Desk, soleOf, typedAt } from "./desk";
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+/** Tue-Thu may be two days or three. */
+const TWO_WITH_DASH = /^(?:(?:on|every) )?\w+ ?[-–] ?\w+\.?$/i;
 
 function askHowOften(desk: Desk, part: Part, text: string, choices: Recurrence[]): void {
   const answers = choices.map((chosen) => ({
@@ -47,6 +49,8 @@ export function recurrenceOf(desk: Desk, part: Part): Recurrence {
     ask(`How often is “${typedAt(desk, phrase)}”?`, nth > 1 ? [{ nths: [], every: nth }, {}] : [{}]);
   } else if (cadence && weekdays.length === 2 && /^bi/i.test(typedAt(desk, cadence))) {
     ask(`How often is “${typedAt(desk, cadence)}”?`, [{ every: 1 }, {}]);
+  } else if (phrase && weekdays.length === 3 && TWO_WITH_DASH.test(typedAt(desk, phrase))) {
+    ask(`Which days are “${typedAt(desk, phrase)}”?`, [{ weekdays: weekdays.filter((_, at) => at !== 1) }, {}]);
   }
   return recurrence;
 }

@@ -104,8 +104,11 @@ export function runOf(desk: Desk, slots: readonly Slot[], earliest: Day): Run {
     if (amount < 1) askHowLong(desk, parts);
     else run.limits.push({ unit: unit === "times" ? "games" : unit, amount });
   }
-  for (const phrase of [start, ...allOf(phrases, "end")]) {
-    const day = phrase && lastDayOf(desk, parts, phrase, first);
+  const ends = allOf(phrases, "end");
+  // "The week of Jan 18" is the whole run only where nothing else says how long that is.
+  const isFirstWeek = start?.when.reach === "week" && start.until === start.when && run.limits.length + ends.length > 0;
+  for (const phrase of start && !isFirstWeek ? [start, ...ends] : ends) {
+    const day = lastDayOf(desk, parts, phrase, first);
     if (day) run.limits.push({ unit: "until", day });
   }
 

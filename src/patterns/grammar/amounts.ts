@@ -8,7 +8,7 @@ const unitRows = (unit: CountUnit, size: number, words: string): [string, [Count
   words.split(" ").map((word) => [word, [unit, size]]);
 
 const UNITS = new Map([
-  ...unitRows("weeks", 1, "week weeks wk wks w weks weeeks wekes"),
+  ...unitRows("weeks", 1, "week weeks wk wks w weekends"),
   ...unitRows("weeks", 2, "fortnight fortnights"),
   ...unitRows("weeks", 52, "year years yr yrs"),
   ...unitRows("months", 1, "month months mo mos mths"),
@@ -34,6 +34,7 @@ const NOT_A_COUNT = saying(
   "each|per|a night|day|week|month",
   "from now|today",
 );
+const APART_FROM = saying("apart from");
 const TIMES_SIGN = saying("x|×");
 
 const LENGTH_LEAD = saying("for|lasting|lasts|last", "length|duration :?");
@@ -82,13 +83,15 @@ const readFixed: Reader = ({ tokens }, at) => {
   return read?.value.kind === "length" && says(NOT_A_LENGTH, tokens, read.next) ? null : read;
 };
 
-/** 8, eight, a, a dozen. */
+/** 8, eight, a, a dozen, ten (10). */
 function readAmount(tokens: Tokens, at: number): Read<number> | null {
   const word = textAt(tokens, at);
   const read = word === "a" || word === "an" ? { value: 1, next: at + 1 } : readNumber(tokens, at);
-  return read && textAt(tokens, read.next) === "dozen"
-    ? { value: read.value * 12, next: read.next + 1 }
-    : read;
+  if (!read) return null;
+  const after = textAt(tokens, read.next);
+  if (after === "dozen") return { value: read.value * 12, next: read.next + 1 };
+  const isRestated = after === "(" && digitsAt(tokens, read.next + 1, 1, 2) === read.value;
+  return isRestated ? { value: read.value, next: read.next + 3 } : read;
 }
 
 const count = (amount: number, [unit, size]: [CountUnit, number], next: number): Read<Meaning> => ({
@@ -138,11 +141,13 @@ export const readCount: Reader = ({ tokens }, at) => {
     const sharedUnit = other && UNITS.get(textAt(tokens, other.next));
     return sharedUnit ? count(amount.value, sharedUnit, amount.next) : null;
   }
+  // In "Route 66 x4" the sign belongs to the number after it.
+  if (says(TIMES_SIGN, tokens, unitAt) && !tokens[unitAt]?.glued && tokens[unitAt + 1]?.kind === "digits") return null;
   const afterWeek = A_WEEK(tokens, unitAt + 1);
   if (afterWeek > unitAt + 1 && unit[0] !== "weeks" && amount.value < 5) {
     return { value: { kind: "perWeek", games: amount.value }, next: afterWeek };
   }
-  return says(NOT_A_COUNT, tokens, unitAt + 1)
+  return says(NOT_A_COUNT, tokens, unitAt + 1) && !says(APART_FROM, tokens, unitAt + 1)
     ? null
     : count(amount.value, unit, AFTER_UNIT(tokens, unitAt + 1));
 };

@@ -27,6 +27,9 @@ const PLEASANTRY = saying(
   "5|6|7|11|five|six|seven|eleven -? a -? side",
   "2|3|4|5|6|7|8|11 -? v|vs|on -? 2|3|4|5|6|7|8|11",
   "2|3|4|two|three|four x? 10|12|15|20|25|30|35|40|45 -? minute|min halves|periods|quarters",
+  "5|6|7|11 s",
+  "slo|slow|fast|3|three -? pitch",
+  "put|pencil me|us? in|down",
   "face|facing|square|squaring off",
 );
 

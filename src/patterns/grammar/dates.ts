@@ -7,7 +7,7 @@ import { readTimes } from "./times";
 import { ANY_WHEN, readDayNumber, readStartingPoint, readWhen } from "./whens";
 
 const START = saying(
-  "starting|starts|start|started|beginning|begins|begin|began|commencing|commences|opens|effective|startin|staring|begining on|from|in|at|with|:?",
+  "starting|starts|start|started|beginning|begins|begin|began|commencing|commences|opens|effective on|from|in|at|with|:?",
   "from|since|between",
   "as of",
   "start date :|is?",
@@ -22,7 +22,7 @@ const DURING = saying(
   "for|in|during? all of?",
   "for|in|during? the month|rest of",
 );
-const UNTIL = saying("up? until|untill|till|til|to", "' til|till");
+const UNTIL = saying("up? until|till|til|to", "' til|till");
 const THROUGH = saying(
   "through|thru to|until?",
   "ending|ends|end|finishing|finishes|finish on|in|:?",

@@ -1,6 +1,7 @@
 import { readNumber, textAt, wordSet } from "@/lib/reading";
 import { partsOf } from "@/lib/time";
 
+import { isCapital } from "./names";
 import { firstOf, type Kind, type Scan } from "./phrases";
 import { saying, says } from "./sayings";
 import {
@@ -10,6 +11,7 @@ import {
   HOLIDAYS,
   MODIFIERS,
   NEGATIONS,
+  NUMBERED,
   PASTIMES,
   SPECIAL_GAMES,
 } from "./vocabulary";
@@ -18,8 +20,8 @@ const SEASONS = new Map(Object.entries({ winter: 0, spring: 1, summer: 2, fall: 
 const SOUTHERN = /^Australia|Auckland|Johannesburg|Argentina|Sao_Paulo|Santiago/;
 const RUN_KINDS = wordSet("count start end skip cadence");
 const REASON = saying("for|because|due");
+const KICK_OFF = saying("kick|face|tip off");
 const PASSIVE = saying("be|are|is|games|matches played");
-const NUMBERED = wordSet("div division tier level u season session group over #");
 
 /** These count in a sentence of their own too. */
 const ABOUT_GAMES = saying(
@@ -84,7 +86,9 @@ export function couldMatter(scan: Scan, leftover: Leftover): boolean {
     const word = textAt(tokens, index);
     const isLast = place === telling.length - 1;
     const isBeside = (follows !== null && place === 0) || (leadsTo !== null && isLast);
-    if (isExplained(scan, leftover, word)) return false;
+    if (isExplained(scan, leftover, word) || says(KICK_OFF, tokens, index - 1)) return false;
+    // A capital that is joined to a name may be the rest of it.
+    if (follows === "opponents" && place === 0 && index > at && isCapital(scan, index)) return true;
     if (ALARMING.has(word) || says(ABOUT_GAMES, tokens, index) || isOtherSeason(scan, index)) return true;
     if (leadsTo && says(UNSURE, tokens, index)) return !says(PASSIVE, tokens, index - 1);
     const isHarmless = tokens[index]?.kind !== "word" || BEFORE_A_RUN.has(word) || PASTIMES.has(word);

@@ -14,21 +14,24 @@ import { firstOf, type Meaning, type Name, type Scan } from "./phrases";
 import { saying, says } from "./sayings";
 import { DAY_PARTS } from "./times";
 import { readTiming } from "./timing";
-import { ALARMING, NAME_ENDINGS, PLACES, REMARKS, STREETS } from "./vocabulary";
+import { ALARMING, MODIFIERS, NAME_ENDINGS, NUMBERED, PLACES, REMARKS, STREETS } from "./vocabulary";
 import { readWeekday } from "./weekdays";
 
 const QUOTES = wordSet('" “ ” „ « »');
 const EMPHASIS = wordSet("* _");
 const INNER_MARKS = wordSet("& + # = $ '");
 const ABBREVIATIONS = wordSet("st mt dr mr mrs ms ft jr sr no co bros");
-const JOINERS = wordSet("and of the for on in is by n a to with de del la le du von van");
+const JOINERS = wordSet("and of the for on in is by n a to with from de del la le du von van");
 const PREPOSITIONS = wordSet("at @ on in for from to every each until through starting except this next x");
 /** These end a name even with a capital. */
 const BOUNDARY = saying(
   "at|@|vs|v|versus|against|or|then|except|excluding|until|unless|starting|maybe|i|im|ive",
 );
-const IDIOM = saying("at work|large|play|heart|sea|arms|law");
+const IDIOM = saying("at work|large|play|heart|sea|arms|law|bat");
+const ULTIMATUM = saying("or die|bust|nothing|miss|lose|booze|never|alive|swim|else");
+const PEOPLE = wordSet("guys folks lads");
 const MOST_TOKENS = 24;
+const MOST_IN_BRACKETS = 4;
 
 export function isCapital({ source, tokens, isShouted }: Scan, at: number): boolean {
   const letter = tokens[at]?.kind === "word" ? source.charAt(tokens[at].start) : "";
@@ -119,10 +122,12 @@ function fitInLowerCase(scan: Scan, first: number, end: number, at: number): Fit
     tokens[at + 1]?.kind !== "word" || says(BOUNDARY, tokens, at + 1) || readTiming(scan, at + 1) !== null;
   if (isRemark(word)) {
     const mayBeInName = !hasCapitals && !isWhole && at === end && !ALARMING.has(word);
-    return mayBeInName ? "maybe" : "no";
+    return mayBeInName ? (PEOPLE.has(word) ? "yes" : "maybe") : "no";
   }
   if (at > end && tokens[end]?.kind === "word") {
-    if (/^(and|of|n|the|de)$/.test(textAt(tokens, end)) && isLastWord) return "yes";
+    // The "just" of "just for kicks" is no name by itself.
+    const needsMore = /^(and|of|n|the|de)$/.test(textAt(tokens, end)) || isRemark(textAt(tokens, end - 1));
+    if (needsMore && isLastWord) return "yes";
     return hasCapitals ? "no" : "maybe";
   }
   if (NAME_ENDINGS.has(word) || PLACES.has(word) || STREETS.has(word)) return "yes";
@@ -130,12 +135,19 @@ function fitInLowerCase(scan: Scan, first: number, end: number, at: number): Fit
   return (hasCapitals ? word.endsWith("s") : at - first < 3) ? "yes" : "maybe";
 }
 
+/** Where a word such as Park or Court comes within the next three, with no "at" or comma before it. */
+function placeAhead(tokens: Tokens, from: number): number | null {
+  for (let at = from; at < from + 3 && tokens[at]?.kind !== "mark" && textAt(tokens, at) !== "at"; at++)
+    if (PLACES.has(textAt(tokens, at))) return at;
+  return null;
+}
+
 /** The name so far runs from `first` to `end`. Any tokens from there to `at` are joiners, such as "of the". */
 function fitOf(scan: Scan, first: number, end: number, at: number, isVenue: boolean): Fit {
   const { tokens } = scan;
   const { kind, text } = tokens[at] as Token;
   const joiner = at > end && tokens[end]?.kind === "word" ? textAt(tokens, end) : "";
-  const placeAt = [at, at + 1, at + 2].find((ahead) => PLACES.has(textAt(tokens, ahead)));
+  const placeAt = placeAhead(tokens, at);
   const isAfterWhole = !isVenue && at === end && looksWhole(tokens, end);
 
   const isLooseNumber = kind === "digits" && tokens[first]?.kind !== "digits";
@@ -148,8 +160,43 @@ function fitOf(scan: Scan, first: number, end: number, at: number, isVenue: bool
   // Hawks Go team, Hawks Riverside Park, Hawks in Springfield, Hawks with Dave.
   const startsRemark = isRemark(text) && !PLACES.has(textAt(tokens, end - 1));
   if (isAfterWhole && (startsRemark || (placeAt && isCapital(scan, placeAt - 1)))) return "maybe";
-  return joiner === "in" || (joiner === "with" && !text.endsWith("s")) ? "maybe" : "yes";
+  if (joiner === "in") return (NAME_ENDINGS.has(text) || at > end + 1) && !looksWhole(tokens, end) ? "yes" : "maybe";
+  return joiner === "from" || (joiner === "with" && !text.endsWith("s")) ? "maybe" : "yes";
 }
+
+/** The end of a bracket that tells sister teams apart, such as (Blue) or (Div 2), but not of (away) or (Rink 2). */
+function afterBracket(scan: Scan, open: number): number {
+  const { tokens } = scan;
+  if (textAt(tokens, open) !== "(" && textAt(tokens, open) !== "[") return open;
+  const closesAt = (at: number): boolean => /^[)\]]$/.test(textAt(tokens, at));
+  for (let at = open + 1; at <= open + MOST_IN_BRACKETS; at++) {
+    const word = textAt(tokens, at);
+    const isLabel =
+      isCapital(scan, at) ||
+      NAME_ENDINGS.has(word) ||
+      NUMBERED.has(word) ||
+      /^[\d+/-]/.test(word) ||
+      (closesAt(open + 2) && tokens[at]?.kind === "word");
+    if (!isLabel || isRemark(word) || MODIFIERS.has(word) || PLACES.has(word) || readTiming(scan, at)) break;
+    if (closesAt(at + 1)) return at + 2;
+  }
+  return open;
+}
+
+/** An "at" that leads to no time or place is the last word of a name: Where My Pitches At. */
+const isDanglingAt = (scan: Scan, at: number): boolean =>
+  textAt(scan.tokens, at) === "at" &&
+  (at + 1 < scan.tokens.length
+    ? /^(at|[@,;.\n])$/.test(textAt(scan.tokens, at + 1)) ||
+      (!isCapital(scan, at + 1) && readTiming(scan, at + 1) !== null && !readName(scan, at + 1, "venue"))
+    : isCapital(scan, at));
+
+/** Men at Work and Last At Bat may have no venue in them. */
+const mayBeInnerAt = (scan: Scan, at: number): boolean =>
+  textAt(scan.tokens, at) === "at" &&
+  isCapital(scan, at + 1) &&
+  (says(IDIOM, scan.tokens, at) ||
+    (isCapital(scan, at) && !looksWhole(scan.tokens, at) && !placeAhead(scan.tokens, at + 1)));
 
 function readQuoted({ source, tokens }: Scan, at: number): Read<Name> | null {
   for (let close = at + 2; close < tokens.length && textAt(tokens, close) !== "\n"; close++) {
@@ -185,6 +232,7 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
       const closes =
         token.glued &&
         (token.text === "'" ||
+          (token.text === "+" && tokens[at - 1]?.kind === "digits") ||
           (token.text === ")" && tokens.slice(first, at).some(({ text }) => text === "(")));
       if (closes) end = ++at;
       else if (holdsTogether(scan, first, at, isInList) && !(isInList && token.text === "&")) at++;
@@ -202,10 +250,19 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
       end = at = after;
       continue;
     }
-    if (!isFirst && says(IDIOM, tokens, at) && isCapital(scan, at + 1)) {
+    if (!isFirst && says(ULTIMATUM, tokens, at)) {
+      end = at += 2;
+      continue;
+    }
+    if (!isFirst && mayBeInnerAt(scan, at)) {
       surely ??= tokens[end - 1]?.end ?? null;
       end = at += 2;
       continue;
+    }
+    if (!isFirst && isDanglingAt(scan, at)) {
+      if (!isCapital(scan, at)) surely ??= tokens[end - 1]?.end ?? null;
+      end = at + 1;
+      break;
     }
     if (says(BOUNDARY, tokens, at) && !(isFirst && isCapital(scan, at) && isCapital(scan, at + 1))) break;
     if (isInList && token.text === "and") break;
@@ -220,6 +277,10 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
     end = ++at;
   }
   if (end <= firstWord) return null;
+  const afterLabel = afterBracket(scan, end);
+  // (H) and (A) may be home and away.
+  if (afterLabel === end + 3 && /^[ha]$/.test(textAt(tokens, end + 1))) surely ??= tokens[end - 1]?.end ?? null;
+  end = afterLabel;
   const span = spanOf(tokens, first, end);
   const text = source.slice(span.start, span.end).replace(/\s+/g, " ");
   return text.length > LIMITS.name

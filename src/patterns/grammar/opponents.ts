@@ -1,4 +1,4 @@
-import { type Read, spanOf, textAt, type Tokens } from "@/lib/reading";
+import { type Read, spanOf, textAt, type Tokens, wordSet } from "@/lib/reading";
 import { nameKey } from "@/lib/text";
 
 import { afterKnownName, isCapital, isRemark, readName } from "./names";
@@ -11,7 +11,7 @@ import { MODIFIERS, PASTIMES } from "./vocabulary";
 type Link = Phrase<"opponents">["link"];
 
 const VERSUS = saying(
-  "vs|v|versus|verses|verse|against|agianst|agaisnt|aginst .? :?",
+  "vs|v|versus|verses|verse|versing|against .? :?",
   "v / s",
   "v . s .?",
   "opponent|opponents|opp|opposition :|is|are|-?",
@@ -40,6 +40,16 @@ const VAGUE = saying(
   "a|an|different|various|whoever|whomever|someone|some|them|other|everyone|each|not|unknown|either|all|you|our|my|his|her|their|no|nobody|random|another",
   "the? same|other|rest|winner|loser|following|usual|teams",
 );
+const ANY_TEAMS = wordSet("teams opponents sides clubs ones others comers games matches is as this");
+
+/** "Various teams" and "the usual" name nobody, but "the usual suspects" does. */
+function isVague(scan: Scan, at: number): boolean {
+  const next = VAGUE(scan.tokens, at);
+  if (next === at || isCapital(scan, next - 1)) return false;
+  const noun = textAt(scan.tokens, next);
+  const mayName = /^(usual|other|all|no)$/.test(textAt(scan.tokens, next - 1));
+  return !mayName || !noun.endsWith("s") || ANY_TEAMS.has(noun) || readTiming(scan, next) !== null;
+}
 
 /** A name where nothing but its look says that it is one. */
 function looksLikeName(scan: Scan, at: number, needsCapital: boolean): boolean {
@@ -52,8 +62,9 @@ function looksLikeName(scan: Scan, at: number, needsCapital: boolean): boolean {
       tokens[wordAt + 1]?.kind === "word" && Boolean(tokens[wordAt + 1]?.glued) && !readTiming(scan, wordAt)
     );
   const isTitle = isCapital(scan, wordAt) && isCapital(scan, wordAt + 1) && !readTiming(scan, wordAt + 1);
-  if (PASTIMES.has(word) || PASTIMES.has(textAt(tokens, wordAt + 1)) || textAt(tokens, wordAt + 1) === ":")
-    return false;
+  const second = textAt(tokens, wordAt + 1);
+  if (PASTIMES.has(second) || second === ":") return false;
+  if (PASTIMES.has(word)) return isTitle && second.endsWith("s");
   if (isRemark(word) || MODIFIERS.has(word) || readTiming(scan, wordAt)) return isTitle;
   return tokens[wordAt]?.kind === "word" && (isCapital(scan, wordAt) || wordAt > at || !needsCapital);
 }
@@ -121,9 +132,7 @@ const readIntroduced: Reader = (scan, at) => {
     const isName = nameAt > afterRotating || (looksLikeName(scan, nameAt, false) && !readVenue(scan, nameAt));
     return isName ? readNames(scan, nameAt, true, false) : null;
   }
-  if (afterVersus === at) return null;
-  const afterVague = VAGUE(tokens, afterVersus);
-  if (afterVague > afterVersus && !isCapital(scan, afterVague - 1)) return null;
+  if (afterVersus === at || isVague(scan, afterVersus)) return null;
   if (afterVersus > afterPlaying) return readNamesOrRotation(scan, afterVersus, false);
   const isHaving = /^(got|have)$/.test(textAt(tokens, at));
   // "We have the Flyers", but not "I have Zumba".

@@ -6,6 +6,7 @@ import { couldMatter, type Leftover } from "./leftovers";
 import { readOpponents } from "./opponents";
 import { type Gap, kindBefore, type Known, type Phrase, type Scan } from "./phrases";
 import { saying, says } from "./sayings";
+import { respelt } from "./spelling";
 import { readTiming } from "./timing";
 import { readVenue } from "./venues";
 import { GLUE } from "./vocabulary";
@@ -30,6 +31,7 @@ const noGap = (): Gap => ({ pause: 0, word: null, hasChatter: false });
 /** Finds the phrases of a text, and sorts the words between them into chatter and those to ask about. */
 export function scanText(source: string, moment: Moment, today: Day, known: Known): Scanned {
   const tokens = tokenize(source);
+  for (const token of tokens) if (token.kind === "word") token.text = respelt(token.text);
   const scan: Scan = {
     source,
     tokens,

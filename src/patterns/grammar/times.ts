@@ -1,5 +1,6 @@
 import {
   gluedAt,
+  lengthOf,
   type Read,
   readDate,
   readTime,
@@ -22,13 +23,14 @@ import {
   type TypedTime,
 } from "./phrases";
 import { AND, phrasebook, saying, says } from "./sayings";
-import { STREETS } from "./vocabulary";
+import { PLACES, STREETS } from "./vocabulary";
 import { readWeekday } from "./weekdays";
 
 export const MOST_IN_A_DAY = 6;
 
 const LEAD = saying(
   "starting|starts|start|beginning|begins? at|@|from",
+  "between",
   "start|game? time|times :|is|are?",
   "kickoff|ko|faceoff|tipoff :|is? at?",
   "kick|face|tip -? off :|is? at?",
@@ -40,7 +42,7 @@ const EDGES = phrasebook<TypedTime["edge"]>(["end", "that night"], ["start", "th
 
 export const DAY_PARTS = new Map<string, DayPart>([
   ...["morning", "mornings", "morn"].map((word) => [word, "morning"] as const),
-  ...["afternoon", "afternoons", "arvo", "lunchtime", "lunchtimes"].map(
+  ...["afternoon", "afternoons", "arvo", "arvos", "lunchtime", "lunchtimes"].map(
     (word) => [word, "afternoon"] as const,
   ),
   ...["evening", "evenings", "eve", "eves", "night", "nights", "nite", "nites"].map(
@@ -61,7 +63,7 @@ const readDayPart: Reader = (scan, at) => {
     : null;
 };
 
-/** The plain number at a token belongs to something else: 8 weeks, 5th Street, 12 Main St, 13 Jan. */
+/** The plain number at a token belongs to something else: 8 weeks, 5th Street, 12 Main St, 13 Jan, Seven Oaks. */
 function isOtherNumber(scan: Scan, at: number, next: number): boolean {
   const { tokens } = scan;
   if (
@@ -72,7 +74,9 @@ function isOtherNumber(scan: Scan, at: number, next: number): boolean {
   const count = readCount(scan, at);
   // "At 8 Wednesdays" has a time.
   if (count && !(says(LEAD, tokens, at - 1) && readWeekday(tokens, next))) return true;
-  const isAddress = STREETS.has(textAt(tokens, next + 1)) && !/^(at|on|vs|v|@)$/.test(textAt(tokens, next));
+  const noun = textAt(tokens, next + 1);
+  const isPlace = STREETS.has(noun) || (PLACES.has(noun) && firstOf(scan.phrases, "times") !== undefined);
+  const isAddress = isPlace && !/^(at|on|vs|v|[@,])$/.test(textAt(tokens, next));
   return isAddress || Boolean(readLength(scan, at) ?? readDate(tokens, at));
 }
 
@@ -104,6 +108,9 @@ export const readTimes: Reader = (scan, at) => {
     textAt(tokens, firstAt) === "a" && textAt(tokens, firstAt + 1) === "quarter" ? firstAt + 1 : firstAt,
   );
   if (!last) return null;
+  // "Between 6 and 10pm" is a window that the game falls in.
+  const { time, until } = last.value;
+  if (textAt(tokens, at) === "between" && (!until || lengthOf(time, until) > 120)) return null;
   const times = [last.value];
   let link: Phrase<"times">["link"] = "loose";
   while (times.length < MOST_IN_A_DAY && says(LINK, tokens, last.next)) {
@@ -119,7 +126,7 @@ export const readTimes: Reader = (scan, at) => {
   const dayAt = textAt(tokens, at - 1) === "," ? at - 1 : at;
   const isTime =
     firstAt > at ||
-    times.some(({ time }) => !time.bare) ||
+    times.some((one) => !one.time.bare) ||
     (/^(weekdays|dates|dayPart)$/.test(kindBefore(scan, dayAt) ?? "") &&
       (dayAt === at || !firstOf(scan.phrases, "times"))) ||
     (says(DAY_PART_LEAD, tokens, last.next) && readDayPart(scan, last.next));

@@ -25,7 +25,7 @@ export const GLUE = wordSet(`
 export const BEFORE_A_RUN = wordSet(`
   run runs running go goes going continues continuing repeat repeats repeating recurring add create book booked set
   schedule scheduled played held there theres thats theyre weve ive this which they you so and um uh ok okay please
-  new officially`);
+  new officially slot timeslot spot time ice`);
 
 /** In lower case these start a remark, so a name ends before them. */
 export const REMARKS = wordSet(`
@@ -43,6 +43,9 @@ export const NAME_ENDINGS = wordSet(`
   united city town fc afc sc hc cc rfc club team pub bar grill crew squad gang army athletic a b c ii iii iv xi jr sr
   red blue green gold black white orange yellow purple grey gray silver north south east west`);
 
+/** A number after one of these is a label, as in Division 3. */
+export const NUMBERED = wordSet("div division tier level u season session group over #");
+
 export const HOLIDAYS = wordSet(`
   holiday holidays vacation break christmas xmas easter thanksgiving halloween valentines superbowl passover ramadan
   presidents memorial labor labour mlk patricks term`);
@@ -53,7 +56,7 @@ export const SPECIAL_GAMES = wordSet(`
 /** Wherever they are left unread, these could change the schedule. */
 export const ALARMING = wordSet(`
   week weeks wk wks weekend weekends weekday weeknight weeknights month months fortnight biweekly bimonthly
-  every alternate alternating alternates rotate rotates rotating twice thrice until untill till til thru
+  every alternate alternating alternates rotate rotates rotating twice thrice until till til thru
   except excepting excluding exception skip skips skipping skipped bye byes unless hiatus pause resume resumes
   ${[...HOLIDAYS, ...SPECIAL_GAMES].join(" ")} practice practices training
   cancel cancels cancelled canceled postponed postpone rescheduled reschedule moved moves moving move switch switches
