@@ -1,5 +1,5 @@
 import { groupBy } from "@/lib/lists";
-import type { Day } from "@/lib/time";
+import { type Day, plusMonths } from "@/lib/time";
 
 import type { Reading } from "./read";
 
@@ -7,6 +7,13 @@ import type { Reading } from "./read";
 export type MonthMarks = { first: Day; played: string; skipped: string };
 
 const monthOf = (day: Day): string => day.slice(0, 8);
+
+export const blankMonths = (from: Day, count: number): MonthMarks[] =>
+  Array.from({ length: count }, (_, ahead) => ({
+    first: plusMonths(`${monthOf(from)}01`, ahead),
+    played: "",
+    skipped: "",
+  }));
 
 /** Each month that has a game or a skipped date, in order. */
 export function monthsOf({ games, days: byPattern }: Reading): MonthMarks[] {

@@ -2,15 +2,15 @@ import { type ReactElement, useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { Card, Section } from "@/components/ui";
-import { useFormats } from "@/lib/hooks";
+import { useFormats, useToday } from "@/lib/hooks";
 import { plural } from "@/lib/text";
 
 import { periodLabel } from "../labels";
-import { type MonthMarks, monthsOf } from "../months";
+import { blankMonths, type MonthMarks, monthsOf } from "../months";
 import type { Reading } from "../read";
 import { MonthGrid } from "./MonthGrid";
 
-/** These many months follow every keystroke. The rest, which lie below them, catch up just after. */
+/** The months above the keyboard follow every keystroke. The rest catch up just after. */
 const FIRST_MONTHS = 2;
 const NARROWEST = 136;
 const NONE: MonthMarks[] = [];
@@ -28,21 +28,25 @@ function MonthPlace({ first, played = "", skipped = "" }: Partial<MonthMarks>): 
   );
 }
 
-export function GamesPreview({ reading }: { reading: Reading }): ReactElement | null {
+/** Until there are games it shows the coming months, for a player who is working out a date. */
+export function GamesPreview({ reading }: { reading: Reading }): ReactElement {
   const formats = useFormats();
-  const months = monthsOf(reading);
-  const settled = useDeferredValue(months, NONE);
+  const today = useToday();
   const [first, last] = [reading.games[0], reading.games.at(-1)];
-  if (!first || !last) return null;
+  const months = first ? monthsOf(reading) : blankMonths(today, FIRST_MONTHS);
+  const leading = months.slice(0, FIRST_MONTHS);
+  const isLater = (month: MonthMarks): boolean =>
+    months.findIndex((one) => one.first === month.first) >= FIRST_MONTHS;
+  const later = useDeferredValue(months, NONE).filter(isLater);
   return (
     <Section
-      label={plural(reading.games.length, "game")}
-      note={periodLabel({ from: first.day, to: last.day }, formats)}
+      label={first ? plural(reading.games.length, "game") : "No games yet"}
+      note={first && last && periodLabel({ from: first.day, to: last.day }, formats)}
     >
       <Card>
         <View className="-mb-3 flex-row flex-wrap gap-x-4">
-          {[...months.slice(0, FIRST_MONTHS), ...settled.slice(FIRST_MONTHS)].map((marks, index) => (
-            <MonthPlace key={index} {...marks} />
+          {[...leading, ...later].map((marks) => (
+            <MonthPlace key={marks.first} {...marks} />
           ))}
           <MonthPlace />
           <MonthPlace />
