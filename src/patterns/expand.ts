@@ -23,22 +23,24 @@ export type TypedGame = {
   order: number;
 };
 
+/** How many games a list of opponents has covered. Slots with the same opponents share one. */
+type Turn = { games: number };
+
 export type Expansion = {
   pattern: Pattern;
   from: WallTime;
   games: TypedGame[];
   played: Day[];
   skipped: Day[];
-  /** How many games each list of opponents had to cover. */
-  turns: Map<string, number>;
+  tracks: Track[];
   weeks: number;
   /** It would have run past 52 weeks. */
   isCapped: boolean;
 };
 
 // Days are counted from 1 January 1970, a Thursday, so that walking a year makes no dates but those of games.
-const numberOf = cached((day: Day): number => (utcMidnight(day) / DAY) | 0);
-const dayNumbered = cached((number: number): Day => utcDay(number * DAY));
+const numberOf = (day: Day): number => (utcMidnight(day) / DAY) | 0;
+const dayNumbered = (number: number): Day => utcDay(number * DAY);
 const weekdayNumbered = (number: number): number => ((number % 7) + 11) % 7;
 
 /** A fifth Monday can be this many days off. */
@@ -52,15 +54,23 @@ function isInPlace(number: number, nths: readonly number[]): boolean {
   );
 }
 
-/** Tells, for each day in turn, whether the slot plays. Its weeks are counted from the first day that it does. */
-function calendarOf({ weekdays, every, nths }: Slot): (number: number) => boolean {
-  let firstWeek: number | undefined;
-  return (number) => {
-    if (!weekdays.includes(weekdayNumbered(number))) return false;
-    if (nths.length > 0) return isInPlace(number, nths);
-    const week = Math.floor((number + 4 - (weekdays[0] ?? 0)) / 7);
-    return (week - (firstWeek ??= week)) % every === 0;
-  };
+/** A slot as the days are walked. Its weeks are counted from the first in which it plays. */
+type Track = { slot: Slot; firstWeek: number | null; turn: Turn };
+
+function playsOn(track: Track, number: number): boolean {
+  const { weekdays, every, nths } = track.slot;
+  if (!weekdays.includes(weekdayNumbered(number))) return false;
+  if (nths.length > 0) return isInPlace(number, nths);
+  const week = Math.floor((number + 4 - (weekdays[0] ?? 0)) / 7);
+  return (week - (track.firstWeek ??= week)) % every === 0;
+}
+
+/** The first day from this one on whose weekday any slot plays. */
+function nextCandidate(slots: readonly Slot[], from: number): number {
+  const today = weekdayNumbered(from);
+  let wait = 7;
+  for (const { weekdays } of slots) for (const weekday of weekdays) wait = Math.min(wait, (weekday - today + 7) % 7);
+  return from + wait;
 }
 
 function lastDayOf(limit: Limit, first: number): number {
@@ -70,13 +80,14 @@ function lastDayOf(limit: Limit, first: number): number {
   return limit.unit === "weeks" ? first + limit.amount * 7 - 1 : Infinity;
 }
 
-/** Slots with the same opponents share one rotation. */
-export const listKey = ({ opponents }: Slot): string =>
-  (opponents.length === 1 && opponents[0]) || opponents.join();
+function tracksOf(slots: readonly Slot[]): Track[] {
+  const turnOf = slots.length > 1 ? cached<string, Turn>(() => ({ games: 0 })) : null;
+  return slots.map((slot) => ({ slot, firstWeek: null, turn: turnOf?.(slot.opponents.join()) ?? { games: 0 } }));
+}
 
 /** Adds a slot's games on a day, unless the day is skipped. */
-function play(run: Expansion, slot: Slot, number: number, week: number, most: number): boolean {
-  const { pattern, games, turns } = run;
+function play(run: Expansion, { slot, turn }: Track, number: number, week: number, most: number): boolean {
+  const { pattern, games } = run;
   const day = dayNumbered(number);
   run.weeks = Math.max(run.weeks, week);
   if (
@@ -87,15 +98,12 @@ function play(run: Expansion, slot: Slot, number: number, week: number, most: nu
     return false;
   }
   run.played.push(day);
-  const list = listKey(slot);
   for (const { minutes, lengthMin } of slot.times) {
     if (games.length >= most) break;
-    const turn = turns.get(list) ?? 0;
-    turns.set(list, turn + 1);
     games.push({
       day: minutes !== null && minutes >= DAY_MINUTES ? dayNumbered(number + 1) : day,
       time: minutes === null ? null : minutes % DAY_MINUTES,
-      opponent: slot.opponents[turn % slot.opponents.length] ?? null,
+      opponent: slot.opponents[turn.games++ % (slot.opponents.length || 1)] ?? null,
       lengthMin: lengthMin ?? slot.lengthMin,
       slot,
       order: number * DAY_MINUTES + (minutes ?? 0),
@@ -112,19 +120,15 @@ export function expand(pattern: Pattern, from: WallTime): Expansion {
     games: [],
     played: [],
     skipped: [],
-    turns: new Map(),
+    tracks: tracksOf(pattern.slots),
     weeks: 0,
     isCapped: false,
   };
-  const {
-    slots,
-    start,
-    limits: [limit],
-  } = pattern;
-  for (const slot of slots) for (const day of slot.dates) play(run, slot, numberOf(day), 1, Infinity);
+  const { slots, start } = pattern;
+  const limit = pattern.limits[0];
+  for (const track of run.tracks) for (const day of track.slot.dates) play(run, track, numberOf(day), 1, Infinity);
   if (!limit) return run;
 
-  const calendars = slots.map(calendarOf);
   const opening = numberOf(start ?? from.day);
   const mostGames = limit.unit === "games" ? limit.amount : Infinity;
   let daysLeft = limit.unit === "days" ? limit.amount : Infinity;
@@ -132,16 +136,15 @@ export function expand(pattern: Pattern, from: WallTime): Expansion {
   let last =
     limit.unit === "until" ? Math.min(numberOf(limit.day), opening + LONGEST_WAIT) : opening + LONGEST_WAIT;
 
-  for (let number = opening; number <= last && daysLeft > 0 && run.games.length < mostGames; number++) {
+  for (let number = nextCandidate(slots, opening); number <= last && daysLeft > 0 && run.games.length < mostGames; number = nextCandidate(slots, number + 1)) {
     let played = false;
-    for (let index = 0; index < slots.length; index++) {
-      const slot = slots[index] as Slot;
-      const isOver = number === opening && !start && (slot.times[0]?.minutes ?? DAY_MINUTES) <= from.time;
-      if (isOver || !calendars[index]?.(number)) continue;
+    for (const track of run.tracks) {
+      const isOver = number === opening && !start && (track.slot.times[0]?.minutes ?? DAY_MINUTES) <= from.time;
+      if (isOver || !playsOn(track, number)) continue;
       if (first === undefined) last = lastDayOf(limit, (first = number));
       const week = Math.floor((number - first) / 7) + 1;
       if (week > MOST_WEEKS) return { ...run, isCapped: true };
-      played = play(run, slot, number, week, mostGames) || played;
+      played = play(run, track, number, week, mostGames) || played;
     }
     if (played) daysLeft--;
   }

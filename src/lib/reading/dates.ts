@@ -139,7 +139,7 @@ export function readDate(
   names: CalendarNames = ENGLISH,
 ): Read<StatedDate> | null {
   const word = textAt(tokens, at);
-  const weekday = names.weekdays.get(word);
+  const weekday = tokens[at]?.kind === "word" ? names.weekdays.get(word) : undefined;
   if (weekday !== undefined) {
     let dateAt = at + 1;
     while (dateAt < at + 4 && AFTER_WEEKDAY.has(textAt(tokens, dateAt))) dateAt++;

@@ -1,7 +1,7 @@
 import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
-import { getDaysInMonth } from "date-fns/getDaysInMonth";
+
+import { cached } from "../memo";
 
 /** A calendar date with no zone, as `YYYY-MM-DD`. Days compare and sort as text. */
 export type Day = string;
@@ -18,33 +18,37 @@ export const DAY = 24 * HOUR;
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : String(value));
 
 /** The instant at which a day starts in UTC. */
-export const utcMidnight = (day: Day): Instant => Date.parse(day);
+export const utcMidnight = cached((day: Day): Instant => Date.parse(day));
 
-export function utcDay(instant: Instant): Day {
-  const date = new Date(instant);
+const daySince1970 = cached((days: number): Day => {
+  const date = new Date(days * DAY);
   return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
-}
+});
+
+export const utcDay = (instant: Instant): Day => daySince1970(Math.floor(instant / DAY));
 
 export const daysInMonth = (year: number, month: number): number =>
-  getDaysInMonth(new UTCDateMini(year, month - 1, 1));
+  (Date.UTC(year, month) - Date.UTC(year, month - 1)) / DAY;
 
 /** Months run from 1. Null when there is no such date, or its year does not have four digits. */
 export function dayFrom(year: number, month: number, date: number): Day | null {
-  const day = `${year}-${twoDigits(month)}-${twoDigits(date)}`;
-  return day.length === 10 && utcDay(Date.UTC(year, month - 1, date)) === day ? day : null;
+  const day = utcDay(Date.UTC(year, month - 1, date));
+  const parts = partsOf(day);
+  return day.length === 10 && parts.year === year && parts.month === month && parts.date === date ? day : null;
 }
 
-export const partsOf = (day: Day): DayParts => ({
-  year: Number(day.slice(0, 4)),
-  month: Number(day.slice(5, 7)),
-  date: Number(day.slice(8, 10)),
-});
+export const partsOf = cached(
+  (day: Day): Readonly<DayParts> => ({
+    year: Number(day.slice(0, 4)),
+    month: Number(day.slice(5, 7)),
+    date: Number(day.slice(8, 10)),
+  }),
+);
 
-/** 0 is Sunday. */
-export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
+/** 0 is Sunday. 1970 began on a Thursday. */
+export const weekdayOf = (day: Day): number => (((utcMidnight(day) / DAY) % 7) + 11) % 7;
 
-export const plusDays = (day: Day, days: number): Day =>
-  utcDay(addDays(new UTCDateMini(utcMidnight(day)), days).getTime());
+export const plusDays = (day: Day, days: number): Day => utcDay(utcMidnight(day) + days * DAY);
 
 export const plusMonths = (day: Day, months: number): Day =>
   utcDay(addMonths(new UTCDateMini(utcMidnight(day)), months).getTime());

@@ -2,7 +2,7 @@ import { listOf } from "@/lib/text";
 
 import { correcting } from "../corrections";
 import { adding, replacing } from "../edits";
-import { expand, type Expansion, listKey, type TypedGame } from "../expand";
+import { expand, type Expansion, type TypedGame } from "../expand";
 import { firstOf } from "../grammar/phrases";
 import { limitLabel, periodLabel } from "../labels";
 import type { Slot } from "../pattern";
@@ -13,7 +13,7 @@ import { checkOpponents } from "./names";
 /** "8 games until March 3" must come to the same either way. */
 function checkLimits(desk: Desk, { pattern, games, from }: Expansion): void {
   const { limits, slots, start } = pattern;
-  const [{ part, dates }] = slots as [Slot];
+  const { part, dates } = slots[0] as Slot;
   if (dates.length > 0) {
     const stated = firstOf(part.phrases, "start") ?? firstOf(part.phrases, "end");
     const count = firstOf(part.phrases, "count");
@@ -118,8 +118,7 @@ export function checkGames(desk: Desk, expansions: readonly Expansion[], games: 
   for (const expansion of expansions) {
     checkLimits(desk, expansion);
     if (expansion.skipped.length > 0) checkLateStart(desk, expansion);
-    for (const slot of expansion.pattern.slots)
-      checkOpponents(desk, slot, expansion.turns.get(listKey(slot)) ?? 0);
+    for (const { slot, turn } of expansion.tracks) checkOpponents(desk, slot, turn.games);
   }
   checkSkips(desk, expansions);
   checkOverlaps(desk, games);

@@ -39,7 +39,7 @@ export function recurrenceOf(desk: Desk, part: Part): Recurrence {
     askHowOften(desk, part, text, phrase ? choices.map((choice) => ({ ...recurrence, ...choice })) : []);
 
   const isMonthly = firstOf(part.phrases, "monthly") !== undefined;
-  const [nth = 0] = nths;
+  const nth = nths[0] ?? 0;
   if (isMonthly && nths.length === 0) {
     ask(
       "Which week of the month?",

@@ -4,7 +4,7 @@ import type { Formats, WallTime } from "@/lib/time";
 
 import type { Topic } from "../corrections";
 import { type Edit, replacing } from "../edits";
-import { allOf, firstOf, type Kind, type Known, type Phrase } from "../grammar/phrases";
+import { allOf, firstOf, type Kind, type Known, type Phrase, typedIn } from "../grammar/phrases";
 import type { Part } from "../pattern";
 
 export type Answer = { label: string; edits: Edit[] };
@@ -31,8 +31,7 @@ export type Desk = {
   queries: Query[];
 };
 
-export const typedAt = ({ source }: Desk, { start, end }: Span): string =>
-  source.slice(start, end).replace(/\s+/g, " ");
+export const typedAt = ({ source }: Desk, span: Span): string => typedIn(source, span);
 
 export const ignoring = (...spans: Span[]): Answer => ({
   label: "Ignore that",

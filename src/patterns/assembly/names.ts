@@ -64,7 +64,7 @@ function askForOpponent(desk: Desk, part: Part): void {
 /** "Vs" outranks "play", which may be followed by anything. */
 function opponentPhrases({ phrases }: Part): Phrase<"opponents">[] {
   const all = allOf(phrases, "opponents");
-  return all.some(({ hinted }) => !hinted) ? all.filter(({ hinted }) => !hinted) : all;
+  return all.length > 1 && all.some(({ hinted }) => !hinted) ? all.filter(({ hinted }) => !hinted) : all;
 }
 
 export function opponentsOf(desk: Desk, part: Part): string[] {
@@ -85,9 +85,10 @@ export function venueOf(desk: Desk, part: Part): string | null {
 
 /** Whether a list of names is a rotation shows only beside the number of games that it has to cover. */
 export function checkOpponents(desk: Desk, { part, opponents, times }: Slot, games: number): void {
-  const [phrase] = opponentPhrases(part);
-  const [first, second] = phrase?.names ?? [];
+  const phrase = opponentPhrases(part)[0];
+  const first = phrase?.names[0];
   if (!phrase || !first) return;
+  const second = phrase.names[1];
   const naming = (label: string, names: readonly string[]): Answer => ({
     label,
     edits: correcting([part], "opponents", names),

@@ -120,7 +120,7 @@ export function patternOf(desk: Desk, parts: readonly Part[], earliest: Day): Pa
   if (parts.some(({ phrases }) => firstOf(phrases, "respectively")))
     pattern.slots = slots.flatMap((slot) => paired(desk, slot));
 
-  const [{ part, opponents, dates }] = slots as [Slot];
+  const { part, opponents, dates } = slots[0] as Slot;
   const perWeek = firstOf(parts.at(-1)?.phrases ?? [], "perWeek") ?? firstOf(part.phrases, "perWeek");
   if (perWeek && perWeek.games !== gamesInWeek && perWeek.games !== pattern.slots.length)
     askAboutUnread(desk, perWeek);

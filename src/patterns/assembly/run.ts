@@ -80,7 +80,7 @@ export function runOf(desk: Desk, slots: readonly Slot[], earliest: Day): Run {
     const period = periodNearNow(
       desk,
       start.when,
-      slots.flatMap(({ weekdays }) => weekdays),
+      slots.reduce<number[]>((all, { weekdays }) => all.concat(weekdays), []),
       isPastTense,
     );
     const isUnderWay =

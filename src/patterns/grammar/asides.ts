@@ -1,4 +1,4 @@
-import { digitsAt, readDate, textAt, type Token, wordSet } from "@/lib/reading";
+import { digitsAt, gluedAt, perWord, readDate, textAt, type Token, wordSet } from "@/lib/reading";
 import { offsetAt } from "@/lib/time";
 
 import { afterKnownName } from "./names";
@@ -59,6 +59,8 @@ const ZONES = new Map(
     "Australia/Sydney": "aest aedt",
   }).flatMap(([zone, words]) => words.split(" ").map((word) => [word, zone] as const)),
 );
+const zoneAt = perWord((word) => ZONES.get(word) ?? null);
+const isCurrency = perWord((word) => /^[$£€]$/.test(word));
 
 const CLAUSE_ENDS = wordSet(", . ; ! ? ( ) and but then game games");
 const ERRAND_KINDS = wordSet("times dates weekdays dayPart length");
@@ -70,7 +72,7 @@ function afterRowLabel(scan: Scan, at: number): number {
   const { tokens } = scan;
   const numberAt = ROW_LABEL(tokens, at);
   const startsLine = at === 0 || textAt(tokens, at - 1) === "\n";
-  if (digitsAt(tokens, numberAt, 1, 2) === null || (numberAt === at && !startsLine)) return at;
+  if ((numberAt === at && !startsLine) || digitsAt(tokens, numberAt, 1, 2) === null) return at;
   const hasMark = /^[.):,-]$/.test(textAt(tokens, numberAt + 1)) && !tokens[numberAt + 2]?.glued;
   const dateAt = numberAt + (hasMark ? 2 : 1);
   const opensList = numberAt > at && textAt(tokens, numberAt) === "1" && readOpponents(scan, dateAt)?.value;
@@ -80,8 +82,9 @@ function afterRowLabel(scan: Scan, at: number): number {
 
 /** A link, an email address or a phone number. */
 function afterContact({ source, tokens }: Scan, at: number): number {
+  if (gluedAt(tokens, at + 1) === "") return at;
   CONTACT.lastIndex = (tokens[at] as Token).start;
-  if (!tokens[at + 1]?.glued || !CONTACT.test(source)) return at;
+  if (!CONTACT.test(source)) return at;
   while ((tokens[at]?.end ?? Infinity) <= CONTACT.lastIndex) at++;
   return at;
 }
@@ -104,9 +107,8 @@ function afterClause(scan: Scan, from: number, at: number): number {
 /** Passes over what only looks like part of a schedule: "good morning", "be there by 8:45", "$20", the team's name. */
 export function afterAside(scan: Scan, at: number): number {
   const { tokens, known, moment } = scan;
-  const word = textAt(tokens, at);
-  if (/^[$£€]$/.test(word) && tokens[at + 1]?.kind === "digits") return at + 2;
-  const zone = ZONES.get(word);
+  if (isCurrency(tokens, at) && tokens[at + 1]?.kind === "digits") return at + 2;
+  const zone = zoneAt(tokens, at);
   if (
     zone &&
     kindBefore(scan, at) === "times" &&

@@ -1,5 +1,6 @@
 import {
   gluedAt,
+  perWord,
   type Read,
   readTime,
   spanOf,
@@ -10,15 +11,15 @@ import {
 } from "@/lib/reading";
 import { LIMITS } from "@/records";
 
-import { firstOf, type Meaning, type Name, type Scan } from "./phrases";
+import { firstOf, type Meaning, type Name, type Scan, typedIn } from "./phrases";
 import { saying, says } from "./sayings";
 import { DAY_PARTS } from "./times";
 import { readTiming } from "./timing";
 import { ALARMING, MODIFIERS, NAME_ENDINGS, NUMBERED, PLACES, REMARKS, STREETS } from "./vocabulary";
 import { readWeekday } from "./weekdays";
 
-const QUOTES = wordSet('" “ ” „ « »');
-const EMPHASIS = wordSet("* _");
+const QUOTE = saying('"|“|”|„|«|»');
+const EMPHASIS = saying("*|_ *?");
 const INNER_MARKS = wordSet("& + # = $ '");
 const ABBREVIATIONS = wordSet("st mt dr mr mrs ms ft jr sr no co bros");
 const JOINERS = wordSet("and of the for on in is by n a to with from de del la le du von van");
@@ -34,9 +35,13 @@ const MOST_TOKENS = 24;
 const MOST_IN_BRACKETS = 4;
 
 export function isCapital({ source, tokens, isShouted }: Scan, at: number): boolean {
-  const letter = tokens[at]?.kind === "word" ? source.charAt(tokens[at].start) : "";
-  return letter !== letter.toLowerCase() && !isShouted;
+  const token = tokens[at];
+  if (isShouted || token?.kind !== "word") return false;
+  const code = source.charCodeAt(token.start);
+  return code < 128 ? code < 97 : /\p{Lu}/u.test(source.charAt(token.start));
 }
+
+export const isPlaceWord = perWord((word) => PLACES.has(word));
 
 export const isRemark = (word: string): boolean => REMARKS.has(word) || ALARMING.has(word);
 
@@ -77,7 +82,7 @@ function afterLookalike(scan: Scan, { value, next }: Read<Meaning>, at: number, 
   const isRepeat = Boolean(firstOf(phrases, value.kind) ?? (isDay && firstOf(phrases, "dates")));
   if (isFirst) return isRepeat || value.kind === "length" || isNameWord(scan, after, hasCapital) ? after : at;
   if (value.kind === "dayPart") return hasCapital ? next : at;
-  if (isRepeat && hasCapital && isNameWord(scan, after, true) && !PLACES.has(textAt(tokens, after)))
+  if (isRepeat && hasCapital && isNameWord(scan, after, true) && !isPlaceWord(tokens, after))
     return after;
   if (next !== at + 1 || !(isDay || value.kind === "times")) return at;
   const following = readTiming(scan, textAt(tokens, after) === "," ? after + 1 : after)?.value.kind;
@@ -104,11 +109,10 @@ function holdsTogether(scan: Scan, first: number, at: number, splitsAtSlash: boo
   return isTight && /^[-.(!/*_]$/.test(text) && !(text === "/" && splitsAtSlash) && !readTiming(scan, at + 1);
 }
 
+const endsName = perWord((word) => /..[^s]s$|^\d|^tb[dac]$/.test(word) || PLACES.has(word));
+
 /** Otters, Team 7 and Lakeview Arena need no more words. */
-function looksWhole(tokens: Tokens, end: number): boolean {
-  const last = textAt(tokens, end - 1);
-  return /..[^s]s$|^\d|^tb[dac]$/.test(last) || PLACES.has(last);
-}
+const looksWhole = (tokens: Tokens, end: number): boolean => endsName(tokens, end - 1);
 
 /** Whether a word carries on the name before it, ends it, or might do either. */
 type Fit = "yes" | "no" | "maybe";
@@ -138,7 +142,7 @@ function fitInLowerCase(scan: Scan, first: number, end: number, at: number): Fit
 /** Where a word such as Park or Court comes within the next three, with no "at" or comma before it. */
 function placeAhead(tokens: Tokens, from: number): number | null {
   for (let at = from; at < from + 3 && tokens[at]?.kind !== "mark" && textAt(tokens, at) !== "at"; at++)
-    if (PLACES.has(textAt(tokens, at))) return at;
+    if (isPlaceWord(tokens, at)) return at;
   return null;
 }
 
@@ -158,7 +162,7 @@ function fitOf(scan: Scan, first: number, end: number, at: number, isVenue: bool
   if (kind === "word" && !isCapital(scan, at)) return fitInLowerCase(scan, first, end, at);
 
   // Hawks Go team, Hawks Riverside Park, Hawks in Springfield, Hawks with Dave.
-  const startsRemark = isRemark(text) && !PLACES.has(textAt(tokens, end - 1));
+  const startsRemark = isRemark(text) && !isPlaceWord(tokens, end - 1);
   if (isAfterWhole && (startsRemark || (placeAt && isCapital(scan, placeAt - 1)))) return "maybe";
   if (joiner === "in") return (NAME_ENDINGS.has(text) || at > end + 1) && !looksWhole(tokens, end) ? "yes" : "maybe";
   return joiner === "from" || (joiner === "with" && !text.endsWith("s")) ? "maybe" : "yes";
@@ -202,7 +206,7 @@ function readQuoted({ source, tokens }: Scan, at: number): Read<Name> | null {
   for (let close = at + 2; close < tokens.length && textAt(tokens, close) !== "\n"; close++) {
     const { start, end } = spanOf(tokens, at, close + 1);
     if (end - start > LIMITS.name + 2) break;
-    if (QUOTES.has(textAt(tokens, close))) {
+    if (says(QUOTE, tokens, close)) {
       return {
         value: { text: source.slice(start + 1, end - 1).trim(), surely: null, start, end },
         next: close + 1,
@@ -217,8 +221,8 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
   const { source, tokens } = scan;
   const known = role === "venue" ? scan.known.venues : scan.known.opponents;
   const isInList = role === "listed";
-  if (QUOTES.has(textAt(tokens, from))) return readQuoted(scan, from);
-  if (EMPHASIS.has(textAt(tokens, from))) from += textAt(tokens, from + 1) === "*" ? 2 : 1;
+  if (says(QUOTE, tokens, from)) return readQuoted(scan, from);
+  from = EMPHASIS(tokens, from);
   const hasThe = textAt(tokens, from) === "the";
   const first = hasThe && source[tokens[from]?.start ?? 0] === "t" ? from + 1 : from;
   const firstWord = hasThe ? from + 1 : from;
@@ -267,7 +271,7 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
     if (says(BOUNDARY, tokens, at) && !(isFirst && isCapital(scan, at) && isCapital(scan, at + 1))) break;
     if (isInList && token.text === "and") break;
     const isPlain = token.kind === "word" && !isFirst && !isCapital(scan, at);
-    if (isPlain && JOINERS.has(token.text) && !(token.text === "a" && PLACES.has(textAt(tokens, at - 1)))) {
+    if (isPlain && JOINERS.has(token.text) && !(token.text === "a" && isPlaceWord(tokens, at - 1))) {
       at++;
       continue;
     }
@@ -282,7 +286,7 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
   if (afterLabel === end + 3 && /^[ha]$/.test(textAt(tokens, end + 1))) surely ??= tokens[end - 1]?.end ?? null;
   end = afterLabel;
   const span = spanOf(tokens, first, end);
-  const text = source.slice(span.start, span.end).replace(/\s+/g, " ");
+  const text = typedIn(source, span);
   return text.length > LIMITS.name
     ? null
     : { value: { text, surely, start: span.start, end: span.end }, next: end };

@@ -33,6 +33,10 @@ const LINKS = phrasebook<Link>(
   ["or", ",? or"],
   ["loose", ",|/"],
 );
+/** The strongest link in a list stands for them all. */
+const BY_STRENGTH: Link[] = ["loose", "and", "then", "rotation", "or"];
+const ROW_END = saying(",|;|.|\n");
+const BEFORE_CUE = saying(",|(");
 const AWAY = saying("at|@");
 const UNNAMED = saying("tbd|tba|tbc opponent|opponents");
 
@@ -71,7 +75,7 @@ function looksLikeName(scan: Scan, at: number, needsCapital: boolean): boolean {
 
 /** The ", week 2:" before the second name of a list. */
 function readRowLink(tokens: Tokens, at: number, place: number): Read<Link> | null {
-  const labelAt = /^[,;.\n]$/.test(textAt(tokens, at)) ? at + 1 : at;
+  const labelAt = ROW_END(tokens, at);
   const numberAt = ROW_LABEL(tokens, labelAt);
   if (numberAt === labelAt || textAt(tokens, numberAt) !== String(place)) return null;
   return { value: "then", next: numberAt + (/^[:-]$/.test(textAt(tokens, numberAt + 1)) ? 2 : 1) };
@@ -98,14 +102,13 @@ function readNames(scan: Scan, at: number, rotates: boolean, hinted: boolean): R
   if (!first || (scan.known.team && nameKey(first.value.text) === nameKey(scan.known.team))) return null;
   const needsCapital = isCapital(scan, at) || isCapital(scan, first.next - 1);
   const names = [first.value];
-  const links = new Set<Link>(rotates ? ["rotation"] : []);
+  let link: Link = rotates ? "rotation" : "loose";
   let { next } = first;
   for (let item; (item = readListed(scan, next, names.length + 1, needsCapital)); next = item.next) {
     names.push(item.value[0]);
-    links.add(item.value[1]);
+    if (BY_STRENGTH.indexOf(item.value[1]) > BY_STRENGTH.indexOf(link)) link = item.value[1];
   }
   if (rotates && names.length === 1) return null;
-  const link = (["or", "rotation", "then", "and"] as const).find((one) => links.has(one)) ?? "loose";
   return { value: { kind: "opponents", names, link, hinted }, next };
 }
 
@@ -114,7 +117,7 @@ function readNamesOrRotation(scan: Scan, at: number, hinted: boolean): Read<Mean
   const { tokens } = scan;
   const read = readNames(scan, at, false, hinted);
   if (!read) return null;
-  const cueAt = /^[,(]$/.test(textAt(tokens, read.next)) ? read.next + 1 : read.next;
+  const cueAt = BEFORE_CUE(tokens, read.next);
   const cue = readTiming(scan, cueAt);
   const next = cue?.value.kind === "rotation" ? cue.next : cue ? cueAt : ROTATING(tokens, cueAt);
   const rotation = next > cueAt ? readNames(scan, at, true, hinted) : null;

@@ -96,6 +96,14 @@ export const NUMBERS = [ANY_DIGITS, ...NUMBER_WORDS];
 export const kindBefore = (scan: Scan, at: number): Kind | undefined =>
   scan.settled === at ? scan.phrases.at(-1)?.kind : undefined;
 
+const UNEVEN_SPACE = /\s\s|[^\S ]/;
+
+/** A stretch of the text, on one line. */
+export function typedIn(source: string, { start, end }: Span): string {
+  const typed = source.slice(start, end);
+  return UNEVEN_SPACE.test(typed) ? typed.replace(/\s+/g, " ") : typed;
+}
+
 export function firstOf<K extends Kind>(phrases: readonly Phrase[], kind: K): Phrase<K> | undefined {
   for (const phrase of phrases) if (phrase.kind === kind) return phrase as Phrase<K>;
   return undefined;

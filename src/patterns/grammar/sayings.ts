@@ -1,4 +1,5 @@
-import { type Read, textAt, type Tokens } from "@/lib/reading";
+import { cached } from "@/lib/memo";
+import { perWord, type Read, textAt, type Tokens } from "@/lib/reading";
 
 /** Gives the index after the longest of its wordings that starts at a token, or the same index if none does. */
 export type Saying = Worded & ((tokens: Tokens, at: number) => number);
@@ -35,30 +36,24 @@ function treeOf<Value>(rows: readonly Row<Value>[]): Branch<Value> {
 export function phrasebook<Value>(
   ...rows: Row<Value>[]
 ): Worded & ((tokens: Tokens, at: number) => Read<Value> | null) {
-  let root: Branch<Value> | undefined;
+  const root = cached<void, Branch<Value>>(() => treeOf(rows));
+  const branchAt = perWord((word) => root().next.get(word) ?? null);
   const read = (tokens: Tokens, at: number): Read<Value> | null => {
     let longest: Read<Value> | null = null;
-    let branch = (root ??= treeOf(rows)).next.get(textAt(tokens, at));
+    let branch = branchAt(tokens, at);
     while (branch) {
       at++;
       if (branch.value !== null) longest = { value: branch.value, next: at };
-      branch = branch.next.get(textAt(tokens, at));
+      branch = branch.next.size > 0 ? (branch.next.get(textAt(tokens, at)) ?? null) : null;
     }
     return longest;
   };
-  return Object.assign(read, { firstWords: () => (root ??= treeOf(rows)).next.keys() });
+  return Object.assign(read, { firstWords: () => root().next.keys() });
 }
-
-/** One of 32 bits for a word. Most words are turned away by it without a lookup. */
-const bitOf = (word: string): number => (word === "" ? 0 : 1 << (word.charCodeAt(0) + 7 * word.length));
 
 export function saying(...wordings: string[]): Saying {
   const read = phrasebook([true, ...wordings]);
-  let bits = 0;
-  const after = (tokens: Tokens, at: number): number => {
-    if (bits === 0) for (const word of read.firstWords()) bits |= bitOf(word);
-    return bits & bitOf(textAt(tokens, at)) ? (read(tokens, at)?.next ?? at) : at;
-  };
+  const after = (tokens: Tokens, at: number): number => read(tokens, at)?.next ?? at;
   return Object.assign(after, { firstWords: read.firstWords });
 }
 

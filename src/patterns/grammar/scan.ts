@@ -1,12 +1,12 @@
-import { type Span, spanOf, textAt, type Token, tokenize } from "@/lib/reading";
+import { perWord, type Span, spanOf, textAt, type Token } from "@/lib/reading";
 import type { Day, Moment } from "@/lib/time";
 
 import { afterAside, afterOtherEvent } from "./asides";
 import { couldMatter, type Leftover } from "./leftovers";
 import { readOpponents } from "./opponents";
 import { type Gap, kindBefore, type Known, type Phrase, type Scan } from "./phrases";
-import { saying, says } from "./sayings";
-import { respelt } from "./spelling";
+import { saying } from "./sayings";
+import { respeltTokens } from "./spelling";
 import { readTiming } from "./timing";
 import { readVenue } from "./venues";
 import { GLUE } from "./vocabulary";
@@ -20,18 +20,15 @@ export type Scanned = {
 
 const THEN = saying("then|afterwards|thereafter", "followed by", "after that|which");
 const FULL_STOP = 3;
-const PAUSES = new Map(
-  [", - / | ( ) [ ] : • ·", "and & + plus also then", ". ! ? ;", "\n"].flatMap((marks, index) =>
-    marks.split(" ").map((mark) => [mark, index + 1] as const),
-  ),
-);
+const PAUSES = [", - / | ( ) [ ] : • ·", "and & + plus also then", ". ! ? ;", "\n"].map((marks) => marks.split(" "));
+const pauseOf = (word: string): number => PAUSES.findIndex((marks) => marks.includes(word)) + 1;
+const pauseAt = perWord(pauseOf);
 
 const noGap = (): Gap => ({ pause: 0, word: null, hasChatter: false });
 
 /** Finds the phrases of a text, and sorts the words between them into chatter and those to ask about. */
 export function scanText(source: string, moment: Moment, today: Day, known: Known): Scanned {
-  const tokens = tokenize(source);
-  for (const token of tokens) if (token.kind === "word") token.text = respelt(token.text);
+  const tokens = respeltTokens(source);
   const scan: Scan = {
     source,
     tokens,
@@ -46,7 +43,8 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
     gap: noGap(),
   };
   const leftovers: Leftover[] = [];
-  const [unread, chatter]: [Span[], Span[]] = [[], []];
+  const unread: Span[] = [];
+  const chatter: Span[] = [];
   let sentence = 0;
 
   for (let at = 0, next; at < tokens.length; at = next) {
@@ -77,15 +75,16 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
       continue;
     }
 
-    next = Math.max(at + 1, THEN(tokens, at));
-    const text = says(THEN, tokens, at) ? "then" : token.text;
+    const afterThen = THEN(tokens, at);
+    const text = afterThen > at ? "then" : token.text;
+    next = afterThen > at ? afterThen : at + 1;
     if (text === "then" || text === "or") scan.gap.word = text;
     const isInNumber =
       open &&
       (token.glued ? tokens[at - 1]?.kind === "digits" : text === "-") &&
       tokens[next]?.glued &&
       tokens[next]?.kind === "digits";
-    const pause = isInNumber ? undefined : PAUSES.get(text);
+    const pause = isInNumber ? 0 : afterThen > at ? pauseOf(text) : pauseAt(tokens, at);
     if (pause) {
       scan.gap.pause = Math.max(scan.gap.pause, pause);
       if (pause === FULL_STOP) scan.gap.word = null;

@@ -1,5 +1,5 @@
 import { groupBy } from "@/lib/lists";
-import { slipsBetween, wordSet } from "@/lib/reading";
+import { perWord, slipsBetween, type Token, tokenize, wordOf, wordSet } from "@/lib/reading";
 
 const KEY_WORDS = groupBy(
   wordSet(`
@@ -16,10 +16,22 @@ const LOOKALIKES = wordSet(`
 const SHORT_SLIPS = new Map(Object.entries({ fro: "for", evry: "every", weks: "weeks", untl: "until" }));
 
 /** The key word that a word is a slip for, such as "gmaes" or "begining", or else the word itself. */
-export function respelt(word: string): string {
+function respelt(word: string): string {
   if (word.length < 5) return SHORT_SLIPS.get(word) ?? word;
   const meant = KEY_WORDS.get(word.charCodeAt(0))?.find(
     (key) => Math.abs(key.length - word.length) < 2 && (key === word || slipsBetween(key, word) === 1),
   );
   return meant && !LOOKALIKES.has(word) ? meant : word;
+}
+
+const meantAt = perWord((word) => (respelt(word) === word ? null : wordOf(respelt(word))));
+
+/** Names are taken from the source, so they keep their spelling. */
+export function respeltTokens(source: string): Token[] {
+  const tokens = tokenize(source);
+  for (let at = 0; at < tokens.length; at++) {
+    const meant = meantAt(tokens, at);
+    if (meant) Object.assign(tokens[at] as Token, meant);
+  }
+  return tokens;
 }

@@ -1,4 +1,5 @@
-import { misspeltWeekday } from "@/lib/reading";
+import { cached } from "@/lib/memo";
+import { misspeltWeekday, perWord } from "@/lib/reading";
 
 import { AMOUNT_RULES, FIXED_RULES } from "./amounts";
 import { DATE_RULES } from "./dates";
@@ -9,24 +10,26 @@ import { WEEKDAY_RULE } from "./weekdays";
 /** Where two could read the same words, the earlier one does. */
 const RULES = [...FIXED_RULES, ...DATE_RULES, WEEKDAY_RULE, ...AMOUNT_RULES, ...TIME_RULES];
 
-function readersByFirstWord(): Map<string, Reader[]> {
+const readersByFirstWord = cached<void, Map<string, Reader[]>>(() => {
   const readers = new Map<string, Reader[]>();
   for (const [read, ...openers] of RULES) {
     const words = openers.flatMap((opener) => [...("firstWords" in opener ? opener.firstWords() : opener)]);
     for (const word of new Set(words)) readers.set(word, [...(readers.get(word) ?? []), read]);
   }
   return readers;
-}
+});
 
-let index: Map<string, Reader[]> | undefined;
+const readersAt = perWord(
+  (word) =>
+    readersByFirstWord().get(/^\d/.test(word) ? ANY_DIGITS : word) ??
+    (misspeltWeekday(word) === null ? null : [WEEKDAY_RULE[0]]),
+);
 
 /** Any phrase about when the games are. */
 export const readTiming: Reader = (scan, at) => {
   if (scan.latest.at === at) return scan.latest.read;
-  const token = scan.tokens[at];
-  if (!token) return null;
-  const readers = (index ??= readersByFirstWord()).get(token.kind === "digits" ? ANY_DIGITS : token.text);
-  if (!readers) return misspeltWeekday(token.text) === null ? null : WEEKDAY_RULE[0](scan, at);
+  const readers = readersAt(scan.tokens, at);
+  if (!readers) return null;
   for (const reader of readers) {
     const read = reader(scan, at);
     if (!read) continue;

@@ -1,9 +1,9 @@
 import { textAt } from "@/lib/reading";
 
-import { afterKnownName, isCapital, isRemark, readName } from "./names";
+import { afterKnownName, isCapital, isPlaceWord, isRemark, readName } from "./names";
 import type { Reader, Scan } from "./phrases";
 import { saying, says } from "./sayings";
-import { PLACES, STREETS } from "./vocabulary";
+import { STREETS } from "./vocabulary";
 
 const AT = saying("at|@", "venue|location|place|where|rink|field|gym :", "venue|location is");
 const IN = saying("in|on");
@@ -13,7 +13,7 @@ const NOT_A_PLACE = saying(
 const PLACE_LINK = saying(",|-|(", "on|in");
 
 function hasPlaceWord({ tokens }: Scan, at: number, next: number): boolean {
-  while (at < next) if (PLACES.has(textAt(tokens, at++))) return true;
+  while (at < next) if (isPlaceWord(tokens, at++)) return true;
   return false;
 }
 
@@ -53,7 +53,7 @@ export const readVenue: Reader = (scan, at) => {
   const moreAt = PLACE_LINK(tokens, name.next);
   const goesOn =
     moreAt > name.next &&
-    (PLACES.has(textAt(tokens, moreAt)) ||
+    (isPlaceWord(tokens, moreAt) ||
       (tokens[moreAt]?.kind === "digits" && STREETS.has(textAt(tokens, moreAt + 2))));
   const more = goesOn && !/^["“]$/.test(word) ? readName(scan, moreAt, "venue") : null;
   if (!more) return { value: { kind: "venue", name: name.value }, next: name.next };

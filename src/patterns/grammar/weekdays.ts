@@ -2,6 +2,7 @@ import {
   ENGLISH,
   gluedAt,
   misspeltWeekday,
+  perWord,
   type Read,
   readOrdinal,
   textAt,
@@ -31,27 +32,27 @@ const EVERY_OTHER = saying("on? every|each other|alternate", "on? alternate|alte
 const OF_THE_MONTH = saying("of|in the|each|every? month", "each|every|a|per month", "monthly");
 const REPEATED_LEAD = saying("on");
 
+const weekdayAt = perWord(
+  (word) => ENGLISH.weekdays.get(word) ?? SHORT_PLURALS.get(word) ?? misspeltWeekday(word),
+);
+const initialAt = perWord((word) => INITIALS.get(word) ?? null);
+const groupAt = perWord((word) => GROUPS.get(word) ?? null);
+
+const isBesideSlash = (tokens: Tokens, at: number): boolean =>
+  (gluedAt(tokens, at + 1) === "/" && INITIALS.has(gluedAt(tokens, at + 2))) || gluedAt(tokens, at - 1) === "/";
+
 export function readWeekday(tokens: Tokens, at: number): Read<number> | null {
-  const word = textAt(tokens, at);
-  const value =
-    ENGLISH.weekdays.get(word) ??
-    (word.length > 4
-      ? misspeltWeekday(word)
-      : word.length > 2
-        ? SHORT_PLURALS.get(word)
-        : (gluedAt(tokens, at + 1) === "/" && INITIALS.has(gluedAt(tokens, at + 2))) ||
-            gluedAt(tokens, at - 1) === "/"
-          ? INITIALS.get(word)
-          : null);
-  if (value === null || value === undefined) return null;
-  return { value, next: word.length < 6 && gluedAt(tokens, at + 1) === "." ? at + 2 : at + 1 };
+  const initial = initialAt(tokens, at);
+  const value = initial !== null && isBesideSlash(tokens, at) ? initial : weekdayAt(tokens, at);
+  if (value === null) return null;
+  return { value, next: textAt(tokens, at).length < 6 && gluedAt(tokens, at + 1) === "." ? at + 2 : at + 1 };
 }
 
 export const isPluralDay = (word: string): boolean => word.length > 5 && word.endsWith("s");
 
 /** Tue/Thu, Mondays and Wednesdays, Mon-Fri, MWF. */
 function readList(tokens: Tokens, at: number): Read<number[]> | null {
-  const group = GROUPS.get(textAt(tokens, at));
+  const group = groupAt(tokens, at);
   if (group) return { value: group, next: at + 1 };
   const first = readWeekday(tokens, at);
   if (!first) return null;
@@ -61,9 +62,9 @@ function readList(tokens: Tokens, at: number): Read<number[]> | null {
     const itemAt = afterRange > last.next ? afterRange : REPEATED_LEAD(tokens, LIST_LINK(tokens, last.next));
     const item = readWeekday(tokens, itemAt);
     // "Taco Tuesday, Mondays" is no list.
-    const isAlike = isPluralDay(textAt(tokens, at)) === isPluralDay(textAt(tokens, itemAt));
+    const isAlike = item && isPluralDay(textAt(tokens, at)) === isPluralDay(textAt(tokens, itemAt));
     if (!item || !(isAlike || says(AND, tokens, last.next) || textAt(tokens, last.next) === "/")) {
-      return { value: [...new Set(weekdays)], next: last.next };
+      return { value: last === first ? weekdays : [...new Set(weekdays)], next: last.next };
     }
     if (afterRange > last.next)
       for (let day = last.value; day !== item.value; day = (day + 1) % 7) weekdays.push(day);

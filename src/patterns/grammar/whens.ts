@@ -2,6 +2,7 @@ import { cached } from "@/lib/memo";
 import {
   digitsAt,
   ENGLISH,
+  perWord,
   type Read,
   readDate,
   readNumber,
@@ -53,6 +54,7 @@ const firstWords = cached<void, Set<string>>(
     ]),
 );
 export const ANY_WHEN: Worded = { firstWords };
+const opensWhen = perWord((word) => /^\d/.test(word) || firstWords().has(word));
 
 function statedDay(day: Day, weekday: number | null = null): StatedDate {
   const { year, month, date } = partsOf(day);
@@ -171,13 +173,13 @@ export function readStartingPoint(scan: Scan, at: number): Found {
 
 function readAnywhere(scan: Scan, at: number): Found {
   const { tokens } = scan;
-  if (tokens[at]?.kind !== "digits" && !firstWords().has(textAt(tokens, at))) return null;
+  if (!opensWhen(tokens, at)) return null;
   const afterWeek = WEEK_OF(tokens, at);
   const dateAt = textAt(tokens, afterWeek) === "the" ? afterWeek + 1 : afterWeek;
   const date = readDate(tokens, dateAt);
-  return date
-    ? { value: { stated: date.value, reach: afterWeek > at ? "week" : "day" }, next: date.next }
-    : (readRelative(scan, at) ?? readMonth(scan, at) ?? readNthOfMonth(scan, dateAt));
+  if (date) return { value: { stated: date.value, reach: afterWeek > at ? "week" : "day" }, next: date.next };
+  const worded = tokens[at]?.kind === "word" ? (readRelative(scan, at) ?? readMonth(scan, at)) : null;
+  return worded ?? readNthOfMonth(scan, dateAt);
 }
 
 /** A day, a week or a month. `otherwise` reads the forms that only some places allow. */
