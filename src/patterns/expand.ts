@@ -69,7 +69,8 @@ function playsOn(track: Track, number: number): boolean {
 function nextCandidate(slots: readonly Slot[], from: number): number {
   const today = weekdayNumbered(from);
   let wait = 7;
-  for (const { weekdays } of slots) for (const weekday of weekdays) wait = Math.min(wait, (weekday - today + 7) % 7);
+  for (const { weekdays } of slots)
+    for (const weekday of weekdays) wait = Math.min(wait, (weekday - today + 7) % 7);
   return from + wait;
 }
 
@@ -82,7 +83,11 @@ function lastDayOf(limit: Limit, first: number): number {
 
 function tracksOf(slots: readonly Slot[]): Track[] {
   const turnOf = slots.length > 1 ? cached<string, Turn>(() => ({ games: 0 })) : null;
-  return slots.map((slot) => ({ slot, firstWeek: null, turn: turnOf?.(slot.opponents.join()) ?? { games: 0 } }));
+  return slots.map((slot) => ({
+    slot,
+    firstWeek: null,
+    turn: turnOf?.(slot.opponents.join()) ?? { games: 0 },
+  }));
 }
 
 /** Adds a slot's games on a day, unless the day is skipped. */
@@ -126,7 +131,8 @@ export function expand(pattern: Pattern, from: WallTime): Expansion {
   };
   const { slots, start } = pattern;
   const limit = pattern.limits[0];
-  for (const track of run.tracks) for (const day of track.slot.dates) play(run, track, numberOf(day), 1, Infinity);
+  for (const track of run.tracks)
+    for (const day of track.slot.dates) play(run, track, numberOf(day), 1, Infinity);
   if (!limit) return run;
 
   const opening = numberOf(start ?? from.day);
@@ -136,10 +142,15 @@ export function expand(pattern: Pattern, from: WallTime): Expansion {
   let last =
     limit.unit === "until" ? Math.min(numberOf(limit.day), opening + LONGEST_WAIT) : opening + LONGEST_WAIT;
 
-  for (let number = nextCandidate(slots, opening); number <= last && daysLeft > 0 && run.games.length < mostGames; number = nextCandidate(slots, number + 1)) {
+  for (
+    let number = nextCandidate(slots, opening);
+    number <= last && daysLeft > 0 && run.games.length < mostGames;
+    number = nextCandidate(slots, number + 1)
+  ) {
     let played = false;
     for (const track of run.tracks) {
-      const isOver = number === opening && !start && (track.slot.times[0]?.minutes ?? DAY_MINUTES) <= from.time;
+      const isOver =
+        number === opening && !start && (track.slot.times[0]?.minutes ?? DAY_MINUTES) <= from.time;
       if (isOver || !playsOn(track, number)) continue;
       if (first === undefined) last = lastDayOf(limit, (first = number));
       const week = Math.floor((number - first) / 7) + 1;

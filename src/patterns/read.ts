@@ -52,9 +52,14 @@ const blank = (source: string, refusal: string | null): Reading => ({
 /** The same few times and days label the answers at every keystroke, and `Intl` is slow to write them. */
 const settingOf = cachedPer((moment: Moment) => {
   const formats = formatsFor(moment);
-  const writerOf = cached((style: Parameters<Formats["day"]>[1]) => cached((one: Day) => formats.day(one, style)));
+  const writerOf = cached((style: Parameters<Formats["day"]>[1]) =>
+    cached((one: Day) => formats.day(one, style)),
+  );
   const day: Formats["day"] = (one, style) => writerOf(style)(one);
-  return { now: wallTimeAt(moment.now, moment.zone), formats: { ...formats, day, time: cached(formats.time) } };
+  return {
+    now: wallTimeAt(moment.now, moment.zone),
+    formats: { ...formats, day, time: cached(formats.time) },
+  };
 });
 
 const isInOrder = (game: TypedGame, index: number, games: TypedGame[]): boolean =>
@@ -125,7 +130,9 @@ export function readSchedule(source: string, moment: Moment, known: Known = NOTH
     const expansion = expand(pattern, before ? handover(before, pattern) : now);
     // Patterns joined by "then" are one run, and share its 52 weeks.
     lastAllowed = before?.games[0] && (lastAllowed ?? plusDays(before.games[0].day, MOST_WEEKS * 7 - 1));
-    const kept = lastAllowed ? expansion.games.filter(({ day }) => day <= (lastAllowed as Day)) : expansion.games;
+    const kept = lastAllowed
+      ? expansion.games.filter(({ day }) => day <= (lastAllowed as Day))
+      : expansion.games;
     if (expansion.isCapped || kept.length < expansion.games.length) {
       reading.notices = [`A schedule can run for ${MOST_WEEKS} weeks at most, so this one stops there.`];
     }

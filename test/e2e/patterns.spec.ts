@@ -13,6 +13,7 @@ import {
   test,
   text,
 } from "./support/app";
+import { expectNotifications } from "./support/reminders";
 import { applyButton, applyReview, reviewRows, tickOf } from "./support/review";
 
 const SEASON = "Wednesdays at 9:15 pm vs Otters for 8 weeks";
@@ -38,6 +39,27 @@ test("acceptance check 2: a typed pattern gives 8 Wednesday games, and confirmin
   await expect(reviewRows(page, /^vs Otters, Wed, .*9:15 pm/)).toHaveCount(8);
   await applyReview(page, 8);
 
+  await button(page, /^See all/).click();
+  await expect(button(page, /vs Otters/)).toHaveCount(8);
+});
+
+test("a typed season arms 16 notifications, Out on one game leaves 14, and a reload keeps it all", async ({
+  page,
+}) => {
+  await launchWithTeam(page, { sport: "Ice hockey" });
+  await typeSchedule(page, SEASON);
+  await button(page, "Review 8 games").click();
+  await applyReview(page, 8);
+  await expectNotifications(page, "Pending", 16);
+
+  await button(page, /^Next game/).click();
+  await radio(page, "Out").click();
+  await expectNotifications(page, "Pending", 14);
+
+  await page.reload();
+  await expect(radio(page, "Out")).toBeChecked();
+  await expectNotifications(page, "Pending", 14);
+  await button(page, "Back").click();
   await button(page, /^See all/).click();
   await expect(button(page, /vs Otters/)).toHaveCount(8);
 });

@@ -9,11 +9,12 @@ export type Word = {
 };
 
 /** A run of letters, a run of digits, a line break or one other character. */
-export type Token = Span & Word & {
-  kind: "word" | "digits" | "mark";
-  /** No space lies between it and the token before. */
-  glued: boolean;
-};
+export type Token = Span &
+  Word & {
+    kind: "word" | "digits" | "mark";
+    /** No space lies between it and the token before. */
+    glued: boolean;
+  };
 
 export type Tokens = readonly Token[];
 
@@ -30,17 +31,23 @@ const isSpace = (code: number): boolean =>
 
 function plainText(written: string, kind: Token["kind"]): string {
   if (kind === "mark") return written.replace(/[–—−‐‑]/, "-").replace(/[’‘]/, "'");
-  return written.normalize("NFKD").replace(/[\p{M}'’]/gu, "").toLowerCase();
+  return written
+    .normalize("NFKD")
+    .replace(/[\p{M}'’]/gu, "")
+    .toLowerCase();
 }
 
-const NO_WORD: Token = { kind: "mark", text: "", facts: [], start: 0, end: 0, glued: false }; 
+const NO_WORD: Token = { kind: "mark", text: "", facts: [], start: 0, end: 0, glued: false };
 const remembered = new Map<string, Word>();
 
 export function wordOf(written: string, kind: Token["kind"] = "word"): Word {
   let word = remembered.get(written);
   if (!word) {
     if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-    remembered.set(written, (word = { text: plainText(written, kind), facts: NO_WORD.facts.map(() => undefined) }));
+    remembered.set(
+      written,
+      (word = { text: plainText(written, kind), facts: NO_WORD.facts.map(() => undefined) }),
+    );
   }
   return word;
 }
@@ -48,7 +55,7 @@ export function wordOf(written: string, kind: Token["kind"] = "word"): Word {
 export function tokenize(source: string): Token[] {
   const tokens: Token[] = [];
   const { length } = source;
-  for (let start = 0, lastEnd = -1; start < length; ) {
+  for (let start = 0, lastEnd = -1; start < length;) {
     const code = source.charCodeAt(start);
     if (isSpace(code)) {
       start++;

@@ -34,16 +34,16 @@ export const daysInMonth = (year: number, month: number): number =>
 export function dayFrom(year: number, month: number, date: number): Day | null {
   const day = utcDay(Date.UTC(year, month - 1, date));
   const parts = partsOf(day);
-  return day.length === 10 && parts.year === year && parts.month === month && parts.date === date ? day : null;
+  return day.length === 10 && parts.year === year && parts.month === month && parts.date === date
+    ? day
+    : null;
 }
 
-export const partsOf = cached(
-  (day: Day): Readonly<DayParts> => ({
-    year: Number(day.slice(0, 4)),
-    month: Number(day.slice(5, 7)),
-    date: Number(day.slice(8, 10)),
-  }),
-);
+export const partsOf = cached((day: Day): Readonly<DayParts> => ({
+  year: Number(day.slice(0, 4)),
+  month: Number(day.slice(5, 7)),
+  date: Number(day.slice(8, 10)),
+}));
 
 /** 0 is Sunday. 1970 began on a Thursday. */
 export const weekdayOf = (day: Day): number => (((utcMidnight(day) / DAY) % 7) + 11) % 7;

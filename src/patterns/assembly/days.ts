@@ -50,7 +50,10 @@ export function recurrenceOf(desk: Desk, part: Part): Recurrence {
   } else if (cadence && weekdays.length === 2 && /^bi/i.test(typedAt(desk, cadence))) {
     ask(`How often is “${typedAt(desk, cadence)}”?`, [{ every: 1 }, {}]);
   } else if (phrase && weekdays.length === 3 && TWO_WITH_DASH.test(typedAt(desk, phrase))) {
-    ask(`Which days are “${typedAt(desk, phrase)}”?`, [{ weekdays: weekdays.filter((_, at) => at !== 1) }, {}]);
+    ask(`Which days are “${typedAt(desk, phrase)}”?`, [
+      { weekdays: weekdays.filter((_, at) => at !== 1) },
+      {},
+    ]);
   }
   return recurrence;
 }

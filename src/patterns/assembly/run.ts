@@ -106,7 +106,8 @@ export function runOf(desk: Desk, slots: readonly Slot[], earliest: Day): Run {
   }
   const ends = allOf(phrases, "end");
   // "The week of Jan 18" is the whole run only where nothing else says how long that is.
-  const isFirstWeek = start?.when.reach === "week" && start.until === start.when && run.limits.length + ends.length > 0;
+  const isFirstWeek =
+    start?.when.reach === "week" && start.until === start.when && run.limits.length + ends.length > 0;
   for (const phrase of start && !isFirstWeek ? [start, ...ends] : ends) {
     const day = lastDayOf(desk, parts, phrase, first);
     if (day) run.limits.push({ unit: "until", day });

@@ -142,7 +142,8 @@ export const readCount: Reader = ({ tokens }, at) => {
     return sharedUnit ? count(amount.value, sharedUnit, amount.next) : null;
   }
   // In "Route 66 x4" the sign belongs to the number after it.
-  if (says(TIMES_SIGN, tokens, unitAt) && !tokens[unitAt]?.glued && tokens[unitAt + 1]?.kind === "digits") return null;
+  if (says(TIMES_SIGN, tokens, unitAt) && !tokens[unitAt]?.glued && tokens[unitAt + 1]?.kind === "digits")
+    return null;
   const afterWeek = A_WEEK(tokens, unitAt + 1);
   if (afterWeek > unitAt + 1 && unit[0] !== "weeks" && amount.value < 5) {
     return { value: { kind: "perWeek", games: amount.value }, next: afterWeek };

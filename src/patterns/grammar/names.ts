@@ -82,8 +82,7 @@ function afterLookalike(scan: Scan, { value, next }: Read<Meaning>, at: number, 
   const isRepeat = Boolean(firstOf(phrases, value.kind) ?? (isDay && firstOf(phrases, "dates")));
   if (isFirst) return isRepeat || value.kind === "length" || isNameWord(scan, after, hasCapital) ? after : at;
   if (value.kind === "dayPart") return hasCapital ? next : at;
-  if (isRepeat && hasCapital && isNameWord(scan, after, true) && !isPlaceWord(tokens, after))
-    return after;
+  if (isRepeat && hasCapital && isNameWord(scan, after, true) && !isPlaceWord(tokens, after)) return after;
   if (next !== at + 1 || !(isDay || value.kind === "times")) return at;
   const following = readTiming(scan, textAt(tokens, after) === "," ? after + 1 : after)?.value.kind;
   const startsPattern =
@@ -164,7 +163,8 @@ function fitOf(scan: Scan, first: number, end: number, at: number, isVenue: bool
   // Hawks Go team, Hawks Riverside Park, Hawks in Springfield, Hawks with Dave.
   const startsRemark = isRemark(text) && !isPlaceWord(tokens, end - 1);
   if (isAfterWhole && (startsRemark || (placeAt && isCapital(scan, placeAt - 1)))) return "maybe";
-  if (joiner === "in") return (NAME_ENDINGS.has(text) || at > end + 1) && !looksWhole(tokens, end) ? "yes" : "maybe";
+  if (joiner === "in")
+    return (NAME_ENDINGS.has(text) || at > end + 1) && !looksWhole(tokens, end) ? "yes" : "maybe";
   return joiner === "from" || (joiner === "with" && !text.endsWith("s")) ? "maybe" : "yes";
 }
 
@@ -283,7 +283,8 @@ export function readName(scan: Scan, from: number, role: "opponent" | "listed" |
   if (end <= firstWord) return null;
   const afterLabel = afterBracket(scan, end);
   // (H) and (A) may be home and away.
-  if (afterLabel === end + 3 && /^[ha]$/.test(textAt(tokens, end + 1))) surely ??= tokens[end - 1]?.end ?? null;
+  if (afterLabel === end + 3 && /^[ha]$/.test(textAt(tokens, end + 1)))
+    surely ??= tokens[end - 1]?.end ?? null;
   end = afterLabel;
   const span = spanOf(tokens, first, end);
   const text = typedIn(source, span);

@@ -20,7 +20,9 @@ export type Scanned = {
 
 const THEN = saying("then|afterwards|thereafter", "followed by", "after that|which");
 const FULL_STOP = 3;
-const PAUSES = [", - / | ( ) [ ] : • ·", "and & + plus also then", ". ! ? ;", "\n"].map((marks) => marks.split(" "));
+const PAUSES = [", - / | ( ) [ ] : • ·", "and & + plus also then", ". ! ? ;", "\n"].map((marks) =>
+  marks.split(" "),
+);
 const pauseOf = (word: string): number => PAUSES.findIndex((marks) => marks.includes(word)) + 1;
 const pauseAt = perWord(pauseOf);
 

@@ -39,7 +39,8 @@ const initialAt = perWord((word) => INITIALS.get(word) ?? null);
 const groupAt = perWord((word) => GROUPS.get(word) ?? null);
 
 const isBesideSlash = (tokens: Tokens, at: number): boolean =>
-  (gluedAt(tokens, at + 1) === "/" && INITIALS.has(gluedAt(tokens, at + 2))) || gluedAt(tokens, at - 1) === "/";
+  (gluedAt(tokens, at + 1) === "/" && INITIALS.has(gluedAt(tokens, at + 2))) ||
+  gluedAt(tokens, at - 1) === "/";
 
 export function readWeekday(tokens: Tokens, at: number): Read<number> | null {
   const initial = initialAt(tokens, at);
