@@ -67,13 +67,13 @@ export function createEngine({
   async function absorb(loser: SyncKey, winner: CloudCopy): Promise<void> {
     const copy = await copyOf(loser, createProgress());
     try {
-      // Before the pull, so that of two devices doing this at once, at least one finds the other's key.
       await shareKey(copy, winner.key).catch(passOverRefusal);
+      await shareKey(winner, loser);
+      // Last, so that it finds the key of a device doing the same, and notices a restore between the two writes.
       await pull(copy);
     } catch (error) {
       if (refusalOf(error) !== "erased") throw error;
     }
-    await shareKey(winner, loser);
     await progress.save({ merged: [...progress.getState().merged, loser.name] });
   }
 
