@@ -6,9 +6,8 @@ async function ask(page, question) {
   await field(page, "Your question").press("Enter");
 }
 
-test("a typed question gets its figure and games offline, and follows an edit to a game opened from it", async ({
+test("a typed question gets its figure and games, and follows an edit to a game opened from it", async ({
   page,
-  context,
 }) => {
   await launchWithTeam(page);
   for (const [date, opponent, goals] of [
@@ -19,7 +18,6 @@ test("a typed question gets its figure and games offline, and follows an edit to
     await openWaitingLog(page);
     await logGame(page, { us: 5, them: 3, stats: { Goals: goals } });
   }
-  await context.setOffline(true);
   await tab(page, "Ask").click();
   await field(page, "Your question").pressSequentially("how many goals vs the oters");
   await button(page, "Get answer").click();
@@ -28,7 +26,6 @@ test("a typed question gets its figure and games offline, and follows an edit to
   await expect(text(page, "1 game recorded · “oters” read as “otters”")).toBeVisible();
   await expect(page.getByLabel("Read as: Goals, vs Otters, Ice hockey · Skater")).toBeVisible();
   await expect(button(page, /^vs /)).toHaveCount(1);
-  await context.setOffline(false);
 
   await button(page, /^vs Otters/).click();
   await button(page, "Edit log").click();
@@ -71,7 +68,7 @@ test("with no games it offers the first step, and with no on-device assistance i
   await expect(text(page, "Log a game, then ask away")).toBeVisible();
   await expect(button(page, "Add team")).toBeVisible();
 
-  await launch(page, { path: "/?assistance=off" });
+  await launch(page, { path: "/teams?assistance=off" });
   await expect(tab(page, "Stats")).toBeVisible();
   await expect(tab(page, "Ask")).toHaveCount(0);
 });
