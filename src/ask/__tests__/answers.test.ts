@@ -173,13 +173,13 @@ it("learns a custom sport's words from its definition", () => {
         name: "Bowling",
         isSetBased: false,
         hasDoubles: false,
-        statDefs: [stat("a", "Strikes", "sum"), stat("b", "Pinfall", "max")],
+        statDefs: [stat("a", "Strikes", "sum"), stat("b", "Score", "max")],
       },
     ],
     teams: [{ sportId: "bowls" }],
   });
-  const answers = ["how many strikes", "best pinfall", "bowling games with 5+ strkes"].map((question) =>
-    ask(tables, NOW, question),
+  const answers = ["how many strikes", "best score", "average score", "bowling games with 5+ strkes"].map(
+    (question) => ask(tables, NOW, question),
   );
-  expect(answers.map(figuresOf)).toEqual([["11"], ["212"], ["1"]]);
+  expect(answers.map(figuresOf)).toEqual([["11"], ["212"], ["196.00"], ["1"]]);
 });

@@ -16,7 +16,7 @@ import { listOf } from "@/lib/text";
 import type { Context, Filter } from "../query";
 import { expectedAt, type Spelt } from "./spelling";
 import { type Term, term } from "./terms";
-import { grammar, isJoiner, measureWords, nameWords, statNames } from "./vocabulary";
+import { customLabels, grammar, isJoiner, measureWords, nameWords, statNames } from "./vocabulary";
 
 const LONGEST_PHRASE = 10;
 const PUNCTUATION = /^[^\p{L}\p{N}%$*^÷×≠]$/u;
@@ -90,6 +90,15 @@ function readName({ tokens, source }: Spelt, at: number, { tables }: Context): R
   return { value: term("refusal", { kind: "choice", sentence, offers }), next: read.next };
 }
 
+/** In its own sport, a custom stat outranks the word's usual meaning. Goals, runs and points can still be the team's. */
+function customStat(key: string, { tables, scope }: Context): Term | undefined {
+  const stat = customLabels(tables)
+    .get(key)
+    ?.find(({ sport }) => !scope.sport || sport === scope.sport)?.stat;
+  if (!stat || /^(goal|run|point)s?$/.test(key)) return undefined;
+  return scope.role ? term("measure", stat) : term("unknown");
+}
+
 /** The longest reading wins, and of equally long ones the first. */
 function readTerm(spelt: Spelt, at: number, context: Context): Read<Term | string> | null {
   const { tokens } = spelt;
@@ -103,6 +112,7 @@ function readTerm(spelt: Spelt, at: number, context: Context): Read<Term | strin
   const date = readDate(tokens, at);
   const readings = [
     name?.value.tag === "opponent" && expectedAt(tokens, at) === "opponent" ? name : null,
+    lookUp(tokens, at, (key) => customStat(key, context)),
     lookUp(tokens, at, (key) => grammar().get(key)),
     // In "June 3+ hits" the number belongs to the stat.
     date && textAt(tokens, date.next) === "+" && isMeasureAt(date.next + 1)

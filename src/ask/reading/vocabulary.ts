@@ -103,6 +103,16 @@ const playedSports = derived(["team", "sport"], (tables) => [
   ...new Set([...tables.team.values()].map(({ sportId }) => sportById(tables, sportId))),
 ]);
 
+/** The labels that the player gave to stats, which may be ordinary words such as "Score" and "Time". */
+export const customLabels = derived(["team", "sport"], (tables) =>
+  groupBy(
+    playedSports(tables)
+      .filter((sport) => !BUILT_IN_SPORTS.includes(sport))
+      .flatMap((sport) => sport.roles[0].stats.map((stat) => ({ sport, stat }))),
+    ({ stat }) => keyOf(stat.label),
+  ),
+);
+
 const distinct = (names: Iterable<string | null>): string[] => [
   ...new Map([...new Set(names)].flatMap((name) => (name ? [[sameName(name), name] as const] : []))).values(),
 ];
