@@ -1,4 +1,4 @@
-import { v5 as uuidFromName } from "uuid";
+import { parse, v5 as uuidFromName } from "uuid";
 
 import type { Clock } from "@/lib/time";
 
@@ -37,7 +37,7 @@ export async function openCore({
   return { records, settings, storage, photoStore: watchPhotos(photoStore), clock, newId };
 }
 
-const ID_NAMESPACE = "6f1c5a0e-3b7d-4c59-9a42-8d2e7b10c4f3";
+const ID_NAMESPACE = parse("6f1c5a0e-3b7d-4c59-9a42-8d2e7b10c4f3");
 
 /** A UUID that every device derives alike, so that the same thing made on two of them is one record. */
 export const stableId = (...parts: (string | number)[]): string =>

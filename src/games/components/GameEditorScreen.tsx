@@ -63,6 +63,9 @@ export function GameEditorScreen({ game, teamId: startingTeamId }: Props): React
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(gameForm(today)),
     defaultValues,
+    // A change that syncs in meanwhile shows in the fields that the player has not touched, so saving keeps it.
+    values: game && gameFormOf(game),
+    resetOptions: { keepDirtyValues: true },
   });
   const { isDirty, dirtyFields } = useFormState({ control });
   const [teamId, day, time, zone] = useWatch({ control, name: ["teamId", "day", "time", "zone"] });
