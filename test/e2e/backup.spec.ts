@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import papa from "papaparse";
 
-import { button, choose, expect, launch, sheet, tab, test, text } from "./support/app";
+import { nextGame, button, choose, expect, launch, sheet, tab, test, text } from "./support/app";
 
 async function exported(page, kind) {
   const [download] = await Promise.all([
@@ -31,6 +31,6 @@ test("acceptance check 11: Export gives JSON and CSV files with every game, and 
   await expect(text(sheet(wiped), /4 teams, .* 60 games/).first()).toBeVisible();
   await button(wiped, "Restore").click();
   await tab(wiped, "Home").click();
-  await expect(button(wiped, /^Next game: Night Owls vs Otters/)).toBeVisible();
+  await expect(nextGame(wiped)).toContainText(/Night Owls.*Otters/);
   await wiped.close();
 });

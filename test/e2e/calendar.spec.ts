@@ -1,4 +1,4 @@
-import { addGame, button, expect, inPanel, launchWithTeam, radio, tab, test, text } from "./support/app";
+import { gameLine, nextGame, addGame, button, expect, inPanel, launchWithTeam, radio, tab, test, text } from "./support/app";
 import { applyReview, reviewRows } from "./support/review";
 import { importFile, leagueSheet } from "./support/sources";
 
@@ -21,16 +21,16 @@ test("acceptance check 4: a re-import with one time moved shows old and new, and
   await importFile(page, leagueSheet("10:30 PM"));
   await expect(reviewRows(page)).toHaveText([/Ice Cats.*8:00 pm.*10:30 pm/]);
   await applyReview(page, 1);
-  await expect(button(page, /^vs Ice Cats.*Changed/)).toBeVisible();
+  await expect(gameLine(page, "Ice Cats.*Changed")).toBeVisible();
   await inPanel(page, "Calendar", async (panel) => {
     await expect(text(panel, "Wed, Jan 20, 10:30 pm · Personal")).toBeVisible();
     await expect(text(panel, "3 events")).toBeVisible();
   });
 
-  await button(page, /^vs Ice Cats/).click();
+  await gameLine(page, "Ice Cats").click();
   await expect(text(page, "It was 8:00 pm")).toBeVisible();
   await button(page, "Back").click();
-  await expect(button(page, /^vs Ice Cats.*Night Owls$/)).toBeVisible();
+  await expect(gameLine(page, "Ice Cats.*Night Owls$")).toBeVisible();
 });
 
 test("with calendar access denied, the switch is disabled, says why and leads to the system settings", async ({
@@ -40,7 +40,7 @@ test("with calendar access denied, the switch is disabled, says why and leads to
   await launchWithTeam(page);
   await addGame(page);
   await inPanel(page, "Device", () => radio(permission, "Denied").click());
-  await button(page, /^Next game/).click();
+  await nextGame(page).click();
   await expect(toggle(page, "Add to calendar")).toBeDisabled();
   await expect(text(page, "isn't allowed to use your calendar")).toBeVisible();
   await button(page, "Allow in system settings").click();

@@ -1,4 +1,4 @@
-import {
+import { nextGame,
   addGame,
   button,
   expect,
@@ -17,7 +17,8 @@ test("a game is added, edited, cancelled, restored and deleted by hand", async (
   await launchWithTeam(page);
   await addGame(page);
   await radio(page, "In").click();
-  await button(page, /^Next game: Night Owls vs Otters · Wed, Jan 13 · 9:15 pm/).click();
+  await expect(nextGame(page)).toHaveAccessibleName(/Night Owls 9:15 pm · Wed, Jan 13 Otters/);
+await nextGame(page).click();
   await button(page, "Edit game").click();
   await pick(page, "Time", "22:30");
   await button(page, "Save game").click();
@@ -34,7 +35,7 @@ test("a game is added, edited, cancelled, restored and deleted by hand", async (
 test("notes written on a game show on the next game's card, as text", async ({ page }) => {
   await launchWithTeam(page);
   await addGame(page);
-  await button(page, /^Next game/).click();
+  await nextGame(page).click();
   await button(page, /^Notes/).click();
   await field(page, "Notes").fill("<b>Dark</b> jerseys");
   await button(page, "Save notes").click();

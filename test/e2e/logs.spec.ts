@@ -1,7 +1,7 @@
 import { createCanvas } from "@napi-rs/canvas";
 import { imageMeta } from "image-meta";
 
-import {
+import { gameLine,
   addGame,
   button,
   expect,
@@ -22,7 +22,7 @@ const checkbox = (page, name) => page.getByRole("checkbox", { name, exact: true 
 /** From Home with one team, adds a game that has been played and opens its form from the game's screen. */
 async function openNewLog(page) {
   await addGame(page, { date: "2027-01-06" });
-  await button(page, /^vs Otters/).click();
+  await gameLine(page, "Otters").click();
   await button(page, "Log game").click();
 }
 

@@ -1,4 +1,4 @@
-import {
+import { nextGame,
   addGame,
   button,
   expect,
@@ -44,7 +44,7 @@ test("acceptance check 5: an hour after a game ends, its nudge was delivered at 
 
 test("Out cancels both and In brings them back, and the game says which", async ({ page }) => {
   await launchWithGame(page);
-  await button(page, /^Next game/).click();
+  await nextGame(page).click();
   await expect(text(page, "Wed, 7:15 pm")).toBeVisible();
   await radio(page, "Out").click();
   await expect(text(page, "You're Out for this game")).toBeVisible();
@@ -72,14 +72,14 @@ test("Directions opens the game and the map app from a cold start", async ({ pag
   await expect(text(page, /opens its map app at geo:/)).toBeVisible();
   await expect(page.getByRole("heading", { name: "vs Otters", exact: true })).toBeVisible();
   await button(page, "Back").click();
-  await expect(button(page, /^Next game/)).toBeVisible();
+  await expect(nextGame(page)).toBeVisible();
 });
 
 test("a press opens its game over another, which is still there on the way back", async ({ page }) => {
   const heading = (name: string) => page.getByRole("heading", { name, exact: true });
   await launchWithGame(page);
   await addGame(page, { opponent: "Hawks", time: "20:00" });
-  await button(page, /^Next game/).click();
+  await nextGame(page).click();
   await setClock(page, "2027-01-13T19:20");
   await pressNotification(page, "Game 2");
   await expect(heading("vs Otters")).toBeVisible();

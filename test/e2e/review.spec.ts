@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { addGame, button, expect, launch, launchWithTeam, radio, sheet, test, text } from "./support/app";
+import { gameLine, addGame, button, expect, launch, launchWithTeam, radio, sheet, test, text } from "./support/app";
 import { applyButton, applyReview, editRow, reviewRows, reviewSheet, tickOf } from "./support/review";
 
 const HEADER = "Date,Time,Opponent,Venue";
@@ -33,9 +33,9 @@ test("acceptance check 4: a re-import with one time moved shows one Changed row"
   await expect(reviewRows(page)).toHaveCount(4);
 
   await applyReview(page, 1);
-  await expect(button(page, /^vs Blue Herons, .*10:30 pm.*Changed$/)).toBeVisible();
+  await expect(gameLine(page, "Blue Herons .*10:30 pm.*Changed$")).toBeVisible();
   await button(page, "Undo").click();
-  await expect(button(page, /^vs Blue Herons, .*9:15 pm/)).toBeVisible();
+  await expect(gameLine(page, "Blue Herons 9:15 pm")).toBeVisible();
 });
 
 test("only the ticked rows are saved, as edited, and only on Apply", async ({ page }) => {
@@ -62,7 +62,7 @@ test("only the ticked rows are saved, as edited, and only on Apply", async ({ pa
   await editRow(reviewRows(page, "Polar Bears"), { time: "19:45", opponent: "Grizzlies" });
 
   await applyReview(page, 3);
-  await expect(button(page, /^vs Grizzlies, Wed, Feb 3, 7:45 pm/)).toBeVisible();
+  await expect(button(page, /^(Wed|Feb) 3 vs Grizzlies 7:45 pm/)).toBeVisible();
   await expect(text(page, "vs Otters")).toHaveCount(0);
 });
 
@@ -80,7 +80,7 @@ test("a game on another date can stay the same game, and a missing one is cancel
   await applyReview(page, 2);
 
   await expect(text(page, "1 game changed and 1 cancelled")).toBeVisible();
-  await expect(button(page, /^vs Ice Cats/)).toHaveAccessibleName(/Jan 29/);
+  await expect(gameLine(page, "Ice Cats")).toHaveAccessibleName(/^(Fri|Jan) 29 /);
   await reviewSheet(page, update);
   await expect(text(page, "You're up to date")).toBeVisible();
 });

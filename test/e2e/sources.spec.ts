@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 
-import {
+import { nextGame,
   button,
   choose,
   expect,
@@ -32,7 +32,7 @@ test("importing with no team makes one on the way", async ({ page }) => {
   await choose(button(page, /^Choose a file/), { name: "winter.csv", content: leagueSheet() });
   await saveTeam(page);
   await applyReview(page, 3);
-  await expect(button(page, /^Next game: Night Owls vs Otters .* Rink 2/)).toBeVisible();
+  await expect(nextGame(page)).toContainText(/Night Owls.*Otters.*Rink 2/);
 });
 
 test("a pasted table asks whose games they are when the player has several teams", async ({ page }) => {

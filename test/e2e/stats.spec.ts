@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import {
+import { gameLine,
   addGame,
   button,
   expect,
@@ -57,9 +57,9 @@ test("acceptance check 6: a blank stat stays out of its average, and totals say 
   await radio(page, "Assists").click();
   await expect(button(page, /^Assists by game: .*: 1, .*: not recorded$/)).toBeVisible();
   await button(page, "Assists, 1, 1.00 a game, 1 game recorded").click();
-  await expect(button(page, /^vs /)).toHaveText([/Otters/]);
+  await expect(gameLine(page, "")).toHaveText([/Otters/]);
   await radio(page, "Not recorded (1)").click();
-  await expect(button(page, /^vs /)).toHaveText([/Hawks/]);
+  await expect(gameLine(page, "")).toHaveText([/Hawks/]);
 });
 
 test("acceptance check 8: the tenth career goal brings a milestone sheet, once", async ({ page }) => {
@@ -74,7 +74,7 @@ test("acceptance check 8: the tenth career goal brings a milestone sheet, once",
 
   await launch(page, { path: "/stats" });
   await button(page, /^Goals, 10,/).click();
-  await button(page, /^vs Otters/)
+  await gameLine(page, "Otters")
     .first()
     .click();
   await button(page, "Edit log").click();
@@ -99,9 +99,9 @@ test("acceptance check 12: two wins and a loss against an opponent show as 2-1-0
 
   await tab(page, "Stats").click();
   await tab(page, "Opponents").click();
-  await expect(button(page, /^Otters,/)).toContainText("2-1-0");
-  await button(page, /^Otters,/).click();
-  await expect(button(page, /^vs /)).toHaveText([/W 6–0/, /L 1–3/, /W 4–2/]);
+  await expect(button(page, /^Otters /)).toContainText("2-1-0");
+  await button(page, /^Otters /).click();
+  await expect(gameLine(page, "")).toHaveText([/W 6–0/, /L 1–3/, /W 4–2/]);
 });
 
 test("a season and its best game are shared as pictures in the team's colour, without notes", async ({
@@ -112,7 +112,7 @@ test("a season and its best game are shared as pictures in the team's colour, wi
   await play(page, 29, { us: 0, them: 2, stats: { Goals: 0, Assists: 0 } }, "Hawks");
   await tab(page, "Stats").click();
   await radio(page, "Season").click();
-  await button(page, /^Winter 2027, 1-1-0/).click();
+  await button(page, /^Winter 2027 .*1-1-0/).click();
   await expect(text(page, "Broke my stick")).toBeVisible();
 
   await button(page, "Share season").click();
@@ -120,7 +120,7 @@ test("a season and its best game are shared as pictures in the team's colour, wi
   await expect(sheet(page)).not.toContainText("stick");
   expectOwlsCard(await sharedPicture(page));
 
-  await button(page, /^vs Otters.*3 goals, 1 assist/).click();
+  await gameLine(page, "Otters.*3 goals, 1 assist").click();
   await button(page, "Share game").click();
   await expect(sheet(page)).toContainText("Hat trick");
   await expect(sheet(page)).not.toContainText("stick");

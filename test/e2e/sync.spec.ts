@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import {
+import { nextGame,
   addGame,
   button,
   choose,
@@ -98,7 +98,7 @@ test("a game that arrives moved to inside its lead time gets one notice at once"
   await launch(page, syncingWith(server.url));
   await linkDevices(tablet, page);
 
-  await button(tablet, /^Next game/).click();
+  await nextGame(tablet).click();
   await button(tablet, "Edit game").click();
   await pick(tablet, "Time", "11:00");
   await button(tablet, "Save game").click();

@@ -1,4 +1,4 @@
-import {
+import { gameLine,
   addGame,
   button,
   expect,
@@ -42,7 +42,7 @@ test("a team's venue and game length apply to its new games", async ({ page }) =
   await expect(text(page, "Ice hockey · Goalie")).toBeVisible();
 
   await addGame(page);
-  await button(page, /^vs Otters/).click();
+  await gameLine(page, "Otters").click();
   await expect(text(page, "9:15 pm · 1 h 15 min")).toBeVisible();
   await button(page, "Directions").click();
   await expect(text(page, "geo:0,0?q=43.65,-79.38")).toBeVisible();

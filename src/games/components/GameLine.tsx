@@ -37,7 +37,6 @@ export function GameLine({ game, above = "weekday", detail, trailing }: Props): 
   return (
     <Row
       title={`vs ${game.opponent}`}
-      spokenLabel={[`vs ${game.opponent}`, formats.day(day), facts, badge?.label].filter(Boolean).join(", ")}
       detail={
         movedFrom === null ? (
           facts

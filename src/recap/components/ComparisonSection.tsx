@@ -12,7 +12,7 @@ function ComparisonRow({ label, before, now, change }: Comparison): ReactElement
   const tone = change?.isBetter ? "win" : "muted";
   const trailing = (
     <View className="max-w-[50%] items-end">
-      <Text variant="heading" maxFontSizeMultiplier={1.4}>
+      <Text variant="heading" capped>
         {now}
       </Text>
       {change && (

@@ -27,7 +27,7 @@ export function SeasonHero({ review: { team, season, games } }: { review: Review
   const facts = dotted(plural(games.length, "game"), winRateText(games), winLossNote(winLoss));
   return (
     <Touchable
-      label={dotted(`${heading}: ${record ?? "no results"}`, facts)}
+      label={null}
       onPress={() => openGames({ title: "All games", seasonId: season.id })}
     >
       <SchemeView scheme="dark" className="gap-4 overflow-hidden rounded-card border border-line bg-band p-5">
@@ -47,7 +47,7 @@ export function SeasonHero({ review: { team, season, games } }: { review: Review
           <Text variant="label" tone="gold">
             {heading}
           </Text>
-          <Text variant="score" maxFontSizeMultiplier={1.2}>
+          <Text variant="score" capped>
             {record ?? DASH}
           </Text>
           <Text variant="detail" tone="ink">

@@ -27,7 +27,7 @@ function TypeItCard(): ReactElement {
   const first = nextWeekday(useToday(), EXAMPLE.weekday);
   const days = Array.from({ length: EXAMPLE.shown }, (_, week) => plusDays(first, week * 7));
   return (
-    <Touchable label="Just type it: type a schedule" onPress={() => navigation.navigate("TypeSchedule")}>
+    <Touchable label={null} onPress={() => navigation.navigate("TypeSchedule")}>
       <Card floating>
         <Text variant="label">Just type it</Text>
         <Text variant="heading" weight="semibold">

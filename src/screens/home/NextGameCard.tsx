@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Card, Icon, Text, Touchable } from "@/components/ui";
-import { dayOf, formerStart, startTimeOf, statusOf, teamOf } from "@/games";
+import { formerStart, statusOf } from "@/games";
 import { Scoreboard } from "@/games/components";
 import { useFormats, useMoment } from "@/lib/hooks";
 import { dotted } from "@/lib/text";
@@ -23,17 +23,10 @@ export function NextGameCard({ game }: { game: Game }): ReactElement {
   const record = recordAgainstOpponent(tables, game);
   const notes = dotted(game.notes, venue?.notes, record && `${record} against them`);
   const movedFrom = statusOf(tables, game, now) === "changed" ? game.movedFrom : null;
-  const matchup = `${teamOf(tables, game).name} vs ${game.opponent}`;
   return (
-    <Card floating>
+    <Card floating role="region" aria-label="Next game">
       <Touchable
-        label={dotted(
-          `Next game: ${matchup}`,
-          formats.day(dayOf(game)),
-          startTimeOf(game, formats),
-          venue?.name,
-          notes,
-        )}
+        label={null}
         onPress={() => navigation.navigate("Game", { gameId: game.id })}
         className="gap-3"
       >

@@ -30,7 +30,6 @@ export function SeasonsPanel({ team }: { team: Team }): ReactElement {
             tint="gold"
             title={dotted(season.name, recordInSeason(tables, season))}
             detail={spanOf(season, formats)}
-            spokenLabel={`${season.name} in review`}
             onPress={() => navigation.navigate("SeasonReview", { seasonId: season.id })}
             control={
               <RoundButton

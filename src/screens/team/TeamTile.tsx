@@ -11,7 +11,7 @@ export function TeamTile({ team, next }: { team: Team; next: string }): ReactEle
   const navigation = useNavigation();
   return (
     <Touchable
-      label={`${team.name}, ${next}`}
+      label={null}
       onPress={() => navigation.navigate("Team", { teamId: team.id })}
     >
       <Card>

@@ -33,7 +33,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
                   variant="caption"
                   weight={best ? "bold" : "regular"}
                   tone={best ? "ink" : "muted"}
-                  maxFontSizeMultiplier={1.2}
+                  capped
                   numberOfLines={1}
                   className="shrink-0"
                 >
@@ -49,7 +49,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
               />
             </View>
             {label ? (
-              <Text variant="caption" maxFontSizeMultiplier={1.2} numberOfLines={3} className="text-center">
+              <Text variant="caption" capped numberOfLines={3} className="text-center">
                 {label}
               </Text>
             ) : null}

@@ -32,7 +32,7 @@ export function ChartCard({ title, bars, ends = [], onPress }: Props): ReactElem
         {ends.length > 0 && (
           <View className="-mt-1.5 flex-row justify-between gap-3">
             {ends.map((end, index) => (
-              <Text key={index} variant="caption" maxFontSizeMultiplier={1.2}>
+              <Text key={index} variant="caption" capped>
                 {end}
               </Text>
             ))}

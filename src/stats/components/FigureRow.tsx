@@ -10,7 +10,7 @@ type EndProps = { figure: string; note?: string | null };
 export function RowFigure({ figure, note }: EndProps): ReactElement {
   return (
     <View className="max-w-[45%] items-end">
-      <Text variant="heading" tone={figure === DASH ? "muted" : "brand"} maxFontSizeMultiplier={1.4}>
+      <Text variant="heading" tone={figure === DASH ? "muted" : "brand"} capped>
         {figure}
       </Text>
       {note ? (
@@ -25,10 +25,8 @@ export function RowFigure({ figure, note }: EndProps): ReactElement {
 type Props = ComponentProps<typeof Row> & EndProps & { detail?: string };
 
 export function FigureRow({ figure, note, ...row }: Props): ReactElement {
-  const words = [row.title, figure === DASH ? "unknown" : figure, note, row.detail?.replace("\n", ", ")];
   return (
     <Row
-      spokenLabel={words.filter(Boolean).join(", ")}
       trailing={<RowFigure figure={figure} note={note} />}
       {...row}
     />

@@ -39,7 +39,7 @@ export function RecordCard({ games, remark, onPress }: Props): ReactElement {
             <FormStrip results={form} />
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text variant="figure" maxFontSizeMultiplier={1.3}>
+            <Text variant="figure" capped>
               {figure}
             </Text>
             {record ? (

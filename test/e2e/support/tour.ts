@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { button, choose, radio, sheet, tab } from "./app";
+import { gameLine, button, choose, radio, sheet, tab } from "./app";
 import { fillLog } from "./logs";
 import { applyButton } from "./review";
 import { leagueSheet } from "./sources";
@@ -81,9 +81,9 @@ export const TOUR: Record<string, Leg> = {
       await tab(page, name).click();
       await visit(name.toLowerCase());
     }
-    await tap(page, /^Otters,/);
+    await tap(page, /^Otters /);
     await visit("games behind a figure");
-    await button(page, /^vs Otters/)
+    await gameLine(page, "Otters")
       .first()
       .click();
     await visit("logged game");
@@ -93,7 +93,7 @@ export const TOUR: Record<string, Leg> = {
     await tap(page, "Back", "Back");
     await radio(page, "Season").click();
     await tab(page, "Overview").click();
-    await tap(page, /^Winter 2027, \d/);
+    await tap(page, /^Winter 2027 .*\d-\d/);
     await visit("season in review");
     await tap(page, "Back");
   },

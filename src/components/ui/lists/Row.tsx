@@ -19,13 +19,12 @@ export type RowProps = Pick<AccessibilityProps, "role" | "aria-checked"> & {
   /** A control of its own, beside the tappable part. */
   control?: ReactNode;
   onPress?: () => void;
-  spokenLabel?: string;
 };
 
 const LAYOUT = "min-h-16 flex-1 flex-row items-center gap-3 px-4 py-2.5";
 
 export function Row(props: RowProps): ReactElement {
-  const { title, detail, icon, tint, leading, trailing, control, onPress, spokenLabel, ...access } = props;
+  const { title, detail, icon, tint, leading, trailing, control, onPress, ...access } = props;
   const chevron = onPress && !control ? <Icon name="chevron-forward" tone="muted" size={18} /> : null;
   const content = (
     <>
@@ -39,7 +38,7 @@ export function Row(props: RowProps): ReactElement {
       {trailing === undefined ? chevron : trailing}
     </>
   );
-  const label = spokenLabel ?? (detail && typeof detail === "string" ? `${title}, ${detail}` : title);
+  const label = typeof detail === "string" && detail && !leading && !trailing ? `${title}, ${detail}` : null;
   return (
     <View className="flex-row items-center">
       {onPress ? (
