@@ -18,6 +18,14 @@ export function useTeamForm(team?: Team, start?: (form: TeamForm) => Partial<Tea
     const form = teamFormOf(core, team);
     return { ...form, ...start?.(form) };
   });
-  const values = { team: team ?? opened.team, season: useTables().season.get(opened.season.id) ?? opened.season };
-  return useForm({ resolver: zodResolver(teamForm), defaultValues: opened, values, resetOptions: { keepDirtyValues: true } });
+  const values = {
+    team: team ?? opened.team,
+    season: useTables().season.get(opened.season.id) ?? opened.season,
+  };
+  return useForm({
+    resolver: zodResolver(teamForm),
+    defaultValues: opened,
+    values,
+    resetOptions: { keepDirtyValues: true },
+  });
 }

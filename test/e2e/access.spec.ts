@@ -9,7 +9,9 @@ const DEVICES = {
 };
 
 async function seriousFindings(page) {
-  const { violations } = await page.evaluate(() => globalThis.axe.run({ exclude: ["[aria-label='Open device panel']"] }, { resultTypes: ["violations"] }));
+  const { violations } = await page.evaluate(() =>
+    globalThis.axe.run({ exclude: ["[aria-label='Open device panel']"] }, { resultTypes: ["violations"] }),
+  );
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

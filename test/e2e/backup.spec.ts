@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import papa from "papaparse";
 
-import { nextGame, button, choose, expect, launch, sheet, tab, test, text } from "./support/app";
+import { button, choose, expect, launch, nextGame, sheet, tab, test, text } from "./support/app";
 
 async function exported(page, kind) {
   const [download] = await Promise.all([

@@ -1,4 +1,16 @@
-import { gameLine, nextGame, addGame, button, expect, inPanel, launchWithTeam, radio, tab, test, text } from "./support/app";
+import {
+  addGame,
+  button,
+  expect,
+  gameLine,
+  inPanel,
+  launchWithTeam,
+  nextGame,
+  radio,
+  tab,
+  test,
+  text,
+} from "./support/app";
 import { applyReview, reviewRows } from "./support/review";
 import { importFile, leagueSheet } from "./support/sources";
 

@@ -1,10 +1,11 @@
-import { nextGame,
+import {
   addGame,
   button,
   expect,
   field,
   launch,
   launchWithTeam,
+  nextGame,
   pick,
   radio,
   setClock,
@@ -18,7 +19,7 @@ test("a game is added, edited, cancelled, restored and deleted by hand", async (
   await addGame(page);
   await radio(page, "In").click();
   await expect(nextGame(page)).toHaveAccessibleName(/Night Owls 9:15 pm · Wed, Jan 13 Otters/);
-await nextGame(page).click();
+  await nextGame(page).click();
   await button(page, "Edit game").click();
   await pick(page, "Time", "22:30");
   await button(page, "Save game").click();

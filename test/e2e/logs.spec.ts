@@ -1,11 +1,12 @@
 import { createCanvas } from "@napi-rs/canvas";
 import { imageMeta } from "image-meta";
 
-import { gameLine,
+import {
   addGame,
   button,
   expect,
   field,
+  gameLine,
   launch,
   launchWithTeam,
   radio,

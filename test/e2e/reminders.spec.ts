@@ -1,4 +1,4 @@
-import { nextGame,
+import {
   addGame,
   button,
   expect,
@@ -6,6 +6,7 @@ import { nextGame,
   inPanel,
   launch,
   launchWithTeam,
+  nextGame,
   radio,
   setClock,
   sheet,

@@ -1,6 +1,17 @@
 import type { Page } from "@playwright/test";
 
-import { gameLine, addGame, button, expect, launch, launchWithTeam, radio, sheet, test, text } from "./support/app";
+import {
+  addGame,
+  button,
+  expect,
+  gameLine,
+  launch,
+  launchWithTeam,
+  radio,
+  sheet,
+  test,
+  text,
+} from "./support/app";
 import { applyButton, applyReview, editRow, reviewRows, reviewSheet, tickOf } from "./support/review";
 
 const HEADER = "Date,Time,Opponent,Venue";

@@ -1,13 +1,14 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 
-import { nextGame,
+import {
   button,
   choose,
   expect,
   field,
   launch,
   launchWithTeam,
+  nextGame,
   radio,
   saveTeam,
   tab,

@@ -1,9 +1,10 @@
 import { readFileSync } from "node:fs";
 
-import { gameLine,
+import {
   addGame,
   button,
   expect,
+  gameLine,
   launch,
   launchWithTeam,
   radio,
@@ -74,9 +75,7 @@ test("acceptance check 8: the tenth career goal brings a milestone sheet, once",
 
   await launch(page, { path: "/stats" });
   await button(page, /^Goals, 10,/).click();
-  await gameLine(page, "Otters")
-    .first()
-    .click();
+  await gameLine(page, "Otters").first().click();
   await button(page, "Edit log").click();
   await logGame(page, { stats: { Goals: 0, "Penalty minutes": 10 } });
   await expect(sheet(page)).toContainText("Career total");

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { nextGame,
+import {
   addGame,
   button,
   choose,
@@ -9,6 +9,7 @@ import { nextGame,
   inPanel,
   launch,
   launchWithTeam,
+  nextGame,
   pick,
   radio,
   tab,

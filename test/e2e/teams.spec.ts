@@ -1,8 +1,9 @@
-import { gameLine,
+import {
   addGame,
   button,
   expect,
   field,
+  gameLine,
   inPanel,
   launch,
   launchWithTeam,

@@ -26,10 +26,7 @@ export function SeasonHero({ review: { team, season, games } }: { review: Review
   const heading = isUnderWay ? "Record so far" : "Final record";
   const facts = dotted(plural(games.length, "game"), winRateText(games), winLossNote(winLoss));
   return (
-    <Touchable
-      label={null}
-      onPress={() => openGames({ title: "All games", seasonId: season.id })}
-    >
+    <Touchable label={null} onPress={() => openGames({ title: "All games", seasonId: season.id })}>
       <SchemeView scheme="dark" className="gap-4 overflow-hidden rounded-card border border-line bg-band p-5">
         <TeamBackdrop color={team.color} />
         <View className="flex-row items-center gap-3">

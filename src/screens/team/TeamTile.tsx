@@ -10,10 +10,7 @@ import { TeamHeadline } from "./TeamHeadline";
 export function TeamTile({ team, next }: { team: Team; next: string }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Touchable
-      label={null}
-      onPress={() => navigation.navigate("Team", { teamId: team.id })}
-    >
+    <Touchable label={null} onPress={() => navigation.navigate("Team", { teamId: team.id })}>
       <Card>
         <TeamHeadline team={team} />
         <View className="flex-row items-center gap-2 rounded-control bg-well px-3 py-2.5">

@@ -25,10 +25,5 @@ export function RowFigure({ figure, note }: EndProps): ReactElement {
 type Props = ComponentProps<typeof Row> & EndProps & { detail?: string };
 
 export function FigureRow({ figure, note, ...row }: Props): ReactElement {
-  return (
-    <Row
-      trailing={<RowFigure figure={figure} note={note} />}
-      {...row}
-    />
-  );
+  return <Row trailing={<RowFigure figure={figure} note={note} />} {...row} />;
 }

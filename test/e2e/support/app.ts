@@ -33,9 +33,11 @@ export const tab = (scope: Scope, name: string) => scope.getByRole("tab", { name
 export const field = (scope: Scope, name: string) => scope.getByRole("textbox", { name, exact: true });
 export const text = (scope: Scope, words: string | RegExp) =>
   scope.getByText(words).filter({ visible: true });
-export const nextGame = (page: Page) => page.getByRole("region", { name: "Next game" }).getByRole("button").first();
+export const nextGame = (page: Page) =>
+  page.getByRole("region", { name: "Next game" }).getByRole("button").first();
 /** A game in a list, which is named like "Wed 13 vs Otters 9:15 pm · Night Owls In". */
-export const gameLine = (scope: Scope, afterVs: string) => button(scope, new RegExp(`^\\w+ \\d+ vs ${afterVs}`));
+export const gameLine = (scope: Scope, afterVs: string) =>
+  button(scope, new RegExp(`^\\w+ \\d+ vs ${afterVs}`));
 export const sheet = (page: Page) => page.getByRole("dialog").last();
 
 type Launch = {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { gameLine, button, choose, radio, sheet, tab } from "./app";
+import { button, choose, gameLine, radio, sheet, tab } from "./app";
 import { fillLog } from "./logs";
 import { applyButton } from "./review";
 import { leagueSheet } from "./sources";
@@ -83,9 +83,7 @@ export const TOUR: Record<string, Leg> = {
     }
     await tap(page, /^Otters /);
     await visit("games behind a figure");
-    await gameLine(page, "Otters")
-      .first()
-      .click();
+    await gameLine(page, "Otters").first().click();
     await visit("logged game");
     await tap(page, "Share game");
     await visit("share card");

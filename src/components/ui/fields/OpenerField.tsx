@@ -26,7 +26,11 @@ export function OpenerField({ text, placeholder, leading, onOpen, onClear, ...fi
           field.error ? "border-loss" : "border-line",
         )}
       >
-        {leading ? <View className="pointer-events-none absolute inset-y-0 left-3 w-8 items-center justify-center">{leading}</View> : null}
+        {leading ? (
+          <View className="pointer-events-none absolute inset-y-0 left-3 w-8 items-center justify-center">
+            {leading}
+          </View>
+        ) : null}
         <Touchable
           label={`${field.label}: ${text ?? placeholder}`}
           onPress={() => {
@@ -34,7 +38,8 @@ export function OpenerField({ text, placeholder, leading, onOpen, onClear, ...fi
             onOpen();
           }}
           className={clsx(
-            "min-h-[50px] flex-1 flex-row items-center gap-2.5 py-1", leading ? "pl-[52px]" : "pl-4",
+            "min-h-[50px] flex-1 flex-row items-center gap-2.5 py-1",
+            leading ? "pl-[52px]" : "pl-4",
             !clearable && "pr-3",
           )}
         >
