@@ -30,6 +30,7 @@ const PLEASANTRY = saying(
   "5|6|7|11 s",
   "slo|slow|fast|3|three -? pitch",
   "put|pencil me|us? in|down",
+  "set me|us? up",
   "face|facing|square|squaring off",
 );
 

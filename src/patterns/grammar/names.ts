@@ -15,7 +15,7 @@ import { firstOf, type Meaning, type Name, type Scan, typedIn } from "./phrases"
 import { saying, says } from "./sayings";
 import { DAY_PARTS } from "./times";
 import { readTiming } from "./timing";
-import { ALARMING, MODIFIERS, NAME_ENDINGS, NUMBERED, PLACES, REMARKS, STREETS } from "./vocabulary";
+import { ALARMING, MODIFIERS, NAME_ENDINGS, NEGATIONS, NUMBERED, PLACES, REMARKS, STREETS } from "./vocabulary";
 import { readWeekday } from "./weekdays";
 
 const QUOTE = saying('"|“|”|„|«|»');
@@ -181,7 +181,9 @@ function afterBracket(scan: Scan, open: number): number {
       NUMBERED.has(word) ||
       /^[\d+/-]/.test(word) ||
       (closesAt(open + 2) && tokens[at]?.kind === "word");
-    if (!isLabel || isRemark(word) || MODIFIERS.has(word) || PLACES.has(word) || readTiming(scan, at)) break;
+    const isScore = word === "-" && tokens[at - 1]?.kind === "digits";
+    const isNote = isScore || isRemark(word) || MODIFIERS.has(word) || NEGATIONS.has(word);
+    if (!isLabel || isNote || PLACES.has(word) || readTiming(scan, at)) break;
     if (closesAt(at + 1)) return at + 2;
   }
   return open;

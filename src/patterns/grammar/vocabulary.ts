@@ -25,7 +25,7 @@ export const GLUE = wordSet(`
 export const BEFORE_A_RUN = wordSet(`
   run runs running go goes going continues continuing repeat repeats repeating recurring add create book booked set
   schedule scheduled played held there theres thats theyre weve ive this which they you so and um uh ok okay please
-  new officially slot timeslot spot time ice`);
+  new officially slot timeslot spot time ice home`);
 
 /** In lower case these start a remark, so a name ends before them. */
 export const REMARKS = wordSet(`
