@@ -61,6 +61,7 @@ function playsOn(track: Track, number: number): boolean {
   const { weekdays, every, nths } = track.slot;
   if (!weekdays.includes(weekdayNumbered(number))) return false;
   if (nths.length > 0) return isInPlace(number, nths);
+  if (every === 1) return true;
   const week = Math.floor((number + 4 - (weekdays[0] ?? 0)) / 7);
   return (week - (track.firstWeek ??= week)) % every === 0;
 }

@@ -1,6 +1,6 @@
 import type { TimeOfDay } from "../time";
 import { digitsAt, readNumber } from "./numbers";
-import { gluedAt, type Read, textAt, type Tokens, wordSet } from "./tokens";
+import { gluedAt, perWord, type Read, textAt, type Tokens, wordSet } from "./tokens";
 
 export type Half = "am" | "pm";
 
@@ -30,6 +30,8 @@ const FRACTIONS = new Map([
   ["half", 30],
   ["quarter", 15],
 ]);
+const namedTimeAt = perWord((word) => NAMED_TIMES.get(word) ?? null);
+const fractionAt = perWord((word) => FRACTIONS.get(word) ?? null);
 const PAST = wordSet("past after");
 const BEFORE = wordSet("to till til of before");
 const CLOCK_WORDS = wordSet("h hrs uhr");
@@ -86,7 +88,7 @@ function readFigures(tokens: Tokens, at: number): Face | null {
 
 /** Half past seven, quarter to 8, ten past six. */
 function readRelative(tokens: Tokens, at: number): Face | null {
-  const fraction = FRACTIONS.get(textAt(tokens, at));
+  const fraction = fractionAt(tokens, at);
   const offset = fraction ? { value: fraction, next: at + 1 } : readNumber(tokens, at);
   if (!offset || offset.value > 30 || offset.value % 5 !== 0) return null;
   const word = textAt(tokens, offset.next);
@@ -120,9 +122,8 @@ export function readTime(tokens: Tokens, at: number): Read<StatedTime> | null {
   const token = tokens[at];
   if (!token || token.kind === "mark") return null;
   const nameAt = token.text === "12" || token.text === "twelve" ? at + 1 : at;
-  const named = NAMED_TIMES.get(textAt(tokens, nameAt));
-  if (named !== undefined)
-    return { value: { minutes: named, half: "stated", bare: false }, next: nameAt + 1 };
+  const named = namedTimeAt(tokens, nameAt);
+  if (named !== null) return { value: { minutes: named, half: "stated", bare: false }, next: nameAt + 1 };
 
   const face = readRelative(tokens, at) ?? (token.kind === "digits" ? readFigures : readSpoken)(tokens, at);
   if (!face || face.hour > 23 || face.minute > 59) return null;
@@ -155,8 +156,11 @@ export const lengthOf = (time: StatedTime, until: StatedTime): number =>
   until.half === "open" ? onDialBetween(time, until) : (until.minutes - time.minutes + 2 * NOON) % (2 * NOON);
 
 /** A time, and its end if it has one. An end that knows its half of the day lends it: 11-1pm starts at 11 am. */
-export function readTimeRange(tokens: Tokens, at: number): Read<TimeRange> | null {
-  const first = readTime(tokens, at);
+export function readTimeRange(
+  tokens: Tokens,
+  at: number,
+  first: Read<StatedTime> | null = readTime(tokens, at),
+): Read<TimeRange> | null {
   if (!first) return null;
   const link = textAt(tokens, first.next);
   const isRange = RANGE_WORDS.has(link) || (link === "and" && textAt(tokens, at - 1) === "between");

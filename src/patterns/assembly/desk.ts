@@ -35,7 +35,7 @@ export const typedAt = ({ source }: Desk, span: Span): string => typedIn(source,
 
 export const ignoring = (...spans: Span[]): Answer => ({
   label: "Ignore that",
-  edits: spans.flatMap((span) => replacing(span, "")),
+  edits: spans.map(({ start, end }) => ({ start, end, text: "" })),
 });
 
 export function askAboutUnread(desk: Desk, span: Span, repeats: Span[] = []): void {
@@ -66,8 +66,10 @@ export function soleOf<K extends Kind>(
   phrases: readonly Phrase[],
   kind: K,
 ): Phrase<K> | undefined {
+  let count = 0;
+  for (const phrase of phrases) if (phrase.kind === kind) count++;
+  if (count < 2) return count === 0 ? undefined : firstOf(phrases, kind);
   const found = allOf(phrases, kind);
-  if (found.length < 2) return found.pop();
   if (new Set(found.map(meaningOf)).size > 1) {
     const choices = found.slice(0, 4).map((phrase) => typedAt(desk, phrase));
     desk.queries.push({

@@ -7,8 +7,8 @@ import { saying, says } from "./sayings";
 import {
   ALARMING,
   BEFORE_A_RUN,
-  GLUE,
   HOLIDAYS,
+  isGlue,
   MODIFIERS,
   NEGATIONS,
   NUMBERED,
@@ -81,7 +81,7 @@ export function couldMatter(scan: Scan, leftover: Leftover): boolean {
   if (textAt(tokens, at - 1) === "then" && !leadsTo && tokens[at]?.kind !== "mark") return true;
 
   const telling: number[] = [];
-  for (let index = at; index < next; index++) if (!GLUE.has(textAt(tokens, index))) telling.push(index);
+  for (let index = at; index < next; index++) if (!isGlue(tokens, index)) telling.push(index);
   return telling.some((index, place) => {
     const word = textAt(tokens, index);
     const isLast = place === telling.length - 1;

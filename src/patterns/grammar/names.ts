@@ -15,7 +15,16 @@ import { firstOf, type Meaning, type Name, type Scan, typedIn } from "./phrases"
 import { saying, says } from "./sayings";
 import { DAY_PARTS } from "./times";
 import { readTiming } from "./timing";
-import { ALARMING, MODIFIERS, NAME_ENDINGS, NEGATIONS, NUMBERED, PLACES, REMARKS, STREETS } from "./vocabulary";
+import {
+  ALARMING,
+  MODIFIERS,
+  NAME_ENDINGS,
+  NEGATIONS,
+  NUMBERED,
+  PLACES,
+  REMARKS,
+  STREETS,
+} from "./vocabulary";
 import { readWeekday } from "./weekdays";
 
 const QUOTE = saying('"|“|”|„|«|»');

@@ -44,7 +44,9 @@ const VAGUE = saying(
   "a|an|different|various|whoever|whomever|someone|some|them|other|everyone|each|not|unknown|either|all|you|our|my|his|her|their|no|nobody|random|another",
   "the? same|other|rest|winner|loser|following|usual|teams",
 );
-const ANY_TEAMS = wordSet("teams opponents sides clubs schools towns divisions ones others comers games matches is as this");
+const ANY_TEAMS = wordSet(
+  "teams opponents sides clubs schools towns divisions ones others comers games matches is as this",
+);
 
 /** "Various teams" and "the usual" name nobody, but "the usual suspects" does. */
 function isVague(scan: Scan, at: number): boolean {

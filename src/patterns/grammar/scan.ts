@@ -9,7 +9,7 @@ import { saying } from "./sayings";
 import { respeltTokens } from "./spelling";
 import { readTiming } from "./timing";
 import { readVenue } from "./venues";
-import { GLUE } from "./vocabulary";
+import { isGlue } from "./vocabulary";
 
 export type Scanned = {
   phrases: Phrase[];
@@ -92,7 +92,7 @@ export function scanText(source: string, moment: Moment, today: Day, known: Know
       if (pause === FULL_STOP) scan.gap.word = null;
       continue;
     }
-    scan.gap.hasChatter ||= token.kind !== "mark" && !GLUE.has(token.text);
+    scan.gap.hasChatter ||= token.kind !== "mark" && !isGlue(tokens, at);
     if (open) open.next = next;
     else
       leftovers.push({

@@ -13,7 +13,9 @@ const LOOKALIKES = wordSet(`
   weeds gates gales gamer gamers gamed marches matched evert emery though thorough trough excerpt expect stating
   starring starling starving startling smarting augusta match marsh marco marcy marci merch`);
 
-const SHORT_SLIPS = new Map(Object.entries({ fro: "for", evry: "every", weks: "weeks", gams: "games", untl: "until" }));
+const SHORT_SLIPS = new Map(
+  Object.entries({ fro: "for", evry: "every", weks: "weeks", gams: "games", untl: "until" }),
+);
 
 /** The key word that a word is a slip for, such as "gmaes" or "begining", or else the word itself. */
 function respelt(word: string): string {

@@ -84,7 +84,7 @@ function readOne(scan: Scan, at: number): Read<TypedTime> | null {
   const { tokens } = scan;
   const first = readTime(tokens, at);
   if (!first || (first.value.bare && isOtherNumber(scan, at, first.next))) return null;
-  let range = readTimeRange(tokens, at);
+  let range = readTimeRange(tokens, at, first);
   if (
     !range ||
     (range.value.until &&

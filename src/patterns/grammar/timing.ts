@@ -4,7 +4,7 @@ import { misspeltWeekday, perWord } from "@/lib/reading";
 import { AMOUNT_RULES, FIXED_RULES } from "./amounts";
 import { DATE_RULES } from "./dates";
 import { ANY_DIGITS, type Reader } from "./phrases";
-import { TIME_RULES } from "./times";
+import { readTimes, TIME_RULES } from "./times";
 import { WEEKDAY_RULE } from "./weekdays";
 
 /** Where two could read the same words, the earlier one does. */
@@ -25,10 +25,15 @@ const readersAt = perWord(
     (misspeltWeekday(word) === null ? null : [WEEKDAY_RULE[0]]),
 );
 
+const followsHour = perWord((word) => word === ":" || word === "am" || word === "pm");
+const ONLY_TIMES: Reader[] = [readTimes];
+
 /** Any phrase about when the games are. */
 export const readTiming: Reader = (scan, at) => {
   if (scan.latest.at === at) return scan.latest.read;
-  const readers = readersAt(scan.tokens, at);
+  const { tokens } = scan;
+  const isClock = tokens[at]?.kind === "digits" && followsHour(tokens, at + 1);
+  const readers = isClock ? ONLY_TIMES : readersAt(tokens, at);
   if (!readers) return null;
   for (const reader of readers) {
     const read = reader(scan, at);

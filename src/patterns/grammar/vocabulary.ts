@@ -1,4 +1,4 @@
-import { wordSet } from "@/lib/reading";
+import { perWord, wordSet } from "@/lib/reading";
 
 export const STREETS = wordSet(
   "street st avenue ave road rd boulevard blvd drive dr lane ln way parkway pkwy",
@@ -20,6 +20,7 @@ export const PASTIMES = wordSet(`
 export const GLUE = wordSet(`
   a an the on at in of for is are be it its we were well will our i im my us have has got play plays playing game
   games match matches all both each with but that again always too also only just`);
+export const isGlue = perWord((word) => GLUE.has(word));
 
 /** Any other word right before a count, a start, an end or a skip may change it: "up to 8 weeks", "away until May". */
 export const BEFORE_A_RUN = wordSet(`
