@@ -6,6 +6,7 @@ import {
   field,
   launch,
   launchWithTeam,
+  nextGame,
   pick,
   radio,
   saveTeam,
@@ -52,7 +53,7 @@ test("a typed season arms 16 notifications, Out on one game leaves 14, and a rel
   await applyReview(page, 8);
   await expectNotifications(page, "Pending", 16);
 
-  await button(page, /^Next game/).click();
+  await nextGame(page).click();
   await radio(page, "Out").click();
   await expectNotifications(page, "Pending", 14);
 
@@ -125,7 +126,7 @@ test("with no team yet, an example leads through a new team to saved games", asy
   await button(page, "Review 8 games").click();
   await saveTeam(page);
   await applyReview(page, 8);
-  await expect(button(page, /^Next game/)).toContainText("Otters");
+  await expect(nextGame(page)).toContainText("Otters");
 });
 
 test("the chosen team's opponents are suggested and its venue applies", async ({ page }) => {
