@@ -4,7 +4,7 @@ const shared = {
 };
 
 const esmOnly =
-  "uuid|@exodus/bytes|htmlparser2|domhandler|domutils|dom-serializer|domelementtype|entities|postgrator|timezones-ical-library|react-error-boundary";
+  "uuid|@exodus/bytes|htmlparser2|domhandler|domutils|dom-serializer|domelementtype|entities|postgrator|react-error-boundary";
 const untranspiled =
   "(jest-)?react-native|@react-native|@react-navigation|@?expo|nativewind|@shopify|standard-navigation";
 

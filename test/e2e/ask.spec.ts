@@ -1,4 +1,4 @@
-import { addGame, button, expect, field, launch, launchWithTeam, tab, test, text } from "./support/app";
+import { gameLine, addGame, button, expect, field, launch, launchWithTeam, tab, test, text } from "./support/app";
 import { logGame, openWaitingLog } from "./support/logs";
 
 async function ask(page, question) {
@@ -25,9 +25,9 @@ test("a typed question gets its figure and games, and follows an edit to a game 
   await expect(text(page, "You have 2 goals vs Otters.")).toBeVisible();
   await expect(text(page, "1 game recorded · “oters” read as “otters”")).toBeVisible();
   await expect(page.getByLabel("Read as: Goals, vs Otters, Ice hockey · Skater")).toBeVisible();
-  await expect(button(page, /^vs /)).toHaveCount(1);
+  await expect(gameLine(page, "")).toHaveCount(1);
 
-  await button(page, /^vs Otters/).click();
+  await gameLine(page, "Otters").click();
   await button(page, "Edit log").click();
   await logGame(page, { stats: { Goals: 1 } });
   await button(page, "Back").click();

@@ -1,5 +1,5 @@
 import { workbookOf } from "../../src/readers/__tests__/workbooks";
-import { button, choose, expect, launchWithTeam, test } from "./support/app";
+import { nextGame, button, choose, expect, launchWithTeam, test } from "./support/app";
 import { applyReview } from "./support/review";
 import { openImport } from "./support/sources";
 
@@ -22,6 +22,6 @@ for (const [name, content] of [
     await openImport(page);
     await choose(button(page, /^Choose a file/), { name, content });
     await applyReview(page, 3);
-    await expect(button(page, /^Next game: Night Owls vs Otters .* Rink 2/)).toBeVisible();
+    await expect(nextGame(page)).toContainText(/Night Owls.*Otters.*Rink 2/);
   });
 }

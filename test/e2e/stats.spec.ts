@@ -140,7 +140,7 @@ test("the overview of all sports leads to each career, its seasons and the games
   await expect(button(page, "Season: Fall 2026 · Dink Dynasty")).toBeVisible();
   await tab(page, "Records").click();
   const streak = button(page, /^Win streak/);
-  const [wins] = /\d+/.exec(await streak.getAttribute("aria-label"));
+  const [wins] = /\d+$/.exec(await streak.innerText());
   await streak.click();
   await expect(page.getByRole("img", { name: `Record: ${wins}-0-0` })).toBeVisible();
 });

@@ -37,7 +37,7 @@ export const nextGame = (page: Page) =>
   page.getByRole("region", { name: "Next game" }).getByRole("button").first();
 /** A game in a list, which is named like "Wed 13 vs Otters 9:15 pm · Night Owls In". */
 export const gameLine = (scope: Scope, afterVs: string) =>
-  button(scope, new RegExp(`^\\w+ \\d+ vs ${afterVs}`));
+  button(scope, new RegExp(`^(\\w+ \\d+ )?vs ${afterVs}`));
 export const sheet = (page: Page) => page.getByRole("dialog").last();
 
 type Launch = {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { button, choose, gameLine, radio, sheet, tab } from "./app";
+import { button, choose, field, nextGame, gameLine, radio, sheet, tab } from "./app";
 import { fillLog } from "./logs";
 import { applyButton } from "./review";
 import { leagueSheet } from "./sources";
@@ -22,7 +22,9 @@ export const TOUR: Record<string, Leg> = {
     await visit("home");
     await tap(page, /^See all/);
     await visit("upcoming");
-    await tap(page, "Back", /^Next game/, "Show map");
+    await tap(page, "Back");
+await nextGame(page).click();
+await tap(page, "Show map");
     await visit("game");
     await tap(page, /^Riverside Arena/);
     await visit("venue editor");
@@ -94,6 +96,15 @@ export const TOUR: Record<string, Leg> = {
     await tap(page, /^Winter 2027 .*\d-\d/);
     await visit("season in review");
     await tap(page, "Back");
+  },
+
+  async ask(page, visit) {
+    await tab(page, "Ask").click();
+    await visit("ask");
+    await field(page, "Your question").fill("goals for the Night Owls this season vs last");
+    await tap(page, "Get answer");
+    await page.getByLabel(/^Read as/).waitFor();
+    await visit("answer");
   },
 
   async settings(page, visit) {
