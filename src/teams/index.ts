@@ -1,4 +1,3 @@
-export { deleteTeam, saveSeason, saveTeam } from "./commands";
-export { teamFormOf } from "./form";
+export { deleteTeam, saveTeam } from "./commands";
 export { activeTeams, onlyTeam, sportAndRole, teamsByName } from "./lookups";
 export { currentSeason, seasonOn, seasonsOf, suggestedSeason } from "./seasons";

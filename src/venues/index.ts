@@ -1,3 +1,3 @@
 export { deleteVenue, ensureVenue, saveVenue } from "./commands";
-export { type MapApp, needsAddress, openDirections } from "./directions";
-export { venueIdFor, venueNamed, venueOf, venuesByName } from "./lookups";
+export { openDirections } from "./directions";
+export { venueIdFor, venueOf, venuesByName } from "./lookups";

@@ -1,4 +1,15 @@
-import { gameLine, addGame, button, expect, field, launch, launchWithTeam, tab, test, text } from "./support/app";
+import {
+  addGame,
+  button,
+  expect,
+  field,
+  gameLine,
+  launch,
+  launchWithTeam,
+  tab,
+  test,
+  text,
+} from "./support/app";
 import { logGame, openWaitingLog } from "./support/logs";
 
 async function ask(page, question) {

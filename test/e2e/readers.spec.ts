@@ -1,5 +1,5 @@
 import { workbookOf } from "../../src/readers/__tests__/workbooks";
-import { nextGame, button, choose, expect, launchWithTeam, test } from "./support/app";
+import { button, choose, expect, launchWithTeam, nextGame, test } from "./support/app";
 import { applyReview } from "./support/review";
 import { openImport } from "./support/sources";
 

@@ -1,4 +1,3 @@
-export { QuickTeamEditor } from "./QuickTeamEditor";
 export { SeasonEditor } from "./SeasonEditor";
 export { TeamEditorScreen } from "./TeamEditorScreen";
 export { TeamField } from "./TeamField";

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { button, choose, field, nextGame, gameLine, radio, sheet, tab } from "./app";
+import { button, choose, field, gameLine, nextGame, radio, sheet, tab } from "./app";
 import { fillLog } from "./logs";
 import { applyButton } from "./review";
 import { leagueSheet } from "./sources";
@@ -23,8 +23,8 @@ export const TOUR: Record<string, Leg> = {
     await tap(page, /^See all/);
     await visit("upcoming");
     await tap(page, "Back");
-await nextGame(page).click();
-await tap(page, "Show map");
+    await nextGame(page).click();
+    await tap(page, "Show map");
     await visit("game");
     await tap(page, /^Riverside Arena/);
     await visit("venue editor");
