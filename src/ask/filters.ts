@@ -16,7 +16,7 @@ import {
 } from "@/stats";
 
 import { storedPerUnit } from "./measures";
-import { type Context, type Filter, OUTCOMES } from "./query";
+import { type Context, type Filter, type Limit, OUTCOMES } from "./query";
 
 export const isOutcome = ({ kind }: Filter): boolean => OUTCOMES.some((outcome) => outcome === kind);
 
@@ -97,18 +97,22 @@ export const boundText = (bound: Bound, amount: string): string =>
     ? amount.replace(/^\d+/, "$&+")
     : `${BOUNDS[bound].words} ${amount}`;
 
+export function limitOf(measure: Measure, bound: Bound, limit: number): Limit {
+  const amount = isRate(measure) ? figurePhrase({ measure, value: limit }) : statPhrase(measure, limit);
+  return { text: boundText(bound, amount), holds: (value) => BOUNDS[bound].holds(value - limit) };
+}
+
 /** A total with a blank part is still known to be past a limit that its entered parts have passed. */
 export function threshold(measure: Measure, bound: Bound, limit: number): Filter {
-  const { holds } = BOUNDS[bound];
-  const amount = isRate(measure) ? figurePhrase({ measure, value: limit }) : statPhrase(measure, limit);
+  const { text, holds } = limitOf(measure, bound, limit);
   return {
     kind: "condition",
-    label: `with ${boundText(bound, amount)}`,
+    label: `with ${text}`,
     test: (logged) => {
       const value = valueIn(measure, logged);
-      if (value !== null) return holds(value - limit);
+      if (value !== null) return holds(value);
       const least = isRate(measure) || measure.signed ? null : leastIn(measure, logged);
-      return least !== null && least >= limit && holds(least - limit) === holds(1) ? holds(1) : null;
+      return least !== null && least >= limit && holds(least) === holds(Infinity) ? holds(least) : null;
     },
   };
 }
@@ -164,6 +168,15 @@ export const starting = (from: TimeOfDay, until: TimeOfDay, words: string): Filt
   label: `starting ${words}`,
   test: ({ game }) =>
     game.timeKnown ? wallTimeOf(game).time >= from && wallTimeOf(game).time < until : null,
+});
+
+const BY_DAY = starting(0, 17 * 60, "by day");
+
+/** "On Wednesday nights" leaves out only the games that are known to have started by day. */
+export const atNight = (weekly: Filter): Filter => ({
+  ...weekly,
+  label: weekly.label.replace(/s$/, " nights"),
+  test: (logged) => weekly.test(logged) && !BY_DAY.test(logged),
 });
 
 export const inDoubleheader = ({ tables }: Context, number?: number): Filter => ({

@@ -11,13 +11,24 @@ import {
   totalOf,
   WIN_RATE,
 } from "@/sports";
-import { isRate, knownHeadlines, type LoggedGames, type Measure } from "@/stats";
+import { isRate, knownHeadlines, type LoggedGames, type Measure, shortLabel } from "@/stats";
 
 /** Written as W-L-T, and ranked by win rate. */
 export const RECORD: Rate = { ...WIN_RATE, key: "record", label: "Record" };
 
 export const statOf = (role: Role | undefined, ...keys: string[]): Stat | undefined =>
   keys.map((wanted) => role?.stats.find(({ key }) => key === wanted)).find(Boolean);
+
+const LONGEST_NAME = 16;
+
+/** Inside a sentence: "batting average", "ERA". */
+export const nameOf = (measure: Measure): string =>
+  isRate(measure)
+    ? (measure.label.length > LONGEST_NAME ? shortLabel(measure) : measure.label).replace(
+        /^\p{Lu}(?!\p{Lu})/u,
+        (letter) => letter.toLowerCase(),
+      )
+    : measure.many;
 
 export type Unit = "goal" | "run" | "point";
 
@@ -147,13 +158,28 @@ export const shareOf = (part: Stat, whole: Stat): Rate => ({
   display: "percent",
 });
 
+/** "Walks plus hits". */
+export function sumOf(parts: readonly Stat[]): Stat {
+  const name = parts.map(({ many }) => many).join(" plus ");
+  return defineStat(parts.map(({ key }) => key).join("+"), `${name}/${name}`, "", "", {
+    ...totalOf(...parts),
+    direction: parts.every(({ direction }) => direction === "lower") ? "lower" : "higher",
+  });
+}
+
 /** A stat that adds up over games. */
 export const isTotal = (measure: Measure): measure is Stat & { aggregate: "sum" } =>
   !isRate(measure) && measure.aggregate === "sum";
 
+/** What "my average" is. */
+export const averageOf = (role?: Role): Rate | undefined =>
+  role?.rates.find(({ key }) => /^(avg|gaa|era|pointsPerGame|goalsPerGame)$/.test(key));
+
 /** What "I scored" counts. */
 export const scoredStat = (role?: Role): Stat | undefined =>
   statOf(role, "goals", "runs", "tries", "touchdowns", "points");
+
+export const isGivenUp = ({ key }: Measure): boolean => /Allowed|Against|^earnedRuns/.test(key);
 
 /** What "I allowed" counts. */
 export const allowedStat = (role?: Role): Stat | undefined => statOf(role, "goalsAgainst", "runsAllowed");

@@ -9,6 +9,7 @@ import { type Finding, someOf } from "./answers/answer";
 import type { Context } from "./query";
 import { scan } from "./reading/scan";
 import { Phrase, type Tag } from "./reading/terms";
+import { SLIGHT_TAGS } from "./reading/words";
 
 /** Words that frame a search, and are not searched for. */
 const FRAME: Tag[] = [
@@ -30,6 +31,7 @@ const FRAME: Tag[] = [
     "for",
   ] as const),
   ...(["to", "from", "and", "game", "times", "those", "notes", "career"] as const),
+  ...SLIGHT_TAGS,
 ];
 
 /** Words that ask for something to be worked out, which finding them in a note would not do. */

@@ -36,6 +36,9 @@ export type Filter = {
   note?: string;
 };
 
+/** What a figure has to be: "3+ hits", "under 2.00 ERA". */
+export type Limit = { text: string; holds: (value: number) => boolean };
+
 export type Split = Grouping | "sport" | "month" | "week" | "weekday" | "day";
 export type Extreme = "most" | "fewest" | "best" | "worst";
 
@@ -43,7 +46,7 @@ export type Extreme = "most" | "fewest" | "best" | "worst";
 export type Tally = { measures: readonly Measure[]; perGame: boolean };
 
 export type Request =
-  | ({ kind: "figures"; inTimes?: boolean } & Tally)
+  | ({ kind: "figures"; inTimes?: boolean; fromEven?: boolean } & Tally)
   | { kind: "summary" }
   | { kind: "games"; asShare: boolean; yesOrNo: boolean }
   | { kind: "doubleheaders" }
@@ -51,7 +54,7 @@ export type Request =
   | { kind: "extreme"; measure: Measure; extreme: Extreme; count?: number }
   | { kind: "streak"; of: Filter; current: boolean; place?: number; atLeast?: number }
   | { kind: "milestone"; stat: Stat; target?: number }
-  | ({ kind: "split"; by: Split; extreme?: Extreme; only?: "names" | "never" } & Tally)
+  | ({ kind: "split"; by: Split; extreme?: Extreme; only?: "names" | "never"; having?: Limit } & Tally)
   | ({ kind: "comparison"; sides: readonly Filter[] } & Tally)
   | { kind: "schedule"; list: "upcoming" | "unlogged" | "cancelled" | "missed"; count?: number };
 
@@ -59,6 +62,8 @@ export type Query<Kind extends Request["kind"] = Request["kind"]> = Extract<Requ
   filters: readonly Filter[];
   /** The question named no measure, so the answer says which it went by and offers others. */
   assumed?: boolean;
+  /** The question asked where, so the answer names the venue. */
+  asksWhere?: boolean;
 };
 
 /** Why a question gets no figure, and questions that would. */

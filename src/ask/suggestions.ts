@@ -14,8 +14,7 @@ import {
   winLossOf,
 } from "@/stats";
 
-import { nameOf } from "./answers/tallies";
-import { isTotal, leadingMeasure } from "./measures";
+import { isTotal, leadingMeasure, nameOf } from "./measures";
 
 export type Suggestion = {
   topic: "stats" | "bests" | "milestone" | "trend" | "opponent" | "people" | "streak" | "schedule";

@@ -26,6 +26,14 @@ describe("figures", () => {
     ["record at Riverside", "6-3-1"],
     ["record when I score a goal", "5-0-0"],
     ["Night Owls record after a loss", "1-0-1"],
+    ["goals plus assists in December", "6"],
+    ["how many teams have I scored a goal against", "3"],
+    ["which months did I score 5 goals", "1"],
+    ["who have the Night Owls beaten twice", "2"],
+    ["how many saves until 2000", "1880"],
+    ["GAA in wins and GAA in losses", "1.60", "3.00"],
+    ["when did my hitting streak end", "3"],
+    ["Night Owls longest run without a regulation loss", "4"],
     ["goals before October", "2"],
     ["goals after October 7", "6"],
     ["goals since October 7", "9"],
@@ -137,6 +145,20 @@ describe("what an answer says of itself", () => {
     const answer = asked("asists agianst oters last winter");
     expect(answer.sentence).toBe("You have 3 assists vs Otters in Winter 2026.");
     expect(answer.notes).toContain("“oters” read as “otters”");
+  });
+
+  it("counts games above .500 from the record", () => {
+    expect(asked("wins above .500 as goalie").sentence).toMatch(/3-2-0\. That is 1 more win than losses\./);
+  });
+
+  it("leaves day games out of a weekday's nights", () => {
+    expect(figuresOf(asked("record on Saturdays"))).toEqual(["2-2-0"]);
+    expect(asked("record on Saturday nights").kind).toBe("empty");
+  });
+
+  it("names the venue when asked where", () => {
+    expect(asked("where was my last hat trick").sentence).toMatch(/That was at Riverside Arena\.$/);
+    expect(asked("where was my last shutout").sentence).toMatch(/The venue isn't recorded\.$/);
   });
 
   it("splits records by local start time", () => {

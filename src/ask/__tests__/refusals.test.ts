@@ -31,7 +31,21 @@ describe("a question that the logs can't answer gets a reason and no figure", ()
     ["goals in my last game", /Not recorded/],
     ["goals in March", /no logged games in March 2026/],
     ["games I didn't play in October", /didn't understand/],
-    ["did I ever get 3 hits in a row", /didn't understand/],
+    ["did I ever get 3 hits in a row", /single plays/],
+    ["RBI on home runs", /single plays/],
+    ["how many times did I score an overtime goal", /overtime alone/],
+    ["how many winning runs did I score", /“winning runs”/],
+    ["hits not counting homers", /didn't understand/],
+    ["how many penalty shots did I face", /didn't understand/],
+    ["how many games did I score the only goal", /“only”/],
+    ["how many times did I score all our goals", /“all our”/],
+    ["how many losing months did we have", /“losing months”/],
+    ["goals the day after a loss", /“day”/],
+    ["most common score", /“most common”/],
+    ["goals in October and assists vs the Hawks", /two questions/],
+    ["when was my ERA lowest", /rose and fell/],
+    ["was I ever hitting .400", /rose and fell/],
+    ["were we ever under .500", /didn't understand/],
     ["goals ".repeat(100), /300 characters/],
   ])("%s", (question, reason) => {
     const answer = asked(question);
@@ -42,8 +56,34 @@ describe("a question that the logs can't answer gets a reason and no figure", ()
 
   it("offers the nearest thing", () => {
     expect(asked("will we beat the Otters on Wednesday").offers).toEqual(["What's our record vs Otters?"]);
+    expect(asked("when was my ERA lowest").offers).toEqual(["ERA by month", "Lowest ERA in a game"]);
     expect(asked("what place are we in").offers).toEqual(["What's our record?"]);
     expect(asked("do I hit worse when it's cold").offers).toEqual(["Batting average by month"]);
+  });
+});
+
+describe("what a player did is never answered with what they gave up", () => {
+  const only = (sportId, role, stats) => history([{ stats, roles: [role] }], { teams: [{ sportId, role }] });
+  const pitcher = only("baseball", "pitcher", {
+    outs: 18,
+    hitsAllowed: 5,
+    homeRunsAllowed: 1,
+    walksAllowed: 2,
+    strikeoutsThrown: 7,
+  });
+  const goalie = only("ice-hockey", "goalie", { goalsAgainst: 3, saves: 20 });
+
+  it.each([
+    ["how many hits did I get", "how many hits did they get", "5", pitcher],
+    ["how often did I get struck out", "how many strikeouts did I get", "7", pitcher],
+    ["how many times did I strike out", "how many did I strike out", "7", pitcher],
+    ["how many times was I walked", "how many batters have I walked", "2", pitcher],
+    ["how many walks did I draw", "how many walks do I have", "2", pitcher],
+    ["did I homer", "did I give up a homer", "1", pitcher],
+    ["how many goals do I have", "how many shots did I let in", "3", goalie],
+  ])("declines “%s” and answers “%s”", (theirs, own, figure, tables) => {
+    expect(ask(tables, NOW, theirs).kind).toBe("declined");
+    expect(figuresOf(ask(tables, NOW, own))).toEqual([figure]);
   });
 });
 

@@ -17,7 +17,7 @@ import {
 } from "@/stats";
 
 import { inDoubleheader, isOutcome, LOST, narrow, type Narrowed, WON } from "../filters";
-import { MARGIN } from "../measures";
+import { MARGIN, nameOf } from "../measures";
 import type { Context, Query } from "../query";
 import {
   blanksNote,
@@ -33,7 +33,7 @@ import {
   someOf,
 } from "./answer";
 import { seeksHighest } from "./splits";
-import { decisionsText, nameOf } from "./tallies";
+import { decisionsText } from "./tallies";
 
 const MOST_RANKED = 10;
 

@@ -2,13 +2,14 @@ import { capitalize, plural } from "@/lib/text";
 import { GAMES_PLAYED, type Measure, shortLabel } from "@/stats";
 
 import { isOutcome, narrow, type Narrowed } from "../filters";
+import { nameOf } from "../measures";
 import type { Context, Filter, Query } from "../query";
-import { blanksNote, type Finding, namesFor, noGames, notRecorded } from "./answer";
+import { blanksNote, type Finding, namesFor, noGames, notRecorded, someOf } from "./answer";
 import { doubleheaders, edge, extremeGames, matchingGames } from "./games";
 import { milestone, streak } from "./runs";
 import { schedule, scheduled } from "./schedule";
 import { comparison, split } from "./splits";
-import { decisionsText, figures, nameOf, summary } from "./tallies";
+import { decisionsText, figures, summary } from "./tallies";
 
 type OfLogs = Exclude<Query["kind"], "schedule">;
 type Answerer<Kind extends OfLogs> = (query: Query<Kind>, narrowed: Narrowed, context: Context) => Finding;
@@ -95,6 +96,13 @@ function otherMeasures(query: Query, { scope }: Context): string[] {
     : [];
 }
 
+function venuesText(query: Query, { games = [] }: Finding, { tables }: Context): string {
+  if (!query.asksWhere || query.kind === "split" || games.length === 0) return "";
+  const names = [...new Set(games.map(({ venueId }) => (venueId && tables.venue.get(venueId)?.name) || ""))];
+  if (!names.some(Boolean)) return " The venue isn't recorded.";
+  return ` That was at ${someOf(names, (name) => name || "a venue that isn't recorded")}.`;
+}
+
 function find(query: Query, context: Context): Finding {
   if (query.kind === "schedule") return schedule(query, context);
   const finding = fromLogs(query, context);
@@ -104,7 +112,7 @@ function find(query: Query, context: Context): Finding {
   const assumed = query.assumed ? measuresIn(query)[0] : undefined;
   return {
     ...finding,
-    sentence: finding.sentence + otherReading(query, finding, context),
+    sentence: finding.sentence + otherReading(query, finding, context) + venuesText(query, finding, context),
     notes: [
       assumed && `Judged by ${nameOf(assumed)}`,
       ...(finding.notes ?? []),

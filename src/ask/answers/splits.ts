@@ -1,8 +1,18 @@
 import { capitalize, listOf, plural } from "@/lib/text";
-import { type Bar, figureOf, gameNoun, GAMES_PLAYED, type Group, type Measure, withBest } from "@/stats";
+import {
+  type Bar,
+  figureOf,
+  gameNoun,
+  GAMES_PLAYED,
+  type Group,
+  type LoggedGames,
+  type Measure,
+  recordedText,
+  withBest,
+} from "@/stats";
 
 import { isOutcome, narrow, type Narrowed } from "../filters";
-import { isTotal } from "../measures";
+import { isTotal, nameOf } from "../measures";
 import type { Context, Extreme, Query, Split } from "../query";
 import {
   type Finding,
@@ -12,11 +22,12 @@ import {
   namesFor,
   noGames,
   notRecorded,
+  qualified,
   someOf,
   within,
 } from "./answer";
 import { groupsOf } from "./groups";
-import { gamesBehind, nameOf, tallied } from "./tallies";
+import { gamesBehind, tallied } from "./tallies";
 
 const PREPOSITIONS: Partial<Record<Split, string>> = {
   opponent: "vs",
@@ -33,24 +44,23 @@ const IN_TIME_ORDER = ["season", "year", "month", "day"];
 export const seeksHighest = (extreme: Extreme, { direction }: Measure): boolean =>
   extreme === "most" || (extreme !== "fewest" && (extreme === "best") === (direction !== "lower"));
 
+/** "You have wins vs 2 opponents: Otters (3); Hawks (1)." */
 function names(
-  { by, filters }: Query<"split">,
-  groups: readonly Group[],
-  isNever: boolean,
-  context: Context,
+  what: string,
+  by: Split,
+  groups: readonly { group: Group; games: LoggedGames; text: string }[],
 ): Finding {
-  const what = namesFor(filters, context)[1];
-  const list = someOf(groups, ({ name, games }) => `${name} (${games.length})`, MOST_BARS);
+  const list = someOf(groups, ({ group, text }) => `${group.name} (${text})`, MOST_BARS);
   return {
     kind: "answer",
-    sentence: `You have ${isNever ? "nothing but " : ""}${what} ${PREPOSITIONS[by] ?? "in"} ${plural(groups.length, by)}${list && `: ${list}`}.`,
+    sentence: `You have ${what} ${PREPOSITIONS[by] ?? "in"} ${plural(groups.length, by)}${list && `: ${list}`}.`,
     figures: [{ text: String(groups.length), caption: capitalize(groups.length === 1 ? by : `${by}s`) }],
     games: latestFirst(groups.flatMap(({ games }) => games)),
   };
 }
 
 export function split(query: Query<"split">, { games, among }: Narrowed, context: Context): Finding {
-  const { by, extreme, measures, filters, only, perGame } = query;
+  const { by, extreme, measures, filters, only, having, perGame } = query;
   const [measure] = measures;
   const matching = new Set(games);
   // A group with none of the games that are being counted still counts, as a zero.
@@ -62,10 +72,11 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
     const wanted = groups.filter((one) =>
       only === "never" ? one.games.length === one.group.games.length : one.games.length > 0,
     );
-    const named = wanted
-      .map(({ group, games: own }) => ({ ...group, games: own }))
-      .sort((a, b) => b.games.length - a.games.length);
-    return names(query, named, only === "never", context);
+    return names(
+      `${only === "never" ? "nothing but " : ""}${namesFor(filters, context)[1]}`,
+      by,
+      wanted.sort((a, b) => b.games.length - a.games.length),
+    );
   }
 
   const sign = seeksHighest(extreme ?? "best", measure ?? GAMES_PLAYED) ? -1 : 1;
@@ -75,6 +86,18 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
   const [top] = ranked;
   if (!top)
     return notRecorded(measure && groups.length > 0 ? nameOf(measure) : `the ${by}`, among.length, context);
+  if (having)
+    return {
+      ...names(
+        `${having.text}${perGame ? " per game" : ""}${measure ? within(filters) : qualified(filters.filter((one) => one !== filters.find(({ noun }) => noun)))}`,
+        by,
+        ranked.filter(({ value }) => having.holds(Number(value))),
+      ),
+      notes: [
+        `${plural(ranked.length, by)} compared`,
+        measure && recordedText(figureOf(measure, games), context.scope.sport),
+      ],
+    };
 
   const what = measure
     ? `${listOf(measures.map(nameOf))}${perGame ? " per game" : ""}${within(filters)}`

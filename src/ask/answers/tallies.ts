@@ -24,7 +24,7 @@ import {
 } from "@/stats";
 
 import { type Narrowed, withAny } from "../filters";
-import { isTeamStat, isTotal, RECORD, statOf } from "../measures";
+import { isTeamStat, isTotal, nameOf, RECORD, statOf } from "../measures";
 import type { Context, Query, Tally } from "../query";
 import {
   type Finding,
@@ -39,19 +39,9 @@ import {
 import { groupsOf } from "./groups";
 
 const HEADLINES = 6;
-const LONGEST_NAME = 16;
 
 /** A figure as a number, alone, with what it counts, and as a heading. */
 type Told = { value: number | null; text: string; phrase: string; caption: string };
-
-/** Inside a sentence: "batting average", "ERA". */
-export const nameOf = (measure: Measure): string =>
-  isRate(measure)
-    ? (measure.label.length > LONGEST_NAME ? shortLabel(measure) : measure.label).replace(
-        /^\p{Lu}(?!\p{Lu})/u,
-        (letter) => letter.toLowerCase(),
-      )
-    : measure.many;
 
 function told(measure: Measure, games: LoggedGames, perGame: boolean, { scope }: Context): Told {
   const figure = figureOf(measure, games);
@@ -125,7 +115,14 @@ export function decisionsText(games: LoggedGames): string {
     : "";
 }
 
-function record({ filters }: Query, games: LoggedGames, context: Context): Finding {
+function fromEvenText(ahead: number): string {
+  if (ahead === 0) return " That is as many wins as losses.";
+  return ahead > 0
+    ? ` That is ${plural(ahead, "more win")} than losses.`
+    : ` That is ${plural(-ahead, "more loss", "more losses")} than wins.`;
+}
+
+function record({ filters, fromEven }: Query<"figures">, games: LoggedGames, context: Context): Finding {
   const winLoss = winLossOf(games);
   const sports = groupsOf(games, "sport", context).filter((group) => winLossOf(group.games).decided > 0);
   const parts =
@@ -138,7 +135,7 @@ function record({ filters }: Query, games: LoggedGames, context: Context): Findi
       : "";
   return {
     kind: "answer",
-    sentence: `Your record${within(filters)} is ${winLossText(winLoss)}${bySport}.${decisionsText(games)}`,
+    sentence: `Your record${within(filters)} is ${winLossText(winLoss)}${bySport}.${fromEven ? fromEvenText(winLoss.wins - winLoss.losses) : ""}${decisionsText(games)}`,
     figures: [{ ...told(RECORD, games, false, context), caption: "Won-lost-tied" }, ...parts],
     notes: [`${gamesText(winLoss.decided, context)} recorded`, winRateText(games), winLossNote(winLoss)],
     ...gamesBehind(RECORD, games),

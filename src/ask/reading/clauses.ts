@@ -1,7 +1,7 @@
 import { careersOf, isRate, type Measure } from "@/stats";
 
 import { withAny } from "../filters";
-import { allowedStat, scoredStat, statOf, teamStatsOf, type Unit, unitOf } from "../measures";
+import { allowedStat, isGivenUp, scoredStat, statOf, teamStatsOf, type Unit, unitOf } from "../measures";
 import {
   filterTerm,
   type Pass,
@@ -69,7 +69,6 @@ function unitMeasure(
   return own ?? (isScore && !roles.some(scoredStat) ? allowedStat(role) : undefined);
 }
 
-const isGivenUp = ({ key }: Measure): boolean => /Allowed|Against|^earnedRuns/.test(key);
 const isShared = ({ key }: Measure): boolean =>
   /^(shutouts|bagels|pickles|pointDifference)$|^(sets|games|deciders|team\.)|[wW]inPct$/.test(key);
 
@@ -144,6 +143,7 @@ function measuresIn(clause: Phrase, voice: Voice, question: Phrase, reading: Rea
         const measure = one.value as Measure;
         if (voice.subject === "we" && /^(goal|run|point)s (scored|allowed|conceded)$/.test(one.text))
           return as(unitMeasure(undefined, { ...voice, allows: isGivenUp(measure) }, reading));
+        if (measure.key === "shotsAgainst" && clause.says("allow", /^let/)) return as(allowedStat(role));
         if (voice.allows)
           return isGivenUp(measure) || measure.direction === "workload"
             ? one

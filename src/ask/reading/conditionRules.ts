@@ -1,10 +1,22 @@
+import { capitalize } from "@/lib/text";
 import { parseStat } from "@/sports";
 import { bestGames, GAMES_PLAYED, isRate, type Measure } from "@/stats";
 
-import { type Bound, joined, moreThan, opposite, threshold, withAny } from "../filters";
-import { allowedStat, isTotal, ratioOf, scoredStat, shareOf, statOf, storedPerUnit } from "../measures";
+import { type Bound, joined, limitOf, moreThan, opposite, threshold, withAny } from "../filters";
+import {
+  allowedStat,
+  averageOf,
+  isTotal,
+  nameOf,
+  ratioOf,
+  scoredStat,
+  shareOf,
+  statOf,
+  storedPerUnit,
+  sumOf,
+} from "../measures";
 import { statsAsConditions } from "./clauses";
-import { filterTerm, type Pass, type Phrase, type Reading, rule, type Term, term } from "./terms";
+import { filterTerm, type Pass, type Phrase, type Reading, refusal, rule, type Term, term } from "./terms";
 import { aroundAGame, aroundAStreak, inOneGame } from "./windowRules";
 
 /** A number as its measure is stored: 5.2 innings as 17 outs, 90 per cent as 0.9, a "300" hitter as .300. */
@@ -29,15 +41,19 @@ function ofAmount(found: Phrase, { scope }: Reading, question: Phrase): Term | T
     "first",
     "last",
   );
-  if (!isOfGames && question.has("split", "span")) return [...found.only("measure"), term("by")];
-  if (!isOfGames && !question.has("when") && (isRate(measure) || question.has("average", "perGame")))
-    return found.only("measure");
-  if (
-    !isOfGames &&
-    isTotal(measure) &&
-    limit > Math.max(4, 2 * (bestGames(measure, scope.games, "higher")?.value ?? 0))
-  )
-    return [term("target", number), ...found.only("measure")];
+  if (!isOfGames) {
+    const isAverage = isRate(measure) || question.has("average", "perGame");
+    const mostInAGame = isAverage ? 0 : (bestGames(measure, scope.games, "higher")?.value ?? 0);
+    if (question.has("span") || (question.has("split") && limit > mostInAGame))
+      return [
+        ...found.only("measure"),
+        term("having", limitOf(measure, bound ?? (limit ? "atLeast" : "exactly"), limit)),
+      ];
+    // The figure itself answers "is my ERA under 2".
+    if (isAverage && question.terms[0]?.tag === "did") return found.only("measure");
+    if (!isAverage && isTotal(measure) && limit > Math.max(4, 2 * mostInAGame))
+      return [term("target", number), ...found.only("measure")];
+  }
   if (bound === "atLeast" && limit === 1 && isTotal(measure) && measure.type === "count")
     return filterTerm(withAny(measure));
   if (bound) return filterTerm(threshold(measure, bound, limit));
@@ -47,6 +63,23 @@ function ofAmount(found: Phrase, { scope }: Reading, question: Phrase): Term | T
     limit === 0 && !isRate(measure) && !measure.signed
       ? opposite(withAny(measure))
       : { ...threshold(measure, usual, limit), otherwise: threshold(measure, other, limit) },
+  );
+}
+
+/** "When was my ERA lowest" and "was I ever hitting .400" ask how a rate stood, which no one game's rate tells. */
+function asItStood(found: Phrase, { scope }: Reading, question: Phrase): Term | false {
+  const rate = found.find("measure") ?? (!question.has("measure") && averageOf(scope.role));
+  if (!rate || !isRate(rate) || question.has("game", "single", "result", "span", "split")) return false;
+  const [[amount], [extreme]] = [question.texts("amount"), question.texts("extreme")];
+  const asksWhen =
+    question.has("when", "howLong") ||
+    (question.has("first", "last") && question.has("times")) ||
+    question.hasPair("extreme", "me", "we");
+  if (amount ? !asksWhen && !question.says("career", /^ever$/) : !asksWhen || !extreme) return false;
+  return refusal(
+    "I don't work out how an average rose and fell. A split by month, or single games, come closest.",
+    capitalize(`${nameOf(rate)} by month`),
+    capitalize(amount ? `games with ${amount} ${nameOf(rate)}` : `${extreme} ${nameOf(rate)} in a game`),
   );
 }
 
@@ -65,10 +98,31 @@ function oneStat(found: Phrase): Term[] | false {
   );
 }
 
+/** A "penalty shot" is neither a penalty nor a shot. "A double, a triple and a homer" is a list. */
+function compound(found: Phrase): Term | false {
+  const [first, second] = found.texts("measure").map((text) => /^\p{L}{3,}[^s]$/u.test(text));
+  return (
+    Boolean(first && isTotal(found.get("measure")) && !(second && found.has("and", "or"))) && term("unknown")
+  );
+}
+
 /** Turns amounts of stats into filters, targets and ratios. */
 export const CONDITION_RULES: Pass[] = [
   aroundAStreak,
   rule("measure did|me|we|amount|extreme* measure", oneStat),
+  rule("measure measure (and|or?)", compound),
+  rule("(howMany) measure did me measure", () => term("unknown")),
+  rule("(measure) to|per measure ratio", (found) => [term("per"), ...found.only("measure").slice(1)]),
+  rule("measure and measure", (found, _, question) => {
+    const parts = found
+      .all("measure")
+      .filter(isTotal)
+      .filter(({ type }) => type === "count");
+    const isSum =
+      found.says("and", /plus|\+/) &&
+      !question.has("amount", "game", "single", "times", "when", "that", "with");
+    return isSum && parts.length === 2 && term("measure", sumOf(parts));
+  }),
   rule("measure per|each amount? measure?", (found, { scope }) => {
     const [above, below = statOf(scope.role, "outs")] = found.all("measure");
     const count = found.find("amount")?.number ?? 1;
@@ -146,6 +200,7 @@ export const CONDITION_RULES: Pass[] = [
       !question.has("measure") && [...found.terms, term("measure", scoring.stat)]
     );
   }),
+  rule("measure|average", asItStood),
   rule("amount career|total? measure", ofAmount),
   rule("measure did? amount", ofAmount),
   rule("better measure compare measure", (found, _, question) => {

@@ -1,6 +1,7 @@
 import { plural } from "@/lib/text";
 import type { GameLog } from "@/records";
 import { setsWonAndLost } from "@/sports";
+import { isRate } from "@/stats";
 
 import { atEnd, boundText, decided, inDoubleheader, joined, LOST, threshold, WON } from "../filters";
 import { MARGIN, statOf } from "../measures";
@@ -78,7 +79,13 @@ export const GAME_RULES: Pass[] = [
         : decided(how, reading),
     );
   }),
-  rule("(last) number ($)", (found) => [...found.only("number"), term("game")]),
+  rule("(last) number (vs|$)", (found) => [...found.only("number"), term("game")]),
+  rule(
+    "(last) number (measure|record|average)",
+    (found) =>
+      found.all("measure").every(isRate) &&
+      found.says("number", /^\w+$/) && [...found.only("number"), term("game")],
+  ),
   rule("number last (game|result)", (found) => [...found.only("last"), ...found.only("number")]),
   rule("during|for|from? first|last|until|after number sport|role? game|result", (found) => {
     const [count, result] = [found.get("number"), found.find("result")];

@@ -8,13 +8,23 @@ import { continued, isFollowUp, opensMidway } from "./followUps";
 import { GAME_RULES } from "./gameRules";
 import { JOIN_RULES } from "./joinRules";
 import { plan } from "./plan";
+import { LINK_RULES, REACH_RULES } from "./reachRules";
 import { scan } from "./scan";
 import type { Spelt } from "./spelling";
 import { type Pass, Phrase, type Reading, type Term } from "./terms";
 import { TIME_RULES } from "./timeRules";
+import { VOICE_RULES } from "./voiceRules";
 import { WORD_RULES } from "./wordRules";
 
-const PHRASE_RULES = [...WORD_RULES, ...TIME_RULES, ...GAME_RULES, ...MEASURE_RULES];
+const PHRASE_RULES = [
+  ...LINK_RULES,
+  ...VOICE_RULES,
+  ...WORD_RULES,
+  ...REACH_RULES,
+  ...TIME_RULES,
+  ...GAME_RULES,
+  ...MEASURE_RULES,
+];
 
 const rewritten = (terms: readonly Term[], passes: Pass[], reading: Reading): readonly Term[] =>
   passes.reduce((sofar, pass) => pass(sofar, reading), terms);

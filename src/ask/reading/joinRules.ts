@@ -1,5 +1,5 @@
 import { following, isOutcome, joined, opposite } from "../filters";
-import { RECORD } from "../measures";
+import { MARGIN, RECORD } from "../measures";
 import type { Filter } from "../query";
 import {
   FILTER,
@@ -15,6 +15,8 @@ import {
   term,
 } from "./terms";
 
+const ASKING = "howMany|what|did|me|we";
+const TWO_QUESTIONS = refusal("That is two questions. Ask them one at a time.");
 const CAREER: Filter = { kind: "dates", label: "in your career", test: () => true };
 
 /** Two filters of a kind are set against each other or taken together. */
@@ -32,6 +34,16 @@ function pair(found: Phrase, _: Reading, question: Phrase): Term | null {
   return link === "and" && narrows ? null : filterTerm(joined(sides, "or"));
 }
 
+/** "Without a regulation loss" denies the two together. */
+function asOneResult(found: Phrase): Term {
+  const [result, decider] = [found.get("result"), found.get("decider")];
+  const [one, many] = (result.noun ?? ["game", "games"]).map((noun) => `${noun} ${decider.label}`) as [
+    string,
+    string,
+  ];
+  return filterTerm({ ...joined([result, decider], "and"), label: `in ${many}`, noun: [one, many] });
+}
+
 const andTheRest = (found: Phrase): Term => term("sides", [found.filter, opposite(found.filter)]);
 
 /** Makes the outcomes among some terms pick the games that the rest of the question is about. */
@@ -44,6 +56,17 @@ const takenFirst = (terms: readonly Term[]): Term[] =>
 /** Joins, negates, pairs and orders the filters. */
 export const JOIN_RULES: Pass[] = [
   rule("(measure|record) or|vs (measure|record)", () => term("and")),
+  // "ERA in wins and ERA in losses" names one measure.
+  rule(
+    `(${FILTER}) (and|vs|or|compare) ${ASKING}* measure|record|average (${FILTER})`,
+    (found, _, question) => {
+      const [again] = found.only("measure", "record", "average");
+      return (
+        question.before(found).terms.some(({ tag, value }) => tag === again?.tag && value === again.value) &&
+        []
+      );
+    },
+  ),
   rule("result (and) (howMany?) (measure)", () => term("measure", RECORD)),
   rule("(measure) (and) (howMany?) result", () => term("measure", RECORD)),
   rule("after game? that? me|we? result|condition", (found, reading) =>
@@ -55,6 +78,8 @@ export const JOIN_RULES: Pass[] = [
   ),
   rule(`with? and|or|vs not ${FILTER}`, (found) => found.has("with") && andTheRest(found)),
   rule(`${FILTER} vs|compare|or|and that|me|we|did|vs* not|rest ($)`, andTheRest),
+  rule("(not) (me|we|did|career*) decider result", asOneResult),
+  rule("(not) (me|we|did|career*) result decider", asOneResult),
   rule(`not me|we|did|career|with* ${OUTCOME}`, (found) => [
     ...found.only("we"),
     filterTerm(opposite(found.filter)),
@@ -85,6 +110,7 @@ export const JOIN_RULES: Pass[] = [
   ),
   rule(`vs|at|for|to|by|from|during (${SETTING}|window|sides)`, () => []),
   rule(`during (${OUTCOME})`, () => []),
+  rule("(result) by", (_, __, question) => question.find("measure") === MARGIN && []),
   rule(`(window) ${SETTING}* that|with me|we|did|and|${OUTCOME}*`, (found) =>
     takenFirst(found.terms.slice(1)),
   ),
@@ -100,5 +126,18 @@ export const JOIN_RULES: Pass[] = [
   rule(`with|by (${OUTCOME}|sides)`, () => []),
   rule(`(game) (window) (did) ${SETTING}`, (found) =>
     filterTerm({ ...(found.filters.at(-1) as Filter), swapsSide: true }),
+  ),
+  // A query has one set of filters and one kind, so the second of two questions would be lost or would change the first.
+  rule(
+    `(${FILTER}) and ${ASKING}* measure|record me|we|did|that* ${FILTER}`,
+    (found, _, question) => question.before(found).has("measure", "record") && TWO_QUESTIONS,
+  ),
+  rule(
+    `and howMany (game|did|${FILTER})`,
+    (found, _, question) => question.before(found).terms.length > 0 && TWO_QUESTIONS,
+  ),
+  rule(
+    `and ${ASKING}* record`,
+    (_, __, question) => question.has("extreme", "streak") && !question.has("split", "span") && TWO_QUESTIONS,
   ),
 ];

@@ -1,8 +1,8 @@
 import { GAMES_PLAYED } from "@/stats";
 
-import { isResult, joined, LOST, opposite, TIED, WON } from "../filters";
+import { isResult, joined, limitOf, LOST, opposite, TIED, WON } from "../filters";
 import { isTotal, leadingMeasure, leadingStat, MARGIN, RECORD } from "../measures";
-import type { Query, Refusal, Request, Tally } from "../query";
+import type { Limit, Query, Refusal, Request, Tally } from "../query";
 import { usualStreak } from "../streaks";
 import { stored } from "./conditionRules";
 import { NEEDS_A_CAREER, notUnderstood, type Parts } from "./parts";
@@ -49,6 +49,13 @@ export function schedule({ words, outcomes, reading }: Parts): Plan | false {
   return { kind: "schedule", list, count: words.find("amount")?.number ?? (isOne ? 1 : undefined) };
 }
 
+export function aboveEven({ words, outcomes }: Parts): Plan | false {
+  if (!words.has("even")) return false;
+  return words.says("career", /^ever$/) || words.has("times") || outcomes.some(isResult)
+    ? notUnderstood(words.texts("even"))
+    : { kind: "figures", measures: [RECORD], perGame: false, fromEven: true };
+}
+
 export function streak({ words, outcomes, settings, measures, reading }: Parts): Plan | false {
   const goesWithout =
     (outcomes.some(({ negated }) => negated) || words.has("between")) &&
@@ -64,7 +71,9 @@ export function streak({ words, outcomes, settings, measures, reading }: Parts):
   if (!of) return NEEDS_A_CAREER;
   const extreme = words.find("extreme");
   if (extreme === "fewest" || (extreme && words.has("target"))) return notUnderstood(words.texts("extreme"));
-  const isBad = words.has("drought", "between") || (extreme === "worst" && outcomes.length === 0);
+  const isBad =
+    words.has("drought", "between") ||
+    (extreme === "worst" && (outcomes.length === 0 || words.says("condition", /^(hitting|scoring)$/)));
   return {
     kind: "streak",
     of: isBad && !of.negated && of !== LOST ? opposite(of) : of,
@@ -100,10 +109,29 @@ export function milestone({ words, measures, outcomes, reading }: Parts): Plan |
   return { kind: "choice", sentence: `${ordinal ? `Your ${ordinal}` : number} what?`, offers };
 }
 
+/** "Months with 5 homers", "teams we beat twice", and "how many teams did I homer against", which is at least once. */
+function limitOnGroups({ words, measures: [measure], outcomes }: Parts): Limit | undefined {
+  const amount = words.find("amount");
+  if (amount && !measure) {
+    const [one, many] = outcomes.find(({ noun }) => noun)?.noun ?? ["game", "games"];
+    return limitOf({ ...GAMES_PLAYED, one, many }, amount.bound ?? "exactly", amount.number);
+  }
+  const countsGroups = !amount && measure && isTotal(measure) && words.hasPair("howMany", "split", "span");
+  return words.find("having") ?? (countsGroups ? limitOf(measure, "atLeast", 1) : undefined);
+}
+
 export function split(parts: Parts): Plan | false {
   const { words, by, measures, perGame, outcomes, filters } = parts;
   if (!by) return false;
   const extreme = words.find("extreme");
+  // "The day after a loss" asks for no split.
+  if (words.says("span", /[^s]$/) && !words.has("by", "each", "per", "what", "extreme", "having"))
+    return notUnderstood(words.texts("span"));
+  const having = limitOnGroups(parts);
+  if (having || words.has("amount"))
+    return !having || extreme || measures.length > 1
+      ? notUnderstood(words.texts("having", "amount", "howMany"))
+      : { kind: "split", by, measures, perGame, having };
   const isJudged = extreme === "best" || extreme === "worst" || words.has("summary", "how");
   if (isJudged && measures.length === 0) {
     const tally = judged(parts, outcomes[0] === WON || by === "partner" || by === "sport");
@@ -167,7 +195,12 @@ export function extremeGame({ words, measures, outcomes, reading }: Parts): Plan
   const isOfSeveral =
     words.has("amount") && !words.hasPair("amount", "extreme") && !words.hasPair("extreme", "amount");
   if (isOfSeveral) return notUnderstood(words.texts("amount"));
-  if (own.length > 1 || new Set(words.all("extreme")).size > 1) return notUnderstood(words.texts("extreme"));
+  if (
+    own.length > 1 ||
+    words.says("extreme", /often|common|frequent/) ||
+    new Set(words.all("extreme")).size > 1
+  )
+    return notUnderstood(words.texts("extreme"));
   if (own[0]) return { kind: "extreme", measure: own[0], extreme, count };
   if (outcomes.includes(WON) || outcomes.includes(LOST)) {
     if (words.says("extreme", /^(most|fewest|least)/))

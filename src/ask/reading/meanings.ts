@@ -7,7 +7,7 @@ const RECORD = "What's our record?";
 export const BY_MONTH = "My stats by month";
 
 export const PART_OF_A_GAME = refusal(
-  "Logs hold whole games, so periods, halves, overtime alone, single innings and the order of scoring aren't recorded.",
+  "Logs hold whole games, so periods, halves, overtime alone, single innings, single plays and the order of scoring aren't recorded.",
   BY_MONTH,
 );
 
@@ -83,7 +83,10 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [term("quarter", 6), "summer"],
   [term("quarter", 9), "fall, autumn"],
   [term("quarter", 12), "winter"],
-  [term("unknown"), "both games|ends|halves, the start of"],
+  [
+    term("unknown"),
+    "both games|ends|halves, the start of, full|whole game|games, earliest|latest start time",
+  ],
   [term("hours", [0, 12]), "morning, mornings"],
   [term("hours", [12, 17]), "afternoon, afternoons, matinee, matinees"],
   [term("hours", [0, 17]), "daytime, day game|games, during the day"],
@@ -92,7 +95,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [
     PART_OF_A_GAME,
     `period, periods, quarter, quarters, half, halves, halftime, intermission, scoreless|shutout inning|innings,
-    consecutive|straight innings|minutes, score|scored|scoring first, the first|opening run|goal|point, comeback, comebacks, from behind, walk off|offs, walkoff, leading, trailing`,
+    consecutive|straight innings|minutes, score|scored|scoring first, the first|opening run|goal|point, comeback, comebacks, from behind, walk off|offs, walkoff, 1 2 3 inning|innings, in one|1 inning, rbi single|singles|double|doubles|triple|triples|hit, leading, trailing`,
   ],
   [
     refusal("Laceup has only your own games, so it knows no standings or league tables.", RECORD),
@@ -139,7 +142,7 @@ export const SPOKEN: Record<string, string> = {
   shotsAgainst: "shot, shots on goal|net, pucks, rubber",
   shutouts: "shut outs, goose egg, donuts, blank, blanked",
   slg: "slug, slugged, slugging average",
-  stolenBases: "stole, stolen, swipe, swiped, sbs",
+  stolenBases: "stole, stolen, swipe, swiped, sbs, bags",
   strikeouts: "strike|striking out, whiff, whiffs, whiffed, fan, fanned, kd",
   strikeoutsThrown: "strike|struck|striking|punch|punched out, strike|punch outs, fan, fanned, kd",
   threes: "a three, 3|three pointer|pointers",

@@ -1,7 +1,7 @@
 import { isRate, type Measure } from "@/stats";
 
 import { isOutcome } from "../filters";
-import { RECORD } from "../measures";
+import { averageOf, RECORD } from "../measures";
 import type { Filter, Refusal, Split, Tally } from "../query";
 import type { Phrase, Reading } from "./terms";
 
@@ -40,7 +40,7 @@ function splitIn(words: Phrase, { teams }: Reading): Split | undefined {
   if (span === "day")
     return words.has("since", "ago")
       ? undefined
-      : words.has("play", "each", "by", "result")
+      : words.has("play", "each", "by", "result") && !words.hasPair("howMany", "span")
         ? "weekday"
         : "day";
   if (span) return span === "weekend" || words.has("since", "ago") ? undefined : span;
@@ -68,9 +68,7 @@ export function partsOf(words: Phrase, reading: Reading): Parts | Refusal {
     (named.length === 0 ||
       words.hasPair("average", "and") ||
       (words.hasPair("and", "average") && !words.hasPair("average", "measure")));
-  const average = reading.scope.role?.rates.find(({ key }) =>
-    /^(avg|gaa|era|pointsPerGame|goalsPerGame)$/.test(key),
-  );
+  const average = averageOf(reading.scope.role);
   if (isBareAverage && !average) return NEEDS_A_CAREER;
   const measures = [...new Set(isBareAverage && average ? [average, ...named] : named)];
   return {

@@ -3,6 +3,7 @@ import type { Measure } from "@/stats";
 import { isTeamStat } from "../measures";
 import type { Query, Refusal } from "../query";
 import {
+  aboveEven,
   comparison,
   edge,
   extremeGame,
@@ -36,6 +37,7 @@ const KINDS: Kind[] = [
       "unlogged cancelled missed upcoming plays next will amount howMany howLong when who where until at vs",
     plan: schedule,
   },
+  { takes: "even howMany away record current", plan: aboveEven },
   {
     takes:
       "streak drought between ordinal extreme current target ends record howMany howLong when who with single vs",
@@ -50,7 +52,10 @@ const KINDS: Kind[] = [
     takes: "doubleheader sweep howMany",
     plan: ({ words }) => words.has("doubleheader") && { kind: "doubleheaders" },
   },
-  { takes: `${TALLY} split span extreme each per by who where vs with at to summary how`, plan: split },
+  {
+    takes: `${TALLY} split span having amount extreme each per by who where vs with at to summary how`,
+    plan: split,
+  },
   { takes: `${TALLY} sides better compare summary how with to`, plan: comparison },
   {
     takes: "measure record extreme amount ordinal single howMany when who where with vs by outcome summary",
@@ -62,7 +67,7 @@ const KINDS: Kind[] = [
   },
   { takes: "howMany howOften when who where outcome with single vs to", plan: games },
   {
-    takes: `${TALLY} how summary current at by`,
+    takes: `${TALLY} how summary current at`,
     plan: ({ words, measures, perGame }) =>
       measures.length > 0 && { kind: "figures", measures, perGame, inTimes: words.has("times") },
   },
@@ -99,13 +104,13 @@ export function plan(words: Phrase, reading: Reading): Query | Refusal {
     const taken = `${HARMLESS} ${kind.takes}`.split(" ");
     const repeats = [
       words.only("split", "span"),
-      words.only("amount"),
+      words.only("amount", "having"),
       words.only("target", "ordinal"),
     ].flatMap((same) => same.slice(1));
     const left = [...words.terms.filter(({ tag }) => !taken.includes(tag)), ...repeats];
     return left.length > 0
       ? notUnderstood([...new Set(left.map(({ text }) => text))])
-      : { filters: parts.filters, ...planned };
+      : { filters: parts.filters, asksWhere: words.has("where"), ...planned };
   }
   return {
     kind: "declined",

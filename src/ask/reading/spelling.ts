@@ -5,6 +5,7 @@ import type { Tables } from "@/records";
 
 import type { Filter } from "../query";
 import { grammar, nameWords, spellings } from "./vocabulary";
+import { SLIGHT_TAGS } from "./words";
 
 const LEADS: [kind: Filter["kind"], words: RegExp][] = [
   ["opponent", /^(vs|v|versus|against|beat|beaten|face|faced|facing|play|played)$/],
@@ -30,7 +31,7 @@ function isSwap(typed: string, word: string): boolean {
 
 const isFiller = (word: string): boolean => {
   const meaning = grammar().get(word);
-  return typeof meaning === "object" && meaning.tag === "filler";
+  return typeof meaning === "object" && SLIGHT_TAGS.some((tag) => tag === meaning.tag);
 };
 
 /**

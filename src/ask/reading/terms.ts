@@ -8,6 +8,7 @@ import {
   type Context,
   type Extreme,
   type Filter,
+  type Limit,
   OUTCOMES,
   type Refusal,
   SETTINGS,
@@ -30,6 +31,7 @@ type Values = Record<Filter["kind"], Filter> &
     bound: Bound;
     boundAfter: Bound;
     amount: { bound?: Bound; number: number };
+    having: Limit;
     extreme: Extreme;
     extra: Decider;
     unit: Unit;

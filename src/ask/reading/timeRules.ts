@@ -3,7 +3,7 @@ import { nameKey, plural } from "@/lib/text";
 import { nextWeekday, partsOf, plusDays, plusMonths } from "@/lib/time";
 import { isRate } from "@/stats";
 
-import { onWeekdays, starting } from "../filters";
+import { atNight, onWeekdays, starting } from "../filters";
 import {
   calendarSpan,
   DAWN,
@@ -232,7 +232,8 @@ export const TIME_RULES: Pass[] = [
       return period(
         oneDay(nextWeekday(calendarSpan("week", 0, reading).from, found.get("dayName")), reading),
       );
-    return filterTerm(onWeekdays([found.get("dayName")], `${formats.day(next, "weekdayLong")}s`));
+    const weekly = onWeekdays([found.get("dayName")], `${formats.day(next, "weekdayLong")}s`);
+    return filterTerm(found.says("dayName", /night/) ? atNight(weekly) : weekly);
   }),
   rule("span", (found) => found.get("span") === "weekend" && filterTerm(onWeekdays([0, 6], "weekends"))),
   rule("period period", (found) => {

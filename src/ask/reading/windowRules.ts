@@ -42,7 +42,10 @@ export const aroundAStreak = rule(
     const earlier = question.before(found);
     const isJoined = earlier.terms.at(-1)?.tag === "and" || earlier.terms.at(-1)?.tag === "or";
     const isSetting =
-      asksForAFigure(earlier) && !isJoined && found.says("streak", /^streak$/) && found.terms.length > 1;
+      asksForAFigure(earlier) &&
+      !isJoined &&
+      found.says("streak", /^streak$/) &&
+      found.terms[0]?.tag !== "streak";
     if ((found.has("amount") && !found.has("game")) || !(isSetting || found.has("during"))) return false;
     const of = outcomeIn(found) ?? (scope.role && usualStreak(scope.role));
     return of

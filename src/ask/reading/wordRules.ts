@@ -1,26 +1,11 @@
-import { listOf } from "@/lib/text";
-import { careersOf, groupGames } from "@/stats";
+import { dayOf } from "@/games";
+import { careersOf } from "@/stats";
 
 import { threshold, WON } from "../filters";
 import { statOf, teamStatsOf, unitOf } from "../measures";
-import { HOME_AND_AWAY, OTHER_PLAYERS, PART_OF_A_GAME } from "./meanings";
 import { seasonsSoFar } from "./periods";
-import { filterTerm, type Pass, type Phrase, type Reading, refusal, rule, type Term, term } from "./terms";
-import { isStatName, measureWords } from "./vocabulary";
-
-const FEW_OPPONENTS = 16;
-
-function strangeOpponent(found: Phrase, { tables, scope }: Reading): Term | false {
-  const name = found.texts("unknown").join(" ");
-  const opponents = groupGames(tables, scope.games, "opponent").map((group) => group.name);
-  const hint =
-    opponents.length > 0 && opponents.length <= FEW_OPPONENTS
-      ? ` You have played ${listOf(opponents.sort())}.`
-      : "";
-  return (
-    !isStatName(name) && refusal(`You have no opponent called “${name}”.${hint}`, "Our record by opponent")
-  );
-}
+import { filterTerm, type Pass, type Phrase, type Reading, rule, type Term, term } from "./terms";
+import { measureWords } from "./vocabulary";
 
 /** In "how many sets did we win", winning is a part of the stat. */
 function wonOrLost(found: Phrase, { scope: { role } }: Reading): Term | false {
@@ -70,7 +55,7 @@ const SECOND_MEANINGS: Pass[] = [
     (found, { scope }) =>
       opensWith(found, /^so$/) && Boolean(scope.sport?.deciders.shootout) && term("extra", "shootout"),
   ),
-  // Did I record, pitch, draw a walk, or strike out batters.
+  // Did I record; did I pitch.
   rule(
     "(me|we) record",
     (found, _, question) =>
@@ -80,15 +65,13 @@ const SECOND_MEANINGS: Pass[] = [
     "(me) (last|first|career*) measure",
     (found) => opensWith(found, /^i$/) && found.says("measure", /^pitch$/) && term("play"),
   ),
+  // Games over .500; a winning record.
   rule(
-    "result",
+    "result|game? did? we? bound|at? number",
     (found, _, question) =>
-      opensWith(found, /^(draw|drew|drawn)$/) && question.says("measure", /^(walk|bb)/) && [],
+      found.says("number", /^0?\.500$/) &&
+      !question.has("measure", "average", "bat", "hit") && [...found.only("we"), term("even")],
   ),
-  rule("batters", (_, __, question) =>
-    question.all("measure").some(({ key }) => /Thrown$|^walksAllowed/.test(key)) ? [] : term("unknown"),
-  ),
-  // A winning record.
   rule("result (record)", (found) => opensWith(found, /ing$/) && []),
   // The longest run of wins; back-to-back wins; how many days did the streak last.
   rule("(extreme) unit (result|game|not|with)", (found) => found.says("unit", /^run$/) && term("streak")),
@@ -98,10 +81,23 @@ const SECOND_MEANINGS: Pass[] = [
   ),
   rule("(streak) (did|me|we*) last|bound ($)", () => []),
   rule("(howMany) span", (found, _, question) => found.get("span") === "day" && question.has("streak") && []),
-  // Only 1 goal; over my career; goals plus assists; 2-3 hits; a plus-minus of -2; goal number 50.
+  // Only 1 goal; the only goal; a win over the Otters; over my career; goals plus assists; walk more than I strike out;
+  // 2-3 hits; a plus-minus of -2; goal number 50.
   rule("followUp (number)", (found) => opensWith(found, /only|just/) && term("bound", "exactly")),
+  rule(
+    "followUp (measure|unit|hit)",
+    (found, _, question) =>
+      opensWith(found, /only|just/) &&
+      !/^(and|my|what about|how about|)$/.test(question.before(found).terms.at(-1)?.text ?? "") &&
+      term("unknown"),
+  ),
+  rule("(result) bound (opponent)", (found) => found.says("bound", /^over$/) && term("vs")),
   rule("bound (did|me|we|career|last|first|this|$)", (found) => opensWith(found, /^(over|exactly)$/) && []),
   rule("(measure|unit) boundAfter (measure|unit)", () => term("and")),
+  rule(
+    "(measure) bound me (measure)",
+    (found) => found.says("bound", /than$/) && [term("better"), term("compare")],
+  ),
   rule("scoreline (measure|unit|hit)", (found) => {
     const [low, high] = found.get("scoreline");
     return low < high && [term("number", low), term("until"), term("number", high)];
@@ -153,6 +149,16 @@ const IMPLIED: Pass[] = [
   ),
   rule("(howMany|extreme) measure|unknown|unit did? me|we result", wonOrLost),
   rule("unknown", teamShutouts),
+  // How many saves until 2000, which is a year only if there were games by then.
+  rule("(howMany) (measure|unit|result|game) until number|year ($)", (found, { scope: { games } }) => {
+    const year = found.find("year");
+    return (
+      (!year || !games[0] || dayOf(games[0].game) > `${year}-12-31`) && [
+        term("away"),
+        term("number", found.get("number", "year")),
+      ]
+    );
+  }),
   // How many did we win by; goals for; highest score.
   rule(
     "howMany unit? did me|we result",
@@ -170,33 +176,14 @@ const IMPLIED: Pass[] = [
     term("they"),
     ...found.only("opponent"),
   ]),
+  rule("they (opponent) (we|that)", () => []),
+  // Games with 7 total goals.
+  rule(
+    "(number) (boundAfter?) total unit",
+    (_, __, question) =>
+      question.has("game") && !question.has("me", "we", "away", "reach") && term("teamStat", "combined"),
+  ),
   rule("with (partner|team|sport|role|opponent)", () => []),
 ];
 
-/** Plain words that together ask for something that logs don't hold. */
-const OUT_OF_REACH: Pass[] = [
-  // In the first inning; in the third; innings without a run.
-  rule(
-    "first|last|ordinal measure",
-    (found) => found.says("measure", /^(inning|minute|at.bat|pitch)$/) && PART_OF_A_GAME,
-  ),
-  rule(
-    "ordinal ($)",
-    (_, __, { terms }) => !["me", "we", "game", undefined].includes(terms.at(-2)?.tag) && PART_OF_A_GAME,
-  ),
-  rule(
-    "(howMany|extreme) measure (did?) (me?) (not)",
-    (found) => found.get("measure").direction === "workload" && PART_OF_A_GAME,
-  ),
-  // Did Priya score; who has the most goals; which pitcher.
-  rule("(did) partner (score|hit|did|$)", () => OTHER_PLAYERS),
-  rule(
-    "who (did?) (score|extreme|measure|hit)",
-    (_, __, question) => !question.has("me", "we", "split") && OTHER_PLAYERS,
-  ),
-  rule("(what|vs) role (did|$)", () => OTHER_PLAYERS),
-  rule("at (opponent)", () => HOME_AND_AWAY),
-  rule("vs unknown unknown*", strangeOpponent),
-];
-
-export const WORD_RULES = [...SECOND_MEANINGS, ...IMPLIED, ...OUT_OF_REACH];
+export const WORD_RULES = [...SECOND_MEANINGS, ...IMPLIED];
