@@ -27,8 +27,11 @@ export async function migrate(database: Database, steps: readonly string[] = MIG
   if (format > steps.length) {
     throw new PlayerError("Your games were saved by a newer version of Laceup. Update the app to open them.");
   }
-  // Launch reads every record, which takes far fewer disk reads with large pages.
-  if (format === 0) await database.execAsync("PRAGMA page_size = 65536");
+  // Launch reads every record, which takes far fewer disk reads with large pages. Keeping the
+  // journal's file saves making it anew for each write.
+  await database.execAsync(
+    "PRAGMA page_size = 32768; PRAGMA cache_size = 512; PRAGMA journal_mode = TRUNCATE",
+  );
   for (let step = format; step < steps.length; step++) {
     await database.execAsync("BEGIN");
     try {

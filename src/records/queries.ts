@@ -7,6 +7,9 @@ const NAMING = `'{"type":' || json_quote(type) || ',"id":' || json_quote(id) || 
 const REF = `${NAMING} || '}'`;
 const VERSION = `${NAMING} || ',"data":' || coalesce(data, 'null') || '}'`;
 
+const parseList = <Item>(items: string | null | undefined): Item[] =>
+  JSON.parse(`[${items ?? ""}]`) as Item[];
+
 /** Rows come back as one JSON text, because crossing to native code costs more for each row than for each byte. */
 async function selectJson<Item>(
   database: Database,
@@ -16,20 +19,22 @@ async function selectJson<Item>(
 ): Promise<Item[]> {
   const sql = `SELECT group_concat(${item}) AS items FROM ${from}`;
   const [row] = await database.getAllAsync<{ items: string | null }>(sql, params);
-  return JSON.parse(`[${row?.items ?? ""}]`) as Item[];
+  return parseList(row?.items);
 }
 
+/** One pass over the pages in order. Going type by type through the index would read each page many times. */
 export async function readTables(database: Database): Promise<Tables> {
-  const entries = RECORD_TYPES.map(async (type) => {
+  const lists = RECORD_TYPES.map((type) => `group_concat(data) FILTER (WHERE type = '${type}') AS "${type}"`);
+  const [row] = await database.getAllAsync<Record<string, string | null>>(
+    `SELECT ${lists.join()} FROM records`,
+    [],
+  );
+  const entries = RECORD_TYPES.map((type) => {
     const table = new Map<string, object>();
-    for (const record of await selectJson<{ id: string }>(database, "data", "records WHERE type = ?", [
-      type,
-    ])) {
-      table.set(record.id, record);
-    }
+    for (const record of parseList<{ id: string }>(row?.[type])) table.set(record.id, record);
     return [type, table];
   });
-  return Object.fromEntries(await Promise.all(entries)) as Tables;
+  return Object.fromEntries(entries) as Tables;
 }
 
 export async function readDeletions(database: Database): Promise<Deletions> {
