@@ -34,6 +34,16 @@ describe("figures", () => {
     ["GAA in wins and GAA in losses", "1.60", "3.00"],
     ["when did my hitting streak end", "3"],
     ["Night Owls longest run without a regulation loss", "4"],
+    ["assists and goals per game", "0.63", "1.22"],
+    ["how many of my hits were home runs", "1"],
+    ["games I had 2 goals against", "1"],
+    ["when did I get hit number 5", "Jun 1, 2026"],
+    ["what team did I score my first goal against", "Jan 7, 2026"],
+    ["which teams did I homer against", "1"],
+    ["how many times did I assist and score", "2"],
+    ["how many goals short of 125 am I", "114"],
+    ["total time in goal", "270:00"],
+    ["how many goals did we score and allow against the Hawks", "9", "6"],
     ["goals before October", "2"],
     ["goals after October 7", "6"],
     ["goals since October 7", "9"],
@@ -154,6 +164,14 @@ describe("what an answer says of itself", () => {
   it("leaves day games out of a weekday's nights", () => {
     expect(figuresOf(asked("record on Saturdays"))).toEqual(["2-2-0"]);
     expect(asked("record on Saturday nights").kind).toBe("empty");
+  });
+
+  it("gives the final score of a game in which the player didn't score", () => {
+    expect(asked("what was the final score on Nov 4").sentence).toContain("(L 0–3)");
+  });
+
+  it("reads the number in “top 3 goal games” as a count of games", () => {
+    expect(daysOf(asked("top 3 goal games"))).toEqual(["2026-12-02", "2026-10-07", "2026-01-07"]);
   });
 
   it("names the venue when asked where", () => {

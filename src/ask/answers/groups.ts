@@ -32,17 +32,24 @@ const READERS = {
 
 const isOwn = (by: Split): by is keyof typeof READERS => by in READERS;
 
+/** Writing a date is slow, and few of the names are ever shown. */
+class LateNamed implements Group {
+  constructor(
+    readonly key: string,
+    readonly games: LoggedGames,
+    private readonly nameOf: (logged: LoggedGame) => string,
+  ) {}
+
+  get name(): string {
+    return this.nameOf(this.games[0] as LoggedGame);
+  }
+}
+
 export function groupsOf(games: LoggedGames, by: Split, { tables, formats }: Context): readonly Group[] {
   if (isOwn(by)) {
     const reader: Reader = READERS[by];
-    // Writing a date is slow, and few of the names are ever shown.
-    return [...groupBy(games, reader.key)].map(([key, members]) => ({
-      key,
-      games: members,
-      get name(): string {
-        return reader.name(members[0] as LoggedGame, formats);
-      },
-    }));
+    const nameOf = (logged: LoggedGame): string => reader.name(logged, formats);
+    return Array.from(groupBy(games, reader.key), ([key, members]) => new LateNamed(key, members, nameOf));
   }
   const groups = groupGames(tables, games, by);
   const teamOf = (group: Group): string | undefined => group.games[0]?.team.name;

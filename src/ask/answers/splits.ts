@@ -27,7 +27,7 @@ import {
   within,
 } from "./answer";
 import { groupsOf } from "./groups";
-import { gamesBehind, tallied } from "./tallies";
+import { gamesBehind, tallied, valueOver } from "./tallies";
 
 const PREPOSITIONS: Partial<Record<Split, string>> = {
   opponent: "vs",
@@ -44,13 +44,12 @@ const IN_TIME_ORDER = ["season", "year", "month", "day"];
 export const seeksHighest = (extreme: Extreme, { direction }: Measure): boolean =>
   extreme === "most" || (extreme !== "fewest" && (extreme === "best") === (direction !== "lower"));
 
+/** A group, those of its games that count, and their figure. */
+type Member = { group: Group; games: LoggedGames; value: number | null };
+
 /** "You have wins vs 2 opponents: Otters (3); Hawks (1)." */
-function names(
-  what: string,
-  by: Split,
-  groups: readonly { group: Group; games: LoggedGames; text: string }[],
-): Finding {
-  const list = someOf(groups, ({ group, text }) => `${group.name} (${text})`, MOST_BARS);
+function names(what: string, by: Split, groups: readonly Member[], textOf: (one: Member) => string): Finding {
+  const list = someOf(groups, (one) => `${one.group.name} (${textOf(one)})`, MOST_BARS);
   return {
     kind: "answer",
     sentence: `You have ${what} ${PREPOSITIONS[by] ?? "in"} ${plural(groups.length, by)}${list && `: ${list}`}.`,
@@ -62,11 +61,12 @@ function names(
 export function split(query: Query<"split">, { games, among }: Narrowed, context: Context): Finding {
   const { by, extreme, measures, filters, only, having, perGame } = query;
   const [measure] = measures;
-  const matching = new Set(games);
+  const matching = new Set(measure ? [] : games);
+  const textOf = (one: Member): string => tallied(query, one.games, context).text;
   // A group with none of the games that are being counted still counts, as a zero.
-  const groups = groupsOf(measure ? games : among, by, context).map((group) => {
+  const groups = groupsOf(measure ? games : among, by, context).map((group): Member => {
     const own = measure ? group.games : group.games.filter((logged) => matching.has(logged));
-    return { group, games: own, ...tallied(query, own, context) };
+    return { group, games: own, value: valueOver(query, own) };
   });
   if (only && groups.length > 0) {
     const wanted = groups.filter((one) =>
@@ -76,6 +76,7 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
       `${only === "never" ? "nothing but " : ""}${namesFor(filters, context)[1]}`,
       by,
       wanted.sort((a, b) => b.games.length - a.games.length),
+      textOf,
     );
   }
 
@@ -92,6 +93,7 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
         `${having.text}${perGame ? " per game" : ""}${measure ? within(filters) : qualified(filters.filter((one) => one !== filters.find(({ noun }) => noun)))}`,
         by,
         ranked.filter(({ value }) => having.holds(Number(value))),
+        textOf,
       ),
       notes: [
         `${plural(ranked.length, by)} compared`,
@@ -104,33 +106,34 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
     : namesFor(filters, context)[1];
   const inOrder = !extreme && IN_TIME_ORDER.includes(by);
   const shown = inOrder ? groups.slice(-MOST_BARS) : ranked.slice(0, extreme ? LEADERS : MOST_BARS);
-  const bars = shown.map(({ group, value, text }): Bar => ({
-    key: group.key,
-    label: group.name,
-    value,
-    text,
-    best: value === top.value,
+  const bars = shown.map((one): Bar => ({
+    key: one.group.key,
+    label: one.group.name,
+    value: one.value,
+    text: textOf(one),
+    best: one.value === top.value,
   }));
   if (!extreme) {
     const mean = ranked.reduce((total, { value }) => total + Number(value), 0) / ranked.length;
+    const behind = gamesBehind(measure, games);
     const hasMean = !perGame && (!measure || (isTotal(measure) && measure.type === "count"));
     return {
       kind: "answer",
-      sentence: `${capitalize(what)} by ${by}: ${shown.map(({ group, text, phrase }) => `${group.name} ${measures.length > 1 ? phrase : text}`).join("; ")}.`,
+      sentence: `${capitalize(what)} by ${by}: ${shown.map((one) => `${one.group.name} ${tallied(query, one.games, context)[measures.length > 1 ? "phrase" : "text"]}`).join("; ")}.`,
       brief: `${capitalize(what)} by ${by}`,
       notes: [
         shown.length < groups.length &&
           `The ${inOrder ? "latest" : "best"} ${shown.length} of ${groups.length}`,
         hasMean && `${Number(mean.toFixed(1))} per ${by} on average`,
-        `${gamesText(gamesBehind(measure, games).games?.length ?? 0, context)} counted`,
+        `${gamesText(behind.games?.length ?? 0, context)} counted`,
       ],
       bars: withBest(measure ?? GAMES_PLAYED, bars),
-      ...gamesBehind(measure, games),
+      ...behind,
     };
   }
   const level = ranked.filter(({ value }) => value === top.value);
-  const write = ({ group, text }: typeof top): string =>
-    `${group.name}, with ${text}${measure || filters.some(isOutcome) ? ` in ${gamesText(group.games.length, context)}` : ""}`;
+  const write = (one: Member): string =>
+    `${one.group.name}, with ${textOf(one)}${measure || filters.some(isOutcome) ? ` in ${gamesText(one.group.games.length, context)}` : ""}`;
   const degree = measure && !isTotal(measure) ? (sign < 0 ? "highest" : "lowest") : extreme;
   const lead =
     extreme === "most" || extreme === "fewest"
@@ -141,7 +144,7 @@ export function split(query: Query<"split">, { games, among }: Narrowed, context
   return {
     kind: "answer",
     sentence: `Your ${lead} came ${PREPOSITIONS[by] ?? "in"} ${someOf(level, write, MOST_NAMED + 1)}.`,
-    figures: level.slice(0, 2).map(({ text, group }) => ({ text, caption: group.name })),
+    figures: level.slice(0, 2).map((one) => ({ text: textOf(one), caption: one.group.name })),
     notes: [`${plural(ranked.length, by)} compared`],
     bars,
     ...gamesBehind(

@@ -1,5 +1,5 @@
 import { capitalize, listOf, plural } from "@/lib/text";
-import { DASH } from "@/sports";
+import { DASH, rateOver, type Stat } from "@/sports";
 import {
   countsTowards,
   figureCaption,
@@ -43,13 +43,23 @@ const HEADLINES = 6;
 /** A figure as a number, alone, with what it counts, and as a heading. */
 type Told = { value: number | null; text: string; phrase: string; caption: string };
 
+const isAveraged = (measure: Measure, perGame: boolean): measure is Stat =>
+  !isRate(measure) && (perGame || measure.aggregate === "avg") && measure.type !== "bool";
+
+/** A query's first figure as a bare number, for ranking more groups than are worth wording. */
+export function valueOver({ measures: [measure], perGame }: Tally, games: LoggedGames): number | null {
+  if (!measure) return games.length;
+  if (isRate(measure)) return rateOver(measure, games).value;
+  return figureOf(measure, games)[isAveraged(measure, perGame) ? "perGame" : "value"];
+}
+
 function told(measure: Measure, games: LoggedGames, perGame: boolean, { scope }: Context): Told {
   const figure = figureOf(measure, games);
   if (measure === RECORD) {
     const text = winLossText(winLossOf(games)) ?? DASH;
     return { value: figure.value, text, phrase: text, caption: "Record" };
   }
-  if (!isRate(measure) && (perGame || measure.aggregate === "avg") && measure.type !== "bool") {
+  if (isAveraged(measure, perGame)) {
     const [text, each] = [perGameText(figure), `${measure.many} a ${gameNoun(scope.sport)[0]}`];
     return { value: figure.perGame, text, phrase: `${text} ${each}`, caption: capitalize(each) };
   }

@@ -69,6 +69,7 @@ function unitMeasure(
   return own ?? (isScore && !roles.some(scoredStat) ? allowedStat(role) : undefined);
 }
 
+const isNeverScored = (measure?: Measure): boolean => /^(walks|hits|saves|shots)/.test(measure?.key ?? "");
 const isShared = ({ key }: Measure): boolean =>
   /^(shutouts|bagels|pickles|pointDifference)$|^(sets|games|deciders|team\.)|[wW]inPct$/.test(key);
 
@@ -96,6 +97,17 @@ function hitting(
     : role?.rates.find(({ key }) => key === "avg" || key === "hittingPct");
 }
 
+/** The terms that can be a verb's object. In "did I walk and score" and "score without a hit", no stat is. */
+function reachOf({ terms }: Phrase, at: number): Phrase {
+  const before = terms.slice(0, at).findLast(({ tag }) => tag !== "followUp");
+  return new Phrase(
+    terms.slice(
+      isOne(before, "and", "or") ? at : 0,
+      isOne(terms[at + 1], "and", "or", "not") ? at : undefined,
+    ),
+  );
+}
+
 function measuresIn(clause: Phrase, voice: Voice, question: Phrase, reading: Reading): Term[] {
   const { sport, role } = reading.scope;
   return clause.terms.flatMap((one, at): Term | Term[] => {
@@ -107,8 +119,11 @@ function measuresIn(clause: Phrase, voice: Voice, question: Phrase, reading: Rea
         return clause.has("score", "unit", "measure", "allow") ? [] : one;
       case "score":
       case "allow": {
+        const reach = one.tag === "score" ? reachOf(clause, at) : clause;
+        if (one.tag === "score" && !reach.has("unit") && isNeverScored(reach.find("measure")))
+          return as(undefined);
         const isOnlyVerb =
-          clause.has("measure", "unit", "hit", "teamStat") || one !== clause.only("score", "allow")[0];
+          reach.has("measure", "unit", "hit", "teamStat") || one !== clause.only("score", "allow")[0];
         return isOnlyVerb ? [] : as(unitMeasure(undefined, voice, reading));
       }
       case "unit": {
@@ -164,6 +179,11 @@ const OWN_STATS_ONLY = refusal(
   "What's our record?",
 );
 
+const forAndAgainst = (found: Phrase, { scope: { sport } }: Reading): Term | Term[] =>
+  sport && found.get("unit") === unitOf(sport)
+    ? [term("measure", teamStatsOf(sport).scored), term("measure", teamStatsOf(sport).allowed)]
+    : term("unknown");
+
 /** Settles which measure each noun and verb stands for, by who did what in its clause. */
 export const MEASURE_RULES: Pass[] = [
   rule("when|where", (found, _, { terms }) => {
@@ -192,11 +212,9 @@ export const MEASURE_RULES: Pass[] = [
       !found.says("we", /our/) &&
       term("that"),
   ),
-  rule("unit for and|vs|per vs", (found, { scope: { sport } }) =>
-    sport && found.get("unit") === unitOf(sport)
-      ? [term("measure", teamStatsOf(sport).scored), term("measure", teamStatsOf(sport).allowed)]
-      : term("unknown"),
-  ),
+  rule("unit for and|vs|per vs", forAndAgainst),
+  rule("unit did? we? score and|vs allow", forAndAgainst),
+  rule("score|allow and|vs|or score|allow", () => term("unknown")),
   rule(
     "(unit) vs (dates|window|perGame|single|did|$)",
     (_, __, question) => !question.has("who", "split") && term("allow"),

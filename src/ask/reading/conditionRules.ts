@@ -98,6 +98,12 @@ function oneStat(found: Phrase): Term[] | false {
   );
 }
 
+/** Doubles are hits, and earned runs are runs. */
+const isPartOf = (part: Measure, whole: Measure): boolean =>
+  /^(hits\w* (singles|doubles|triples|homeRuns|extraBaseHits)|points (goals|assists)$)/.test(
+    `${whole.key} ${part.key}`,
+  ) || nameOf(part).split(" ").includes(nameOf(whole).replace(/ .*/, ""));
+
 /** A "penalty shot" is neither a penalty nor a shot. "A double, a triple and a homer" is a list. */
 function compound(found: Phrase): Term | false {
   const [first, second] = found.texts("measure").map((text) => /^\p{L}{3,}[^s]$/u.test(text));
@@ -135,7 +141,7 @@ export const CONDITION_RULES: Pass[] = [
       term("measure", ratioOf(above, below, count))
     );
   }),
-  rule("howOften me? measure did? measure?", (found) => {
+  rule("howOften me|we? measure did? measure?", (found) => {
     const [whole, part] = found.all("measure").filter(isTotal);
     return (
       !found.says("howOften", /^how/) &&
@@ -143,6 +149,19 @@ export const CONDITION_RULES: Pass[] = [
       (whole && part ? term("measure", shareOf(part, whole)) : term("unknown"))
     );
   }),
+  // How many of my hits were doubles.
+  rule("(howMany) (me?) measure did measure", (found) => {
+    const [whole, part] = found.all("measure") as [Measure, Measure];
+    if (!isTotal(whole) || whole.feat) return false;
+    return isPartOf(part, whole) ? found.terms.slice(-1) : term("unknown");
+  }),
+  // Top 3 strikeout games.
+  rule(
+    "extreme amount measure (game)",
+    (found) =>
+      found.says("extreme", /^(top|best|worst)$/) &&
+      found.says("game", /s$/) && [...found.only("measure"), ...found.only("extreme", "amount")],
+  ),
   rule("between? amount and|or|to|until amount measure", (found) => {
     const measure = found.get("measure");
     const [low = 0, high = 0] = found.all("amount").map(({ number }) => stored(measure, number));

@@ -116,8 +116,10 @@ function limitOnGroups({ words, measures: [measure], outcomes }: Parts): Limit |
     const [one, many] = outcomes.find(({ noun }) => noun)?.noun ?? ["game", "games"];
     return limitOf({ ...GAMES_PLAYED, one, many }, amount.bound ?? "exactly", amount.number);
   }
-  const countsGroups = !amount && measure && isTotal(measure) && words.hasPair("howMany", "split", "span");
-  return words.find("having") ?? (countsGroups ? limitOf(measure, "atLeast", 1) : undefined);
+  const asksWhich = words.hasPair("what", "split", "span") && !words.has("extreme", "average", "perGame");
+  const countsGroups =
+    !amount && measure && isTotal(measure) && (asksWhich || words.hasPair("howMany", "split", "span"));
+  return words.find("having") ?? (countsGroups ? limitOf(measure, "atLeast", stored(measure, 1)) : undefined);
 }
 
 export function split(parts: Parts): Plan | false {

@@ -85,7 +85,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [term("quarter", 12), "winter"],
   [
     term("unknown"),
-    "both games|ends|halves, the start of, full|whole game|games, earliest|latest start time",
+    "both games|ends|halves, the start of, the post, full|whole game|games, earliest|latest start time",
   ],
   [term("hours", [0, 12]), "morning, mornings"],
   [term("hours", [12, 17]), "afternoon, afternoons, matinee, matinees"],
@@ -132,7 +132,8 @@ export const SPOKEN: Record<string, string> = {
   hits: "a hit, base hit, hit|hitting safely, knock",
   hitsAllowed: "a hit",
   homeRuns: "homered, homering, go|went|gone deep|yard, long ball|balls, taters, bomb, jacks, round trippers",
-  homeRunsAllowed: "home run, homer, homers, hrs, dinger, dingers, long ball|balls, bombs, taken deep",
+  homeRunsAllowed:
+    "home run, homer, homered, homers, hrs, dinger, dingers, long ball|balls, bombs, taken deep",
   minutesInGoal: "ice time, time on ice, time|minutes in net|goal, playing time",
   outs: "frames",
   penaltyMinutes: "penalty, penalized, time|minutes in the box, box time",
@@ -143,7 +144,7 @@ export const SPOKEN: Record<string, string> = {
   shutouts: "shut outs, goose egg, donuts, blank, blanked",
   slg: "slug, slugged, slugging average",
   stolenBases: "stole, stolen, swipe, swiped, sbs, bags",
-  strikeouts: "strike|striking out, whiff, whiffs, whiffed, fan, fanned, kd",
+  strikeouts: "strike|striking out, strike|strikes|struck me out, whiff, whiffs, whiffed, fan, fanned, kd",
   strikeoutsThrown: "strike|struck|striking|punch|punched out, strike|punch outs, fan, fanned, kd",
   threes: "a three, 3|three pointer|pointers",
   triples: "tripled",

@@ -71,12 +71,14 @@ export function partsOf(words: Phrase, reading: Reading): Parts | Refusal {
   const average = averageOf(reading.scope.role);
   if (isBareAverage && !average) return NEEDS_A_CAREER;
   const measures = [...new Set(isBareAverage && average ? [average, ...named] : named)];
+  // In "goals and points per game", the last words are a rate's name and hold for both.
+  const saysPerGame = words.has("perGame") || words.says("measure", / (per|a) (game|match)$/);
   return {
     words,
     reading,
     filters,
     measures,
-    perGame: (words.has("perGame") || (words.has("average") && !isBareAverage)) && !measures.every(isRate),
+    perGame: (saysPerGame || (words.has("average") && !isBareAverage)) && !measures.every(isRate),
     outcomes: filters.filter(isOutcome),
     settings: filters.filter((one) => !isOutcome(one)),
     by: splitIn(words, reading),

@@ -38,10 +38,10 @@ export const LINK_RULES: Pass[] = [
 
 /** Plain words that together ask for something that logs don't hold. */
 export const REACH_RULES: Pass[] = [
-  // In the first inning; in the third; innings without a run.
+  // In the first inning; in the third; innings without a run; after 100 pitches.
   rule(
     "first|last|ordinal measure",
-    (found) => found.says("measure", /^(inning|minute|at.bat|pitch)$/) && PART_OF_A_GAME,
+    (found) => found.says("measure", /^(inning|minute|at.bat|pitch|shot)$/) && PART_OF_A_GAME,
   ),
   rule(
     "ordinal ($)",
@@ -51,6 +51,7 @@ export const REACH_RULES: Pass[] = [
     "(howMany|extreme) measure (did?) (me?) (not)",
     (found) => found.get("measure").direction === "workload" && PART_OF_A_GAME,
   ),
+  rule("after number measure", (found) => found.get("measure").direction === "workload" && PART_OF_A_GAME),
   // An overtime goal; hits in a row; hits other than homers. Each would else be read as games that had one.
   rule("extra measure|unit|hit", withinAGame),
   rule(

@@ -126,11 +126,16 @@ function readTerm(spelt: Spelt, at: number, context: Context): Read<Term | strin
       lookUp(tokens, at, (key) => role && measureWords(role).get(key)),
       (value) => term("measure", value),
     ),
-    time?.value.bare === false ? as(time, (value) => term("clock", value)) : null,
+    // In "how far from 125 am I" there is no time of day.
+    time?.value.bare === false && `${textAt(tokens, time.next - 1)} ${textAt(tokens, time.next)}` !== "am i"
+      ? as(time, (value) => term("clock", value))
+      : null,
     name,
-    // Another sport's stat is kept whole, so that "own goals" is never read as goals.
+    // Another sport's stat is kept whole, so that "own goals" is never read as goals, nor "time in goal" as games.
     lookUp(tokens, at, (key) =>
-      statNames().has(key) && !key.split(" ").every(isKnown) ? term("unknown") : undefined,
+      statNames().has(key) && (/\btime\b/.test(key) || !key.split(" ").every(isKnown))
+        ? term("unknown")
+        : undefined,
     ),
   ];
   return readings.reduce((best, read) => (read && read.next > (best?.next ?? at) ? read : best), null);

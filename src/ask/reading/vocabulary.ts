@@ -20,21 +20,23 @@ export const isJoiner = (text: string): boolean =>
 
 /** A phrase as it is looked up: its tokens, with a space between them. */
 const keyOf = (phrase: string): string =>
-  /^[a-z ]*$/.test(phrase)
-    ? phrase
+  /^[a-z]+( [a-z]+)*$/i.test(phrase)
+    ? phrase.toLowerCase()
     : tokenize(phrase)
         .flatMap(({ text }) => (isJoiner(text) ? [] : text))
         .join(" ");
 
 const phrasesIn = (list: string): string[] =>
   list.split(/,\s+/).flatMap((phrase) =>
-    phrase
-      .split(" ")
-      .reduce(
-        (starts, word) => starts.flatMap((start) => word.split("|").map((one) => `${start} ${one}`)),
-        [""],
-      )
-      .map((one) => keyOf(one.slice(1))),
+    !phrase.includes("|")
+      ? keyOf(phrase)
+      : phrase
+          .split(" ")
+          .reduce(
+            (starts, word) => starts.flatMap((start) => word.split("|").map((one) => `${start} ${one}`)),
+            [""],
+          )
+          .map((one) => keyOf(one.slice(1))),
   );
 
 /** The words that are the same for every player. Slang leads to the plainer words that it stands for. */
@@ -76,15 +78,18 @@ const withPercents = (key: string): string[] =>
     ? ["%", "pct", "percent", "percentage", "rate"].map((word) => key.replace(PERCENT, word))
     : [key];
 
+/** Many roles share a stat. */
+const keysOf = cachedPer((measure: Measure) => ({
+  abbreviations: withPercents(keyOf(measure.abbr)),
+  names: [...new Set(namesOf(measure))].flatMap(withPercents),
+}));
+
 /** A role's stats and rates by every name. A name outranks another measure's abbreviation. */
 export const measureWords = cachedPer((role: Role): ReadonlyMap<string, Measure> => {
-  const entries = (keysOf: (measure: Measure) => string[]): [string, Measure][] =>
-    measuresOf(role).flatMap((measure) =>
-      keysOf(measure)
-        .flatMap(withPercents)
-        .map((key): [string, Measure] => [key, measure]),
-    );
-  return new Map([...entries(({ abbr }) => [keyOf(abbr)]), ...entries(namesOf)]);
+  const words = new Map<string, Measure>();
+  for (const kind of ["abbreviations", "names"] as const)
+    for (const measure of measuresOf(role)) for (const key of keysOf(measure)[kind]) words.set(key, measure);
+  return words;
 });
 
 /** Something of the player's own that a question can name. */
@@ -183,8 +188,8 @@ const wholeKey = cached((name: string) => keyOf(name).replace(/^the (?=.)/, ""))
 /** What each phrase can name. A whole name hides the names that it is only a part of. */
 export const nameWords = derived(NAME_TABLES, (tables): ReadonlyMap<string, readonly Named[]> => {
   const properNames = [...fixtureNames(tables), ...partnerNames(tables)];
-  const index = (names: Named[], keysOf: (one: Named) => string[]): [string, Named[]][] => {
-    const pairs = names.flatMap((one) => [...new Set(keysOf(one))].map((key) => ({ key, one })));
+  const index = (names: Named[], phrasesOf: (one: Named) => string[]): [string, Named[]][] => {
+    const pairs = names.flatMap((one) => [...new Set(phrasesOf(one))].map((key) => ({ key, one })));
     return [...groupBy(pairs, ({ key }) => key)].map(([key, found]) => [key, found.map(({ one }) => one)]);
   };
   return new Map([
@@ -195,7 +200,7 @@ export const nameWords = derived(NAME_TABLES, (tables): ReadonlyMap<string, read
   ]);
 });
 
-const wordsOf = (keys: Iterable<string>): string[] => [...keys].flatMap((key) => key.split(" "));
+const wordsOf = (keys: Iterable<string>): string[] => [...keys].join(" ").split(" ");
 
 /** The names of the stats of every sport, played or not. */
 export const statNames = cached<void, ReadonlySet<string>>(

@@ -13,7 +13,8 @@ function toMyCredit(found: Phrase): Term[] | false {
   const isHad =
     found.hasPair("me", "did") && found.says("did", /^ha(ve|d)$/) && !found.says("measure", /walk|bb/);
   if (!found.says("me", /^i(ve)?$/) || !(isHad || found.says("get", /^(?!be)/))) return false;
-  if (found.has("unit")) return [...found.terms, term("score")];
+  if (found.has("unit"))
+    return found.terms.map((one) => (one === found.only("get", "did").at(-1) ? term("score") : one));
   const measure = found.get("measure");
   const saysGivenUp = found.says("measure", /allowed|against|conceded|given|earned|taken|^(ga|ers?)$/);
   return isGivenUp(measure) && measure.direction === "lower" && !saysGivenUp && otherSides(found);
@@ -55,7 +56,7 @@ export const VOICE_RULES: Pass[] = [
     "me not|career|first|last* measure",
     (found) =>
       found.says("me", /^i$/) &&
-      found.says("measure", /^homer$/) &&
+      found.says("measure", /^homer(ed)?$/) &&
       isGivenUp(found.get("measure")) &&
       otherSides(found),
   ),

@@ -117,9 +117,21 @@ const SECOND_MEANINGS: Pass[] = [
   rule(
     "what span",
     (found, _, question) =>
-      found.says("span", /^day$/) &&
+      found.says("span", /^(day|month|year)$/) &&
       question.has("streak", "first", "last", "ordinal", "next", "reach") &&
+      question.only("span").length === 1 &&
+      (question.has("streak") || !question.has("extreme")) &&
       term("when"),
+  ),
+  rule(
+    "what split",
+    (found, _, question) =>
+      found.says("split", /^(team|opponent)$/) &&
+      question.has("vs") &&
+      (["first", "last", "ordinal"] as const).some((tag) =>
+        question.hasPair(tag, "measure", "unit", "result", "game"),
+      ) &&
+      term("who"),
   ),
   rule(
     "(first|last|next) split",
