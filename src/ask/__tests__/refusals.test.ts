@@ -44,6 +44,7 @@ describe("a question that the logs can't answer gets a reason and no figure", ()
     ["what share of our runs did I drive in", /didn't understand/],
     ["how many of my hits scored", /“scored”/],
     ["ERA after 3 innings", /single innings/],
+    ["how many shots did we allow", /only scores and results/],
     ["most common score", /“most common”/],
     ["goals in October and assists vs the Hawks", /two questions/],
     ["when was my ERA lowest", /rose and fell/],

@@ -159,6 +159,8 @@ function measuresIn(clause: Phrase, voice: Voice, question: Phrase, reading: Rea
         if (voice.subject === "we" && /^(goal|run|point)s (scored|allowed|conceded)$/.test(one.text))
           return as(unitMeasure(undefined, { ...voice, allows: isGivenUp(measure) }, reading));
         if (measure.key === "shotsAgainst" && clause.says("allow", /^let/)) return as(allowedStat(role));
+        if (voice.allows && voice.subject === "we" && !clause.has("they") && !isShared(measure))
+          return OWN_STATS_ONLY;
         if (voice.allows)
           return isGivenUp(measure) || measure.direction === "workload"
             ? one
@@ -217,7 +219,10 @@ export const MEASURE_RULES: Pass[] = [
   rule("score|allow and|vs|or score|allow", () => term("unknown")),
   rule(
     "(unit) vs (dates|window|perGame|single|did|$)",
-    (_, __, question) => !question.has("who", "split") && term("allow"),
+    (_, __, question) =>
+      !question.has("who", "split") &&
+      !(question.hasPair("dates", "unit") && question.hasPair("vs", "dates")) &&
+      term("allow"),
   ),
   (terms, reading) => {
     let voice: Voice | undefined;

@@ -56,7 +56,7 @@ const takenFirst = (terms: readonly Term[]): Term[] =>
 /** Joins, negates, pairs and orders the filters. */
 export const JOIN_RULES: Pass[] = [
   rule("(measure|record) or|vs (measure|record)", () => term("and")),
-  // "ERA in wins and ERA in losses" names one measure.
+  // "ERA in wins and ERA in losses" and "2014 record vs 2015 record" name one measure.
   rule(
     `(${FILTER}) (and|vs|or|compare) ${ASKING}* measure|record|average (${FILTER})`,
     (found, _, question) => {
@@ -65,6 +65,13 @@ export const JOIN_RULES: Pass[] = [
         question.before(found).terms.some(({ tag, value }) => tag === again?.tag && value === again.value) &&
         []
       );
+    },
+  ),
+  rule(
+    `(${FILTER}) measure|record|average (and|vs|or|compare) (me|we?) (${FILTER}) (measure|record|average)`,
+    (found) => {
+      const [first, again] = found.only("measure", "record", "average");
+      return first?.tag === again?.tag && first?.value === again?.value && [];
     },
   ),
   rule("result (and) (howMany?) (measure)", () => term("measure", RECORD)),
@@ -90,7 +97,7 @@ export const JOIN_RULES: Pass[] = [
       found.terms[0]?.tag === found.terms[1]?.tag && [...found.terms.slice(0, 1), ...found.terms.slice(2)],
   ),
   rule(
-    `${FILTER}|sides game? vs|compare|or|and|with|to vs|with|at|for|that|me|we|did|howMany* ${FILTER}`,
+    `${FILTER}|sides game? vs|compare|or|and|with|to vs|with|at|for|to|that|me|we|did|howMany* ${FILTER}`,
     pair,
   ),
   rule(`${SETTING}|window vs|compare|and me? career`, (found) => term("sides", [found.filter, CAREER])),

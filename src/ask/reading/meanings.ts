@@ -53,7 +53,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [term("bound", "under"), "under, below, less|fewer|lower|shorter than, sub, <"],
   [term("bound", "exactly"), "exactly, precisely, ="],
   [term("boundAfter", "atLeast"), "+, plus, or|and more|above|over|higher|up|greater|longer"],
-  [term("boundAfter", "atMost"), "or|and fewer|less|under|below|lower"],
+  [term("boundAfter", "atMost"), "or|and fewer|less|under|below|lower|shorter"],
   [
     term("extreme", "most"),
     "most, highest, biggest, largest, longest, max, maximum, most often|frequently|frequent|common, heaviest, widest, busiest",
@@ -95,7 +95,7 @@ export const MEANINGS: [meaning: Term, phrases: string][] = [
   [
     PART_OF_A_GAME,
     `period, periods, quarter, quarters, half, halves, halftime, intermission, scoreless|shutout inning|innings,
-    consecutive|straight innings|minutes, score|scored|scoring first, the first|opening run|goal|point, comeback, comebacks, from behind, walk off|offs, walkoff, 1 2 3 inning|innings, in one|1 inning, rbi single|singles|double|doubles|triple|triples|hit, leading, trailing`,
+    consecutive|straight innings|minutes, score|scored|scoring first, the first|opening run|goal|point, comeback, comebacks, from behind, walk off|offs, walkoff, tie|tied it up, 1 2 3 inning|innings, in one|1 inning, rbi single|singles|double|doubles|triple|triples|hit, leading, trailing`,
   ],
   [
     refusal("Laceup has only your own games, so it knows no standings or league tables.", RECORD),

@@ -65,6 +65,21 @@ const SECOND_MEANINGS: Pass[] = [
     "(me) (last|first|career*) measure",
     (found) => opensWith(found, /^i$/) && found.says("measure", /^pitch$/) && term("play"),
   ),
+  // Was there a game with a homer; did I top 100 pitches; when did I hit 40 wins.
+  rule(
+    "perGame",
+    (found, _, question) =>
+      opensWith(found, /^an? /) &&
+      !question
+        .before(found)
+        .has("measure", "unit", "hit", "score", "allow", "howMany", "average", "teamStat") &&
+      term("game"),
+  ),
+  rule(
+    "(me|we) extreme (number)",
+    (found) => opensWith(found, /^(i|we)$/) && found.says("extreme", /^top$/) && term("bound", "over"),
+  ),
+  rule("(when) (did) (me|we) hit (number) (result)", (found) => found.get("number") >= 10 && term("reach")),
   // Games over .500; a winning record.
   rule(
     "result|game? did? we? bound|at? number",
