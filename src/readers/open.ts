@@ -1,15 +1,14 @@
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
-
 import type { Proposal } from "@/imports";
 import { PlayerError } from "@/lib/errors";
 import type { PickedFile } from "@/lib/files";
 
 import type { Entry } from "./entry";
+import { decoded } from "./formats/decoding";
 import { kindOf, textKindOf } from "./formats/kinds";
 import type { Grid } from "./grid";
 import { findEntries } from "./layouts/sheets";
 import { checkLimit } from "./limits";
-import { type Pace, paceOf } from "./pace";
+import { type Pace, paceOf, partOf } from "./pace";
 import { createProposer } from "./settling/proposer";
 import type { OpenedSource, OpenOptions, Scanner, SourceInput, Watch } from "./source";
 
@@ -75,14 +74,14 @@ async function openText(text: string, plainType: "sheet" | "text", watch: Watch)
   }
 }
 
-function openContent(content: string | Uint8Array, options: OpenOptions): Promise<Contents> {
+function openContent(content: string | Uint8Array, options: OpenOptions, charset?: string): Promise<Contents> {
   checkLimit("fileBytes", content.length);
   if (typeof content === "string") return openText(content, "text", options);
   const kind = kindOf(content);
   if (kind === "pdf") return scan("pdf", options, (scanner, watch) => scanner.readPdf(content, watch));
   if (kind === "picture")
     return scan("image", options, (scanner, watch) => scanner.readPictures([content], watch));
-  const text = kind === "text" ? legacyHookDecode(content) : null;
+  const text = kind === "text" ? decoded(content, charset) : null;
   return text === null || textKindOf(text) === "xmlWorkbook"
     ? openWorkbook(content, options)
     : openText(text, "sheet", options);
@@ -126,14 +125,13 @@ export async function open(input: SourceInput, options: OpenOptions): Promise<Op
   await openingPace(options)(0);
   const contents = await (input.kind === "files"
     ? openFiles(input.files, options)
-    : openContent(input.kind === "text" ? input.text : input.content, options));
+    : input.kind === "text" ? openContent(input.text, options) : openContent(input.content, options, input.charset));
   const pace = paceOf(options, "Finding the games", OPENING, 1);
-  const entries = "grids" in contents ? await findEntries(contents.grids, pace) : contents.entries;
-  await pace(1);
+  const entries = "grids" in contents ? await findEntries(contents.grids, partOf(pace, 0, 2)) : contents.entries;
 
   const origin = input.kind === "page" ? input.address : "name" in contents ? contents.name : null;
   const source = { sourceType: contents.sourceType, origin, name: nameOf(input) };
-  const propose = createProposer(entries, source, illegibleIn(contents));
+  const propose = await createProposer(entries, source, illegibleIn(contents), partOf(pace, 1, 2));
   if (!propose)
     throw new PlayerError(
       NO_GAMES[source.sourceType] ?? "No games were found. Each game needs a date and an opponent.",

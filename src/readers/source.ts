@@ -20,7 +20,13 @@ export type SourceInput =
   | { kind: "files"; files: PickedFile[] }
   | { kind: "text"; text: string }
   /** What an address gave: a page's HTML, or the bytes of a page, calendar, sheet, PDF or picture. */
-  | { kind: "page"; address: string; content: string | Uint8Array };
+  | {
+      kind: "page";
+      address: string;
+      content: string | Uint8Array;
+      /** The one that the server named. */
+      charset?: string;
+    };
 
 export type OpenOptions = Watch & { scanner: Scanner | null };
 

@@ -65,6 +65,24 @@ describe("which column is which", () => {
     expect([logs[0].result, setScores(logs[0])]).toEqual(["L", "25–20, 20–25, 10–15"]);
   });
 
+  it("reads a pitcher's decision, and never takes the record after it for a score", async () => {
+    const sheet = sheetOf("Dec|IP", "W(1-0)|6", "L (1-1)|5.2", "S(1)|1", "ND|4", "|7");
+    const { logs, sport, team, plan } = await reading(sheet, "baseball");
+    expect(logs.map(({ result, ourScore, stats }) => [result, ourScore, stats.pitchingWins])).toEqual([
+      ["W", null, 1],
+      ["L", null, 0],
+      ["W", null, 0],
+      [null, null, 0],
+      [null, null, undefined],
+    ]);
+    expect(totalsOf(sport, team, plan.roles, logs).totals).toEqual(
+      expect.arrayContaining(
+        ["Pitching wins", "Pitching losses", "Saves"].map((label) => ({ label, value: "1", recorded: 4 })),
+      ),
+    );
+    expect((await reading(sheetOf("Dec|SV", "W|30", "L|22"))).labels.Dec).toBe("Result or score");
+  });
+
   it("takes PF and PA as the score only when both are there", async () => {
     expect((await reading(sheetOf("PF|PA|PTS", "61|55|12"), "basketball")).logs[0]).toMatchObject({
       ourScore: 61,

@@ -1,5 +1,5 @@
 import { writeGamesSheet } from "@/backup/gamesSheet";
-import { DAY, momentOf } from "@/lib/time";
+import { DAY, fromIsoWallTime, momentOf } from "@/lib/time";
 import { type LogInput, putLog } from "@/logs";
 import { openSource, propose } from "@/readers";
 import type { Role, Sport, Stat } from "@/sports";
@@ -43,6 +43,29 @@ function logsOf({ roles, combinesRoles, setNoun, hasDoubles }: Sport): Omit<LogI
   );
 }
 
+async function carryOver(before, after) {
+  const text = await writeGamesSheet(before.tables(), before.clock.now());
+  const bytes = new TextEncoder().encode(text);
+  const file = { name: "laceup-games.csv", mimeType: null, size: bytes.length, read: async () => bytes };
+  const proposal = propose(await openSource({ kind: "files", files: [file] }, { scanner: null }), {
+    ...{ teamName: after.team.name, listedAs: null, seasons: [], answers: {} },
+    moment: momentOf(after.clock),
+  });
+  await acceptAll(after.core, after.team, proposal);
+  return proposal;
+}
+
+it.each(["America/New_York", "UTC"])("weekday mornings in %s import back as mornings", async (zone) => {
+  const [before, after] = [await owls({}, EVENING), await owls({}, EVENING)];
+  const starts = ["2027-01-12T07:30", "2027-01-13T10:00"].map((time) => fromIsoWallTime(time, zone));
+  await before.core.records.commit((draft) => {
+    for (const startAt of starts)
+      draft.put("game", { id: `game${startAt}`, teamId: "owls", opponent: "Otters", durationMin: 60, startAt, zone });
+  });
+  await carryOver(before, after);
+  expect(after.games().map(({ startAt }) => startAt)).toEqual(starts);
+});
+
 it.each(BUILT_IN_SPORTS)("Laceup's own CSV of $name imports back whole", async (sport) => {
   const team = { sportId: sport.id, role: null };
   const [before, after] = [await owls(team, EVENING), await owls(team, EVENING)];
@@ -58,14 +81,7 @@ it.each(BUILT_IN_SPORTS)("Laceup's own CSV of $name imports back whole", async (
     gameAt(2, { zone: "America/Chicago" });
   });
 
-  const text = await writeGamesSheet(before.tables(), before.clock.now());
-  const bytes = new TextEncoder().encode(text);
-  const file = { name: "laceup-games.csv", mimeType: null, size: bytes.length, read: async () => bytes };
-  const proposal = propose(await openSource({ kind: "files", files: [file] }, { scanner: null }), {
-    ...{ teamName: after.team.name, listedAs: null, seasons: [], answers: {} },
-    moment: momentOf(after.clock),
-  });
-  await acceptAll(after.core, after.team, proposal);
+  const proposal = await carryOver(before, after);
 
   const historyOn = ({ games, tables }: typeof before) =>
     games().map(({ id, opponent, startAt, durationMin, cancelled }) => ({

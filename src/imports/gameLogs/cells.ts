@@ -3,6 +3,7 @@ import { type GameLog, LIMITS } from "@/records";
 
 import type { Doubt } from "../proposal";
 import { isBlank, type LogPlan, type Meaning, meaningAs, readCount, readStat, saysSatOut } from "./columns";
+import { readDecision } from "./decision";
 import { asLogged, readOutcome } from "./outcome";
 
 export type ImportedLog = Omit<GameLog, "id" | "updatedAt" | "loggedAt" | "resultOverridden">;
@@ -30,9 +31,18 @@ function takeOutcome(log: Building, cell: string, asSets: boolean): boolean {
   return true;
 }
 
+function takeDecision(log: Building, cell: string): boolean {
+  const decision = readDecision(cell);
+  if (!decision) return false;
+  Object.assign(log.stats, decision.stats);
+  log.result ??= decision.result;
+  return true;
+}
+
 /** Puts one cell into the log, or says that it can't. */
 function take(log: Building, meaning: Meaning, header: string, cell: string): boolean {
   if (meaning === "outcome" || meaning === "sets") return takeOutcome(log, cell, meaning === "sets");
+  if (meaning === "decision") return takeDecision(log, cell);
   if (meaning === "partner") {
     log.partner = cell.trim().slice(0, LIMITS.name);
     return true;

@@ -3,10 +3,11 @@ import type { Team } from "@/records";
 import { parseStat, type Role, rolesOf, type Sport, type Stat } from "@/sports";
 
 import type { ProposedGame } from "../proposal";
+import { getsDecisions, readDecision } from "./decision";
 import { readOutcome } from "./outcome";
 import { type RoleColumn, roleColumnOf } from "./roles";
 
-/** The parts of a log beside its stats, each with the headers that it goes by. */
+/** What a column can hold other than one stat, each with the headers that it goes by. */
 const LOG_PARTS = {
   outcome: {
     label: "Result or score",
@@ -24,6 +25,7 @@ const LOG_PARTS = {
   },
   sets: { label: "Set scores", headers: /^(sets|(set|game)(scores|\d))$/ },
   partner: { label: "Partner", headers: /^((doubles)?partner|(played)?with)$/ },
+  decision: { label: "Pitching decision", headers: /^(pitch(er|ing))?dec(ision)?$/ },
 } as const;
 
 type LogPart = keyof typeof LOG_PARTS;
@@ -66,9 +68,12 @@ const statsIn = (roles: readonly Role[]): Stat[] => [
 ];
 
 export function meaningsIn(sport: Sport, roles: readonly Role[]): Meaning[] {
-  const parts = (Object.keys(LOG_PARTS) as LogPart[]).filter(
-    (part) => (part !== "sets" || sport.setNoun !== null) && (part !== "partner" || sport.hasDoubles),
-  );
+  const applies: Partial<Record<LogPart, boolean>> = {
+    sets: sport.setNoun !== null,
+    partner: sport.hasDoubles,
+    decision: roles.some(getsDecisions),
+  };
+  const parts = (Object.keys(LOG_PARTS) as LogPart[]).filter((part) => applies[part] ?? true);
   return [...statsIn(roles), ...parts];
 }
 
@@ -107,6 +112,7 @@ function fits(meaning: Meaning, { header, cells }: Column): boolean {
   const reads = (cell: string): unknown => {
     if (typeof meaning !== "string") return readStat(meaning, header, cell);
     if (meaning === "partner") return cell;
+    if (meaning === "decision") return readDecision(cell);
     return meaning === "outcome" || meaning === "sets" ? readOutcome(cell) : readCount(cell);
   };
   const sample = cells.slice(0, SAMPLE);
@@ -210,4 +216,4 @@ export function withMeaning(plan: LogPlan, header: string, meaning: Meaning | nu
 
 /** A league's scores don't say whether the player was there. Their own stats do. */
 export const hasOwnStats = ({ meanings }: LogPlan): boolean =>
-  [...meanings.values()].some((meaning) => typeof meaning !== "string" || meaning === "partner");
+  [...meanings.values()].some((meaning) => typeof meaning !== "string" || meaning === "partner" || meaning === "decision");

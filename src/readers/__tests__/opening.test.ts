@@ -1,5 +1,5 @@
 import { utils, write } from "@e965/xlsx";
-import { strToU8, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
 import { PlayerError } from "@/lib/errors";
 
@@ -25,6 +25,21 @@ describe("a workbook", () => {
     const setting = Buffer.from(bytes).lastIndexOf(Buffer.of(0x10, 0, 8, 0));
     bytes[setting] = 0x06;
     expect(await gamesIn(bytes)).toEqual(GAMES);
+  });
+
+  test.each(["xlsx", "xls", "ods", "xlml"])("saved as %s is refused for a game below the last row allowed", async (bookType) => {
+    const sheet = utils.aoa_to_sheet([ROW.trim().split(",")]);
+    utils.sheet_add_aoa(sheet, [ROW.trim().split(",")], { origin: LIMITS.rows + 9 });
+    const bytes = new Uint8Array(write(utils.book_new(sheet), { type: "buffer", bookType }));
+    await expect(gamesIn(bytes)).rejects.toThrow("50,000 rows");
+  });
+
+  test("is read when only formatting lies below the last row allowed", async () => {
+    const [files, path] = [unzipSync(workbookOf("xlsx")), "xl/worksheets/sheet1.xml"];
+    const sheet = strFromU8(files[path])
+      .replace("A1:D4", "A1:D1048576")
+      .replace("</sheetData>", '<row r="1048576"><c r="A1048576" s="1"/></row>$&');
+    expect(await gamesIn(zipSync({ ...files, [path]: strToU8(sheet) }))).toEqual(GAMES);
   });
 
   test("counts its dates from 1904 when it says so", async () => {
@@ -53,6 +68,19 @@ test("UTF-16 is read, and letters lost to another encoding are flagged", async (
   expect(await gamesIn(new Uint8Array(Buffer.from(sheet, "latin1")))).toEqual([
     "2027-01-13 21:15 \ufffdtoiles opponent?",
   ]);
+});
+
+test.each([
+  ['<meta charset="windows-1252">', undefined, "latin1"],
+  ['<meta http-equiv="Content-Type" content="text/html; charset=ISO-8859-1">', undefined, "latin1"],
+  ["", "iso-8859-1", "latin1"],
+  ['<meta charset="windows-1252">', "utf-8", "utf8"],
+  ["", undefined, "utf8"],
+])("a page that declares %j, served as %s, keeps its accents", async (head, charset, encoding) => {
+  const content = new Uint8Array(Buffer.from(`${head}<p>Jan 13, 2027 9:15 PM vs Étoiles`, encoding));
+  const page = { kind: "page", address: "https://league.example", content, charset };
+  const { games } = propose(await openSource(page, { scanner: null }), contextOf());
+  expect(games).toMatchObject([{ opponent: "Étoiles", doubts: [] }]);
 });
 
 test("a page is known by its address, and pasted text by none", async () => {
@@ -120,6 +148,7 @@ test.each([
   ["500 levels", () => [fileOf("BEGIN:VCALENDAR\n".repeat(600))]],
   ["1,000 repeats", () => [fileOf(repeating("FREQ=DAILY;COUNT=999999999"))]],
   ["at most daily", () => [fileOf(repeating("FREQ=SECONDLY"))]],
+  ["saved as Shift_JIS", () => [fileOf('<meta charset="shift_jis"><p>Jan 13 vs Otters')]],
   ["nothing in it", () => [fileOf(" \n")]],
   ["No games", () => [fileOf("Name,Phone\nDana,555-0100")]],
   ["take a screenshot", () => [fileOf("<div id=app></div><script>load()</script>")]],
@@ -136,6 +165,16 @@ test.each([
   const error = await open(files()).catch((thrown) => thrown);
   expect(error).toBeInstanceOf(PlayerError);
   expect(error.message).toContain(cause);
+});
+
+test("a long list of different names still lets the screen draw while they are sorted out", async () => {
+  const lines = Array.from({ length: 2000 }, (_, at) => `Jan 13 8pm Owls${at} vs Otters${at} - Park${at}`);
+  let now = 0;
+  const clock = jest.spyOn(performance, "now").mockImplementation(() => (now += 100));
+  const fractions = new Set();
+  await open([fileOf(lines.join("\n"))], { onProgress: ({ fraction }) => fractions.add(fraction) });
+  clock.mockRestore();
+  expect([...fractions].filter((fraction) => fraction > 0.9).length).toBeGreaterThan(25);
 });
 
 test("progress only moves forward, and a cancelled read stops", async () => {

@@ -4,11 +4,25 @@ import { kindOfPhrase, trimmed } from "../cells/phrases";
 import { isCategory, looksLikePlace, NUMBERED_PLACE, plain } from "../cells/words";
 import { countOf } from "../counting";
 import type { Entry } from "../entry";
+import { eachPaced, type Pace } from "../pace";
 
 /** A side of a matchup in running text, parted into the team and what was written after it. */
 export type Parted = { name: string; venue?: string; result?: string };
 
 type Cut = { name: string; affix: string; mark: string; isGlued: boolean };
+type Edge = "first" | "last";
+
+/** What a file writes at one end of its matchups. */
+type Usage = {
+  cuts: Map<string, Cut[]>;
+  /** Its sides in plain words. */
+  bare: Set<string>;
+  /** Every name that they may hold. */
+  cores: Set<string>;
+  /** The names that stand beside an affix. */
+  sharers: (affix: string) => Set<string>;
+  bracketsHoldVenues: boolean;
+};
 
 const BEFORE_NAME = /: | [-–—|] |[\])] (?=\S)|, /g;
 const AFTER_NAME =
@@ -17,7 +31,15 @@ const AFTER_NAME =
 const PART_OF_NAME =
   /^\(?(?:#?\w{1,3}|(?:light |dark )?(?:black|white|red|blue|green|gold|yellow|orange|purple|gr[ae]y|silver|navy|pink|maroon|teal)|north|south|east|west)\)?$/i;
 
-export const isInline = ({ basis }: Entry): boolean => basis === "versus" || basis === "at";
+const newUsage = (): Usage => ({
+  cuts: new Map(),
+  bare: new Set(),
+  cores: new Set(),
+  sharers: cached(() => new Set()),
+  bracketsHoldVenues: false,
+});
+
+const isBracketed = ({ affix }: Cut): boolean => affix.startsWith("(");
 
 /** A name without its seed, score or brackets, for telling whether it turns up elsewhere. */
 const bareNameOf = (name: string): string => plain(name.replace(/^#\d+ | ?\([^)]*\)/g, ""));
@@ -26,7 +48,7 @@ const unbracketed = (text: string): string =>
   trimmed(text.replace(/^[([]([^()]*)[)\]]$/, "$1")).replace(/(?<=\w{3}|\d)\.$/, "");
 
 /** Every way to take an affix off one end: at punctuation first, then at any space. */
-function cutsOf(text: string, edge: "first" | "last"): Cut[] {
+function cutsOf(text: string, edge: Edge): Cut[] {
   const patterns = edge === "first" ? [BEFORE_NAME, / /g] : [AFTER_NAME, / /g];
   return patterns
     .flatMap((pattern) => {
@@ -46,33 +68,35 @@ function cutsOf(text: string, edge: "first" | "last"): Cut[] {
  * Tells names from what is written around them: "Div 2: Owls vs Otters - Bates Park". Names hold dashes and commas
  * too, so the file is the witness. A whole name turns up in the middle of other matchups, and an affix is shared.
  */
-export function createParter(entries: readonly Entry[]): Record<"first" | "last", (text: string) => Parted> {
-  const sides = { first: new Set<string>(), last: new Set<string>() };
-  for (const entry of entries.filter(isInline)) {
-    if (entry.sides.length === 2) sides.first.add(entry.sides[0] ?? "");
-    sides.last.add(entry.sides.at(-1) ?? "");
-  }
-
-  const cuts = {
-    first: cached((text: string) => cutsOf(text, "first")),
-    last: cached((text: string) => cutsOf(text, "last")),
-  };
+export async function createParter(
+  entries: readonly Entry[],
+  pace: Pace,
+): Promise<Record<Edge, (text: string) => Parted>> {
   const coreOf = cached(bareNameOf);
+  const usages = { first: newUsage(), last: newUsage() };
+  const note = (text: string, edge: Edge): void => {
+    const usage = usages[edge];
+    if (usage.cuts.has(text)) return;
+    const cuts = cutsOf(text, edge);
+    usage.cuts.set(text, cuts);
+    usage.bare.add(plain(text));
+    usage.cores.add(coreOf(text));
+    for (const cut of cuts) {
+      const core = coreOf(cut.name);
+      usage.cores.add(core);
+      usage.sharers(cut.affix).add(core);
+      usage.bracketsHoldVenues ||= edge === "last" && isBracketed(cut) && looksLikePlace(unbracketed(cut.affix));
+    }
+  };
+  await eachPaced(entries, pace, ({ sides }) => {
+    if (sides.length === 2) note(sides[0] ?? "", "first");
+    note(sides.at(-1) ?? "", "last");
+  });
 
-  const parterOf = (edge: "first" | "last"): ((text: string) => Parted) => {
-    const other = edge === "first" ? "last" : "first";
-    const known = new Set(
-      [...sides[other]].flatMap((text) => [text, ...cuts[other](text).map(({ name }) => name)].map(coreOf)),
-    );
-    const bare = new Set([...sides[edge]].map(plain));
-    const sharers = cached((_affix: string) => new Set<string>());
-    for (const text of sides[edge])
-      for (const { name, affix } of cuts[edge](text)) sharers(affix).add(coreOf(name));
-
-    const isBracketed = ({ affix }: Cut): boolean => edge === "last" && affix.startsWith("(");
-    const bracketsHoldVenues = [...sides[edge]].some((text) =>
-      cuts[edge](text).some((cut) => isBracketed(cut) && looksLikePlace(unbracketed(cut.affix))),
-    );
+  const parterOf = (edge: Edge): ((text: string) => Parted) => {
+    const { cuts, bare, sharers, bracketsHoldVenues } = usages[edge];
+    const known = usages[edge === "first" ? "last" : "first"].cores;
+    const knownSharersOf = cached((affix: string) => countOf(sharers(affix), (sharer) => known.has(sharer)));
     const isBracketedVenue = (cut: Cut): boolean =>
       bracketsHoldVenues && isBracketed(cut) && !PART_OF_NAME.test(cut.affix);
 
@@ -80,7 +104,7 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
       if (NUMBERED_PLACE.test(affix) && (edge === "first" || NUMBERED_PLACE.exec(affix)?.index === 0))
         return true;
       if (known.has(coreOf(text)) || !known.has(coreOf(name)) || PART_OF_NAME.test(affix)) return false;
-      return looksLikePlace(affix) || countOf(sharers(affix), (sharer) => known.has(sharer)) > 2;
+      return looksLikePlace(affix) || knownSharersOf(affix) > 2;
     };
 
     const isAffix = ({ name, affix, mark }: Cut, text: string): boolean => {
@@ -94,7 +118,7 @@ export function createParter(entries: readonly Entry[]): Record<"first" | "last"
     };
 
     return cached((text: string): Parted => {
-      const cut = cuts[edge](text).find(
+      const cut = cuts.get(text)?.find(
         (one) => isBracketedVenue(one) || (one.isGlued ? isGluedAffix : isAffix)(one, text),
       );
       if (!cut) return { name: text };

@@ -12,21 +12,24 @@ import {
 } from "../cells/words";
 import { countOf, shareOf } from "../counting";
 import type { Entry } from "../entry";
-import { createParter, isInline } from "./affixes";
+import { eachPaced, type Pace, partOf } from "../pace";
+import { createParter } from "./affixes";
 
 const SEED = /^(?:#\d{1,3}|\(\d{1,3}\)|\[\d{1,3}\]|\d{1,2}[.)]|\d{1,2} ?[-–]) +(?=.*\p{L})/u;
 const MARKS =
   /^(?:@ ?|(?:vs?\.?|at) )|\s*[([](?:[hav]|home|away|visitor|dh|forfeit|(?:game|gm) ?\d|\d+-\d+(?:-\d+){0,2})[)\]]|\s*[*†^]+$|^[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}\s]+|[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}]+$/giu;
 const TRAILING_NUMBER = /^(.*\S)(?: ?\( ?(\d{1,3}) ?\)| (?:- )?(\d{1,3}))$/;
 
+const isInline = ({ basis }: Entry): boolean => basis === "versus" || basis === "at";
+
 /** Two spellings are one team when their keys are equal. */
 export const teamKey = (name: string): string =>
   plain(name.replace(/&/g, " and ")).replace(/^the (?=.)| /g, "") || name;
 
-function withoutAffixes(entries: Entry[]): void {
-  const part = createParter(entries);
+async function withoutAffixes(entries: Entry[], pace: Pace): Promise<void> {
   const inline = entries.filter(isInline);
-  for (const entry of inline) {
+  const part = await createParter(inline, partOf(pace, 0, 2));
+  await eachPaced(inline, partOf(pace, 1, 2), (entry) => {
     const parts = entry.sides.map((side, index) =>
       (index === entry.sides.length - 1 ? part.last : part.first)(side),
     );
@@ -35,7 +38,7 @@ function withoutAffixes(entries: Entry[]): void {
     entry.sides = parts.map(({ name }) => name);
     entry.venue ??= parts.find(({ venue }) => venue)?.venue ?? null;
     if (!mayBeRecord) entry.result ??= parts.at(-1)?.result ?? null;
-  }
+  });
 
   const teams = new Set(inline.flatMap(({ basis, sides }) => (basis === "at" ? sides.slice(0, -1) : sides)));
   const hosts = new Set(
@@ -157,10 +160,10 @@ function completeSides(entries: Entry[]): void {
 }
 
 /** Leaves each side as a team's name alone, and moves what stood beside it to where it belongs. */
-export function tidyNames(entries: Entry[]): void {
-  withoutAffixes(entries);
-  withoutSeeds(entries);
-  withoutScores(entries);
-  completeSides(entries);
-  sortOutEvents(entries);
+export async function tidyNames(entries: Entry[], pace: Pace): Promise<void> {
+  await withoutAffixes(entries, pace);
+  for (const step of [withoutSeeds, withoutScores, completeSides, sortOutEvents]) {
+    await pace(1);
+    step(entries);
+  }
 }

@@ -6,6 +6,7 @@ import { filledIn, oneLine, yearsIn } from "../cells/facts";
 import { isPlaceholder, isStage, isUndecided } from "../cells/words";
 import { countOf } from "../counting";
 import type { Entry } from "../entry";
+import { type Pace, partOf } from "../pace";
 import type { OpenedSource, ReadingContext } from "../source";
 import { settleDays, type SettledDay } from "./days";
 import { extrasOf } from "./extras";
@@ -77,13 +78,14 @@ function skippedNotice(counts: [number, string, string?][]): string[] {
 }
 
 /** Settles once what the whole file shows, and returns the step that depends on the player. Null if it has no games. */
-export function createProposer(
+export async function createProposer(
   entries: Entry[],
   source: Omit<OpenedSource, "propose">,
   warnings: string[],
-): OpenedSource["propose"] | null {
-  tidyNames(entries);
-  const league = leagueOf(entries);
+  pace: Pace,
+): Promise<OpenedSource["propose"] | null> {
+  await tidyNames(entries, partOf(pace, 0, 2));
+  const league = await leagueOf(entries, partOf(pace, 1, 2));
   const all = [...league.pairs, ...league.singles];
   if (!all.some(({ date, time }) => date ?? time)) return null;
   const evidence = {

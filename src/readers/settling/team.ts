@@ -7,6 +7,7 @@ import { cached } from "@/lib/memo";
 import { isPlaceholder, namesAGame, plain } from "../cells/words";
 import { countOf } from "../counting";
 import type { Entry } from "../entry";
+import { eachPaced, type Pace } from "../pace";
 import type { ReadingContext } from "../source";
 import { teamKey } from "./names";
 
@@ -47,7 +48,7 @@ function byDivision(team: Team): Team[] {
   return divisions.map(([division, games]) => ({ ...team, name: `${team.name} (${division})`, games }));
 }
 
-export function leagueOf(entries: Entry[]): League {
+export async function leagueOf(entries: Entry[], pace: Pace): Promise<League> {
   const games = entries.filter(({ kind }) => kind === "game");
   const pairs = games.filter(({ sides }) => sides.length === 2);
   const teams = new Map<string, Team>();
@@ -57,7 +58,8 @@ export function leagueOf(entries: Entry[]): League {
     if (!teams.has(key)) teams.set(key, { name, key, games: [] });
     return teams.get(key) ?? null;
   });
-  for (const entry of pairs) for (const side of new Set(entry.sides.map(teamNamed))) side?.games.push(entry);
+  await eachPaced(pairs, pace, (entry) => {
+ for (const side of new Set(entry.sides.map(teamNamed))) side?.games.push(entry);});
   return {
     teams: [...teams.values()].flatMap(byDivision),
     pairs,

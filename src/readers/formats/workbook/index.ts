@@ -5,7 +5,7 @@ import { cached } from "@/lib/memo";
 import { DAY, isoTime, utcDay } from "@/lib/time";
 
 import type { Cell, Grid } from "../../grid";
-import { checkLimit, LIMITS } from "../../limits";
+import { checkLimit } from "../../limits";
 import { eachPaced, type Pace, partOf } from "../../pace";
 import { kindOf } from "../kinds";
 import { createRowAdder } from "../rows";
@@ -13,6 +13,8 @@ import { recordsOfXls } from "./xls";
 import { checkRepeatedCells, unpacked } from "./zip";
 
 const MINUTES_A_DAY = 1440;
+/** The most that spreadsheet programs have. */
+const ROWS_IN_A_SHEET = 2 ** 20;
 const NOT_A_WORKBOOK =
   "Laceup can't open this kind of file. Save it as a PDF or a spreadsheet, or copy its text and paste it.";
 
@@ -29,7 +31,7 @@ function parse(bytes: Uint8Array): WorkBook {
       cellText: false,
       cellHTML: false,
       cellFormula: false,
-      sheetRows: LIMITS.rows + 1,
+      sheetRows: ROWS_IN_A_SHEET,
     });
   } catch (error) {
     if (error instanceof PlayerError) throw error;
@@ -72,7 +74,8 @@ function textOf(cell: CellObject | undefined, epoch: number): string {
 
 function cellsOf(sheet: WorkSheet): (CellObject | undefined)[][] {
   const cells = Array.from((sheet["!data"] ?? []) as (CellObject | undefined)[][], (row) => row ?? []);
-  if (cells.at(-1)?.length) checkLimit("rows", cells.length);
+  while (cells.at(-1)?.every((cell) => cell?.v === undefined)) cells.pop();
+  checkLimit("rows", cells.length);
   let filled = 0;
   for (const { s: first, e: last } of sheet["!merges"] ?? []) {
     const below = cells.slice(first.r + 1, last.r + 1);

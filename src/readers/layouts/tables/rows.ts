@@ -181,7 +181,7 @@ function readSlot(walk: Walk, row: Row, slot: number, pairing: Pairing): Entry[]
     doubts,
     kind: type && isOtherEvent(type) ? "event" : type && isBye(type) ? "bye" : pairing.kind,
     years: years.length > 0 ? years : above.years,
-    zone: zone.includes("/") && isZone(zone) ? zone : null,
+    zone: /\/|^UTC$/.test(zone) && isZone(zone) ? zone : null,
     durationMin: lengthIn(line, plan, start),
     sides,
     basis,
