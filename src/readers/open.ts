@@ -74,7 +74,11 @@ async function openText(text: string, plainType: "sheet" | "text", watch: Watch)
   }
 }
 
-function openContent(content: string | Uint8Array, options: OpenOptions, charset?: string): Promise<Contents> {
+function openContent(
+  content: string | Uint8Array,
+  options: OpenOptions,
+  charset?: string,
+): Promise<Contents> {
   checkLimit("fileBytes", content.length);
   if (typeof content === "string") return openText(content, "text", options);
   const kind = kindOf(content);
@@ -125,9 +129,12 @@ export async function open(input: SourceInput, options: OpenOptions): Promise<Op
   await openingPace(options)(0);
   const contents = await (input.kind === "files"
     ? openFiles(input.files, options)
-    : input.kind === "text" ? openContent(input.text, options) : openContent(input.content, options, input.charset));
+    : input.kind === "text"
+      ? openContent(input.text, options)
+      : openContent(input.content, options, input.charset));
   const pace = paceOf(options, "Finding the games", OPENING, 1);
-  const entries = "grids" in contents ? await findEntries(contents.grids, partOf(pace, 0, 2)) : contents.entries;
+  const entries =
+    "grids" in contents ? await findEntries(contents.grids, partOf(pace, 0, 2)) : contents.entries;
 
   const origin = input.kind === "page" ? input.address : "name" in contents ? contents.name : null;
   const source = { sourceType: contents.sourceType, origin, name: nameOf(input) };

@@ -60,7 +60,14 @@ it.each(["America/New_York", "UTC"])("weekday mornings in %s import back as morn
   const starts = ["2027-01-12T07:30", "2027-01-13T10:00"].map((time) => fromIsoWallTime(time, zone));
   await before.core.records.commit((draft) => {
     for (const startAt of starts)
-      draft.put("game", { id: `game${startAt}`, teamId: "owls", opponent: "Otters", durationMin: 60, startAt, zone });
+      draft.put("game", {
+        id: `game${startAt}`,
+        teamId: "owls",
+        opponent: "Otters",
+        durationMin: 60,
+        startAt,
+        zone,
+      });
   });
   await carryOver(before, after);
   expect(after.games().map(({ startAt }) => startAt)).toEqual(starts);

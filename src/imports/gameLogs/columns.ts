@@ -216,4 +216,6 @@ export function withMeaning(plan: LogPlan, header: string, meaning: Meaning | nu
 
 /** A league's scores don't say whether the player was there. Their own stats do. */
 export const hasOwnStats = ({ meanings }: LogPlan): boolean =>
-  [...meanings.values()].some((meaning) => typeof meaning !== "string" || meaning === "partner" || meaning === "decision");
+  [...meanings.values()].some(
+    (meaning) => typeof meaning !== "string" || meaning === "partner" || meaning === "decision",
+  );

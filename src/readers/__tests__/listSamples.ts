@@ -16,6 +16,26 @@ const each = (write, between = "\n") => ROWS.map(write).join(between);
 
 /** Each holds `GAMES`. */
 export const LISTS = {
+  "cards with a caption under each team": [
+    ["Jan 13, 2027 9:15 PM", "Night Owls", "Otters", 2],
+    ["Jan 20, 2027 8:00 PM", "Hawks", "Night Owls", 1],
+    ["Jan 27, 2027 7:30 PM", "Night Owls", "Polar Kings", 2],
+  ]
+    .map(
+      ([start, home, away, rink]) =>
+        `${start}\n${home}\nUptown · Home\nVS\n${away}\nHarbour · Away\n📍 Rink ${rink}`,
+    )
+    .join("\n"),
+  "a bare opponent over each date, among as many practices": [
+    "Otters\nWed, Jan 13 9:15 PM\nRink 2",
+    "Hawks\nWed, Jan 20 8:00 PM\nRink 1",
+    "Polar Kings\nWed, Jan 27 7:30 PM\nRink 2",
+    ...[14, 21, 28].map((day) => `Practice\nThu, Jan ${day} 6:00 PM\nRink 3`),
+  ].join("\n"),
+  "the size of the teams beside each game": `
+    Jan 13, 2027 9:15 PM | 3v3 | Night Owls @ Otters | Rink 2
+    Jan 20, 2027 8:00 PM | 3v3 | Hawks @ Night Owls | Rink 1
+    Jan 27, 2027 7:30 PM | 11v11 | Night Owls @ Polar Kings | Rink 2`,
   "a line a game": each(
     (g) => `${g.weekday}, Jan ${g.date}, 2027 at ${g.time} vs ${g.opponent} at ${g.venue}`,
   ),

@@ -27,12 +27,15 @@ describe("a workbook", () => {
     expect(await gamesIn(bytes)).toEqual(GAMES);
   });
 
-  test.each(["xlsx", "xls", "ods", "xlml"])("saved as %s is refused for a game below the last row allowed", async (bookType) => {
-    const sheet = utils.aoa_to_sheet([ROW.trim().split(",")]);
-    utils.sheet_add_aoa(sheet, [ROW.trim().split(",")], { origin: LIMITS.rows + 9 });
-    const bytes = new Uint8Array(write(utils.book_new(sheet), { type: "buffer", bookType }));
-    await expect(gamesIn(bytes)).rejects.toThrow("50,000 rows");
-  });
+  test.each(["xlsx", "xls", "ods", "xlml"])(
+    "saved as %s is refused for a game below the last row allowed",
+    async (bookType) => {
+      const sheet = utils.aoa_to_sheet([ROW.trim().split(",")]);
+      utils.sheet_add_aoa(sheet, [ROW.trim().split(",")], { origin: LIMITS.rows + 9 });
+      const bytes = new Uint8Array(write(utils.book_new(sheet), { type: "buffer", bookType }));
+      await expect(gamesIn(bytes)).rejects.toThrow("50,000 rows");
+    },
+  );
 
   test("is read when only formatting lies below the last row allowed", async () => {
     const [files, path] = [unzipSync(workbookOf("xlsx")), "xl/worksheets/sheet1.xml"];

@@ -216,6 +216,37 @@ export const TABLES = {
     Jan 20,9:15 PM,Bears,Otters,1
     Wednesday,6:15 PM,Bears,Hawks,2
     Jan 27,7:30 PM,Night Owls,Polar Kings,2`,
+  "a scoreboard with each rink over its two teams": `
+    Week 1: 1/13
+    9:15 PM,Rink 1
+    9:15 PM,Men at Work,1
+    9:15 PM,Hawks,0
+    9:15 PM,Rink 2
+    9:15 PM,Night Owls,3
+    9:15 PM,Otters,2
+    Week 2: 1/20
+    8:00 PM,Rink 1
+    8:00 PM,Hawks,0
+    8:00 PM,Night Owls,0
+    Week 3: 1/27
+    7:30 PM,Rink 1 - 3rd Place
+    7:30 PM,Otters,0
+    7:30 PM,Hawks,0
+    7:30 PM,Rink 2
+    7:30 PM,Night Owls,0
+    7:30 PM,Polar Kings,0`,
+  "numbered teams in cells of their own, with notes and the list of teams beside them": `
+    ,Rink 1 (8:00 PM),,,Rink 2 (9:15 PM),,,Rink 2 (7:30 PM),,,Notes,Teams
+    1/13/27,3,vs,4,1,vs,2,5,vs,6,Opening night,Team 1: Night Owls
+    1/20/27,1,vs,3,5,vs,6,4,vs,2,Bring jerseys,Team 2: Otters
+    1/27/27,2,vs,5,3,vs,6,1,vs,4,,Team 3: Hawks
+    2/3/27,2,vs,3,4,vs,5,6,vs,7,,Team 4: Polar Kings`,
+  "a bye where the venue would be, and marks around names": `
+    Date,Time,Home,Away,Location
+    1/13/27,9:15 PM,Night Owls,Otters,Home (Rink 2)
+    1/20/27,8:00 PM,Hawks (Cup),Night Owls (Cup),Away (Rink 1)
+    1/27/27,7:30 PM,Night Owls,Polar Kings,Rink 2
+    2/3/27,12:00 PM,Night Owls,Hawks,Bye Week`,
   "standings under the games": `
     Winter League,,,,Printed 12/20/2026 4:12 PM
     Date,Time,Home,Away,Rink

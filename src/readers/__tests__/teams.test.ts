@@ -124,6 +124,26 @@ test.each([
   expect(await opponentsIn(league([`Night Owls,Otters,${note}`], ",Notes"))).toEqual([line]);
 });
 
+test("a team whose code differs by a figure is another team", async () => {
+  const sheet = league(["10UF1,10UF2", "12UF1,12UF2", "12UF3,12UF1"]);
+  expect(await opponentsIn(sheet, { team: "10UF1" })).toEqual(["10UF2"]);
+});
+
+test("a second date and time after a game's start flags it, and dates no other game", async () => {
+  const sheet = `
+    January 13 2027
+    Night Owls,Otters,9:15 PM,1/30/2027 6:00 PM
+    Hawks,Night Owls,10:30 PM
+    January 20 2027
+    Otters,Hawks,7:00 PM
+    Night Owls,Bears,8:00 PM`;
+  expect(await gamesIn(sheet)).toEqual([
+    "2027-01-13 21:15 Otters game?",
+    "2027-01-13 22:30 Hawks",
+    "2027-01-20 20:00 Bears",
+  ]);
+});
+
 describe("results and stats", () => {
   const extrasIn = async (content) => (await proposalOf(content)).games.map(({ extras }) => extras);
   const WON_THEN_LOST = [

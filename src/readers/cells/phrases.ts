@@ -4,9 +4,9 @@ import {
   isBye,
   isConnector,
   isLabel,
+  isNumberedPlace,
   isOtherEvent,
   looksLikePlace,
-  NUMBERED_PLACE,
   plain,
   VERSUS,
 } from "./words";
@@ -23,12 +23,16 @@ const LONGEST_NAME = 90;
 const SCORE =
   /^(?:(?:[WLTD]|OTL|SOL|OTW|SOW|won|lost|win|loss|tie|draw|final|FT)[ ,:]*)?\(?\d{1,3} ?[-–:] ?\d{1,3}\)?(?: ?\(?(?:[WLTD]|OT|SO|F)\)?)?$/i;
 const SCORELINE = /^(\p{L}.*?) (\d{1,3}) ?[-–:] ?(\d{1,3}) (\p{Lu}.{2,})$/u;
-const VENUE_LABEL = /^(?:location|venue|where|facility|field|rink|arena|court|place|lieu|ort|lugar) ?:\s*/i;
+const VENUE_LABEL =
+  /^(?:(?:location|venue|where|facility|field|rink|arena|court|place|lieu|ort|lugar) ?:|📍)\s*/i;
 const ASIDE =
   /^(?:ref(?:eree)?s?|ump(?:ire)?s?|officials?|duty|work(?: team)?|scorekeepers?|snacks?|notes?|div(?:ision)?|league|jerseys?|uniform) ?:|^(?:arriv(?:e|al)|warm-?ups?|meet)\b/i;
-/** In order of strength, so that "Men at Work vs Owls" parts at "vs". */
+/** In order of strength, so that "Men at Work vs Owls" parts at "vs". 4v11 is a matchup, and 7v7 a size of team. */
 const CONNECTORS = [
-  new RegExp(String.raw`(?:^|[\s(-])(?!v\.?\s)${VERSUS}(?:[\s:-]+|$)|\bvs\.|(?<=\d)vs?(?=\d)`, "i"),
+  new RegExp(
+    String.raw`(?:^|[\s(-])(?!v\.?\s)${VERSUS}(?:[\s:-]+|$)|\bvs\.|(?<=(\d{1,3}))vs?(?=\d)(?!\1\b)`,
+    "i",
+  ),
   /(?:^|\s)v\.?\s(?!v\.?\s|@|at\s)/i,
   /(?:^|\s)@|@(?=\s)|(?<=\d)@(?=\d)/,
   /(?:^|\s)at(?:\s|$)/i,
@@ -115,7 +119,7 @@ export function joinMatchups<Item extends Phrase>(phrases: Item[]): Item[] {
     if (
       isAt &&
       (before === "matchup" ||
-        (second.kind === "place" && (before === "event" || NUMBERED_PLACE.exec(second.text)?.index === 0)))
+        (second.kind === "place" && (before === "event" || isNumberedPlace(second.text))))
     ) {
       joined.push({ ...second, kind: "venue" });
       continue;

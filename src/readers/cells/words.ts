@@ -38,10 +38,11 @@ export const NUMBERED_PLACE = new RegExp(
   String.raw`\b(?:field|rink|court|diamond|pitch|gym|sheet|pad|lanes?|terrain|cancha|platz|fld|crt)${PLACE_NUMBER}$`,
   "i",
 );
+export const isNumberedPlace = (text: string): boolean => NUMBERED_PLACE.exec(text)?.index === 0;
 /** A word for a place ends its name, which tells "Memorial Rink" from "Rink Rats". */
 export const looksLikePlace = matcher(
   new RegExp(
-    String.raw`\b${PLACE}${PLACE_NUMBER}?(?:$| ?[(,]| [-–—] )|^(?:aréna|arena|parc|stade|estadio|gymnase|centre) `,
+    String.raw`\b${PLACE}${PLACE_NUMBER}?(?:$| ?[(,]| [-–—] )|^(?:aréna|arena|parc|stade|estadio|gymnase|centre|stadion|[a-z]*platz|[a-z]*halle) `,
     "i",
   ),
 );

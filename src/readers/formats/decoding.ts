@@ -9,6 +9,8 @@ export function decoded(bytes: Uint8Array, charset: string | undefined): string 
   try {
     return legacyHookDecode(bytes, encoding);
   } catch (cause) {
-    throw new PlayerError(`Laceup can't read text saved as ${encoding}. Copy the schedule and paste it.`, { cause });
+    throw new PlayerError(`Laceup can't read text saved as ${encoding}. Copy the schedule and paste it.`, {
+      cause,
+    });
   }
 }

@@ -33,6 +33,7 @@ function meaningsIn(lines: Line[], sheet: number): Meaning[] {
           return code && name && isName(name) ? [{ code, name, sheet, list: `${sheet} in ${column}` }] : [];
         });
       }
+      if (line[column - 1]?.phrases[0]?.kind === "connector") return [];
       const at = [1, 2, 3].map((step) => column + step).find((index) => line[index]?.text) ?? -1;
       const next = line[at];
       if (!next || !isPlain(next) || !isName(oneLine(next.text))) return [];
@@ -57,7 +58,7 @@ function meaningsIn(lines: Line[], sheet: number): Meaning[] {
 
 /** Numbered rules and fields look like a legend too. A list of teams has different names, few of them places. */
 function listsTeams(list: Meaning[]): boolean {
-  const names = list.map(({ name }) => name);
+  const names = [...new Map(list.map(({ code, name }) => [`${code} ${name}`, name])).values()];
   return (
     new Set(names).size > names.length / 2 &&
     shareOf(names, (name) => kindOfPhrase(name) === "place" || /\w{3}\.$/.test(name)) < 0.5
@@ -77,9 +78,13 @@ export function resolveLegends(entries: Entry[], sheets: Line[][]): Entry[] {
     return entries;
   const lists = groupBy(sheets.flatMap(meaningsIn), ({ list }) => list);
   const meanings = groupBy([...lists.values()].filter(listsTeams).flat(), ({ code }) => codeOf(code));
+  // A note may happen to stand beside a number.
+  const isList = cached((list: string) => new Set(lists.get(list)?.map(({ code }) => code)).size > 2);
   const namesOn = cached((sheet: number) =>
     cached((code: string): string[] => {
-      const all = meanings.get(code) ?? [];
+      const found = meanings.get(code) ?? [];
+      const listed = found.filter(({ list }) => isList(list));
+      const all = listed.length > 0 ? listed : found;
       const nearest = bestOf(all, (meaning) => -Math.abs(meaning.sheet - sheet + 0.25))?.sheet;
       return [
         ...new Map(

@@ -35,6 +35,20 @@ function withHalvesJoined(row: Cell[]): Cell[] {
   );
 }
 
+/** Where few games have a whole date and time after their own start, that is when they were moved to, or from. */
+function withMovesMarked(lines: Line[]): Line[] {
+  const isStart = ({ times, phrases }: Facts): boolean => times.length > 0 && phrases.length === 0;
+  const moves = lines.map((line) => {
+    const dated = line.find(({ date }) => date);
+    return dated && isStart(dated) && line.find(isStart) !== dated ? dated : null;
+  });
+  const count = countOf(moves, Boolean);
+  if (count === 0 || count > 0.3 * countOf(lines, (line) => line.some(isStart))) return lines;
+  return lines.map((line, index) =>
+    line.map((cell) => (cell === moves[index] ? { ...BLANK, text: cell.text, status: "uncertain" } : cell)),
+  );
+}
+
 /** Pages run on from one another. Worksheets stand alone, and something may be missing between two pictures. */
 function aboveSheet({ name, fromPicture = false }: Grid, sheet: number, last: Above): Above {
   if (name === undefined)
@@ -61,7 +75,7 @@ export async function findEntries(grids: Grid[], pace: Pace): Promise<Entry[]> {
     await eachPaced(grid.rows, partOf(sheetPace, 0, 2), (row) =>
       written.push(isPageFooter(row) ? [] : withHalvesJoined(row).map(factsOf)),
     );
-    const lines = withoutMonthGrids(written).flatMap(rowsOfGames);
+    const lines = withMovesMarked(withoutMonthGrids(written).flatMap(rowsOfGames));
     checkLimit(
       "rows",
       countOf(lines, ({ length }) => length),

@@ -1,7 +1,7 @@
 import { cached } from "@/lib/memo";
 
 import { kindOfPhrase, trimmed } from "../cells/phrases";
-import { isCategory, looksLikePlace, NUMBERED_PLACE, plain } from "../cells/words";
+import { isCategory, isNumberedPlace, looksLikePlace, NUMBERED_PLACE, plain } from "../cells/words";
 import { countOf } from "../counting";
 import type { Entry } from "../entry";
 import { eachPaced, type Pace } from "../pace";
@@ -85,7 +85,8 @@ export async function createParter(
       const core = coreOf(cut.name);
       usage.cores.add(core);
       usage.sharers(cut.affix).add(core);
-      usage.bracketsHoldVenues ||= edge === "last" && isBracketed(cut) && looksLikePlace(unbracketed(cut.affix));
+      usage.bracketsHoldVenues ||=
+        edge === "last" && isBracketed(cut) && looksLikePlace(unbracketed(cut.affix));
     }
   };
   await eachPaced(entries, pace, ({ sides }) => {
@@ -101,8 +102,7 @@ export async function createParter(
       bracketsHoldVenues && isBracketed(cut) && !PART_OF_NAME.test(cut.affix);
 
     const isGluedAffix = ({ name, affix }: Cut, text: string): boolean => {
-      if (NUMBERED_PLACE.test(affix) && (edge === "first" || NUMBERED_PLACE.exec(affix)?.index === 0))
-        return true;
+      if (edge === "first" ? NUMBERED_PLACE.test(affix) : isNumberedPlace(affix)) return true;
       if (known.has(coreOf(text)) || !known.has(coreOf(name)) || PART_OF_NAME.test(affix)) return false;
       return looksLikePlace(affix) || knownSharersOf(affix) > 2;
     };
@@ -118,9 +118,9 @@ export async function createParter(
     };
 
     return cached((text: string): Parted => {
-      const cut = cuts.get(text)?.find(
-        (one) => isBracketedVenue(one) || (one.isGlued ? isGluedAffix : isAffix)(one, text),
-      );
+      const cut = cuts
+        .get(text)
+        ?.find((one) => isBracketedVenue(one) || (one.isGlued ? isGluedAffix : isAffix)(one, text));
       if (!cut) return { name: text };
       const parts = cut.affix.split(/ [-–—|@] |^@|^on | at | (?=\((?:[WLT] )?\d+ ?[-–])/i).map(unbracketed);
       const isVenue = (part: string): boolean =>

@@ -17,7 +17,7 @@ import { createParter } from "./affixes";
 
 const SEED = /^(?:#\d{1,3}|\(\d{1,3}\)|\[\d{1,3}\]|\d{1,2}[.)]|\d{1,2} ?[-–]) +(?=.*\p{L})/u;
 const MARKS =
-  /^(?:@ ?|(?:vs?\.?|at) )|\s*[([](?:[hav]|home|away|visitor|dh|forfeit|(?:game|gm) ?\d|\d+-\d+(?:-\d+){0,2})[)\]]|\s*[*†^]+$|^[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}\s]+|[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}]+$/giu;
+  /^(?:@ ?|(?:vs?\.?|at) )|\s*[([](?:[hav]|home|away|visitor|dh|forfeit|cup|league|friendly|play-?offs?|(?:game|gm) ?\d|\d+-\d+(?:-\d+){0,2})[)\]]|\s*[*†^]+$|^[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}\s]+|[\u2600-\u27bf\ufe0f\u{1f000}-\u{1faff}]+$/giu;
 const TRAILING_NUMBER = /^(.*\S)(?: ?\( ?(\d{1,3}) ?\)| (?:- )?(\d{1,3}))$/;
 
 const isInline = ({ basis }: Entry): boolean => basis === "versus" || basis === "at";
@@ -123,7 +123,7 @@ function sortOutEvents(entries: Entry[]): void {
   for (const entry of entries) {
     if (entry.kind !== "game") continue;
     const named = entry.sides.filter(Boolean);
-    if (entry.sides.some(isBye)) entry.kind = "bye";
+    if (entry.sides.some(isBye) || isBye(entry.venue ?? "")) entry.kind = "bye";
     else if (
       named.some(
         (side) =>

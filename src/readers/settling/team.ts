@@ -59,7 +59,8 @@ export async function leagueOf(entries: Entry[], pace: Pace): Promise<League> {
     return teams.get(key) ?? null;
   });
   await eachPaced(pairs, pace, (entry) => {
- for (const side of new Set(entry.sides.map(teamNamed))) side?.games.push(entry);});
+    for (const side of new Set(entry.sides.map(teamNamed))) side?.games.push(entry);
+  });
   return {
     teams: [...teams.values()].flatMap(byDivision),
     pairs,
@@ -83,7 +84,7 @@ function isMisspelling(name: string, of: string): boolean {
   const marksOf = (text: string): string =>
     plain(text)
       .split(" ")
-      .filter((word) => /^(?:.|[a-z]?\d+[a-z]?|[ivx]+)$/.test(word))
+      .filter((word) => /^(?:.|[a-z]?\d[a-z]?|\D*\d\D*\d.*|[ivx]+)$/.test(word))
       .join();
   const [a, b] = [teamKey(name), teamKey(of)];
   const slips = b.length < 4 ? 0 : b.length < 9 ? 1 : 2;

@@ -3,7 +3,7 @@ import { strFromU8, unzipSync, zipSync } from "fflate";
 import { checkLimit } from "../../limits";
 
 const LINK = [..."hyperlink "].map((letter) => letter.charCodeAt(0));
-const [OPEN, CLOSE, PREFIX, UNDERSCORE] = [..."<>:_"].map((letter) => letter.charCodeAt(0));
+const [OPEN, CLOSE = 0, PREFIX, UNDERSCORE] = [..."<>:_"].map((letter) => letter.charCodeAt(0));
 const VALUE_END = /^[/:][vt]$/;
 const CELL_BYTES = 2000;
 
@@ -51,8 +51,9 @@ export function unpacked(bytes: Uint8Array): Uint8Array {
   for (const [name, file] of Object.entries(files)) {
     if (/^content\.xml/i.test(name)) checkRepeatedCells(file);
     else if (/worksheets/i.test(name)) {
- checkLimit("rows", lastRowOf(file));
- disableLinks(file);}
+      checkLimit("rows", lastRowOf(file));
+      disableLinks(file);
+    }
   }
   const isWorkbook = Object.keys(files).some((name) => /^(xl[/\\]|content\.xml)/i.test(name));
   return isWorkbook ? zipSync(files, { level: 0 }) : new Uint8Array();

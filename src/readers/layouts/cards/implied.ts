@@ -86,17 +86,17 @@ function withOpponentsInLine(marks: Mark[]): Mark[] {
   });
 }
 
-/** The name that stands as many lines from nearly every date, and changes most. */
+/** The name that stands as many lines from nearly every date, and changes most. Practices stand there too. */
 function withOpponentsNearDates(marks: Mark[]): Mark[] {
   const dates = linesOf(marks, ({ gives }) => gives === "date");
-  const names = marks.filter(({ kind }) => kind === "name");
+  const names = marks.filter(({ kind }) => kind === "name" || kind === "event" || kind === "bye");
   const choices = [1, -1, 2, -2, 3, -3].map((offset) => names.filter(({ line }) => dates.has(line - offset)));
   const best = new Set(
     bestOf(choices, (choice) => new Set(choice.map(({ text }) => text)).size + choice.length),
   );
   return best.size < Math.max(3, 0.8 * dates.size)
     ? marks
-    : marks.map((mark) => (best.has(mark) ? asMatchup(mark, [mark.text]) : mark));
+    : marks.map((mark) => (best.has(mark) && mark.kind === "name" ? asMatchup(mark, [mark.text]) : mark));
 }
 
 /** Finds the games that no "vs" or "at" gives away. */

@@ -21,11 +21,21 @@ export type Mark = Phrase & {
 export const linesOf = (marks: Mark[], holds: (mark: Mark) => unknown): Set<number> =>
   new Set(marks.filter(holds).map(({ line }) => line));
 
+/** A card may put a caption, such as "East · Home", under each team, where the first would pass for the team. */
+function withoutCaptions(lines: Line[]): Line[] {
+  const kindsAt = (at: number): string =>
+    (lines[at] ?? []).flatMap(({ phrases }) => phrases.map(({ kind }) => kind)).join(" ");
+  const partsCaptionedTeams = (at: number): boolean =>
+    lines[at]?.[0]?.phrases[0]?.kind === "connector" &&
+    [at - 2, at + 1].every((team) => kindsAt(team) === "name" && kindsAt(team + 1) === "name label");
+  return lines.map((line, at) => (partsCaptionedTeams(at + 1) || partsCaptionedTeams(at - 2) ? [] : line));
+}
+
 /** What the lines say, in reading order. */
 export async function marksOf(written: Line[], above: Above, pace: Pace): Promise<Mark[]> {
   const marks: Mark[] = [];
   let paragraph = 0;
-  await eachPaced(withStackedDates(written), pace, (cells, line) => {
+  await eachPaced(withoutCaptions(withStackedDates(written)), pace, (cells, line) => {
     if (!written[line]?.some(({ text }) => text)) paragraph++;
     if (!cells.some(({ matchup }) => matchup)) noteTitle(above, cells);
     for (const cell of cells) {

@@ -9,10 +9,12 @@ import { withDatesOnTop } from "./centredDates";
 import { type Plan, planOf } from "./plan";
 import { withRowPairsJoined } from "./rowPairs";
 import { readRow, startWalk, type Walk } from "./rows";
-import { realigned } from "./rowValues";
+import { cellAt, headsCourt, realigned } from "./rowValues";
 
 /** Without a header, lines are a table when most of those among the games are games, with their dates or times. */
-function isTable(lines: Line[], { slots, form }: Plan): boolean {
+function isTable(written: Line[], { slots, form }: Plan): boolean {
+  const [column = 0] = slots.flat();
+  const lines = written.filter((line) => column === 0 || !headsCourt(cellAt(line, column)));
   if (
     slots.length > 1 &&
     lines.some(
@@ -34,7 +36,8 @@ function isTable(lines: Line[], { slots, form }: Plan): boolean {
     isDated(cell) && countOf(cell.phrases, ({ kind }) => kind === "name") > 1;
   if (shareOf(games, (line) => line.some(isWholeCard)) > 0.5) return false;
   if (games.length < 0.6 * countOf(lines, (line) => line.some(({ times }) => times.length > 0))) return false;
-  const among = lines.slice(isGame.indexOf(true), isGame.lastIndexOf(true) + 2);
+  const firstDated = lines.findIndex((line) => line.some(isDated));
+  const among = lines.slice(isGame.indexOf(true, firstDated), isGame.lastIndexOf(true) + 2);
   const others = countOf(among, (line) => !isHeading(line)) - games.length;
   return others < 0.6 * games.length && countOf(games, (line) => line.some(isDated)) >= 0.3 * games.length;
 }

@@ -5,7 +5,7 @@ import { countOf } from "../../counting";
 import type { Entry } from "../../entry";
 import { isDated } from "../profiles";
 import type { Plan } from "./plan";
-import { cellAt, nameIn } from "./rowValues";
+import { cellAt, teamIn } from "./rowValues";
 
 /** Who plays in one slot of a row, and the cells that say so. */
 export type Pairing = Pick<Entry, "kind" | "sides" | "basis"> & { cells: Facts[] };
@@ -18,7 +18,7 @@ function pairingInCell(cell: Facts, { form, basis }: Plan): Omit<Pairing, "cells
   if (matchup && (form !== "names" || matchup.sides.length === 1 || !matchup.isAt))
     return { kind: "game", sides: matchup.sides, basis: matchup.isAt && form !== "names" ? "at" : "versus" };
   const kind = phrases[0]?.kind === "event" ? "event" : "game";
-  return { kind, sides: [nameIn(cell)], basis: form === "names" ? basis : "unproven" };
+  return { kind, sides: [teamIn(cell)], basis: form === "names" ? basis : "unproven" };
 }
 
 export function pairingIn(line: Line, columns: number[], plan: Plan): Pairing | null {
@@ -31,11 +31,11 @@ export function pairingIn(line: Line, columns: number[], plan: Plan): Pairing | 
     isDated(cell) && cell.phrases.every(({ kind }) => kind === "label");
   if (cells.some(isHeading)) return null;
   const [first, second] = cells;
-  if (!cells.some(nameIn)) {
+  if (!cells.some(teamIn)) {
     const isOnlySlot = !second && plan.slots.length === 1 && plan.form === "names";
     return isOnlySlot ? { kind: "game", sides: [], basis: plan.basis, cells: [] } : null;
   }
-  if (!first || second) return { kind: "game", sides: cells.map(nameIn), basis: plan.basis, cells };
+  if (!first || second) return { kind: "game", sides: cells.map(teamIn), basis: plan.basis, cells };
   const pairing = { ...pairingInCell(first, plan), cells };
   const rowTitle =
     plan.slots.length > 1 && first.matchup && soleKindOf(cellAt(line, 0)) === "name"

@@ -53,12 +53,12 @@ function timeColumnsOf(columns: Profile[], date: Profile | undefined): Profile[]
     : [...found, ...headed];
 }
 
-function venueColumnsOf(free: Profile[], hasHeader: boolean): Profile[] {
+function venueColumnsOf(free: Profile[], mayGuess: boolean): Profile[] {
   const headed = free.filter(({ role, cells }) => role === "venue" && cells.length > 0);
   if (free.some(({ role }) => role === "venue")) return headed;
   const unknown = free.filter(({ role, dates, times }) => role === null && dates + times < 0.5);
   const places = unknown.filter(({ places: share }) => share >= 0.4);
-  if (places.length > 0 || hasHeader) return places;
+  if (places.length > 0 || !mayGuess) return places;
   const fullest = Math.max(...free.map(({ cells }) => cells.length));
   const names = unknown.filter(({ names: share, cells }) => share >= 0.8 && cells.length >= 0.8 * fullest);
   return names.length === 1 ? names : [];
@@ -138,7 +138,7 @@ export function planOf(lines: Line[], header: Line | null): Plan | null {
     free.filter(
       (column) => column !== date && (column.role === "venue" || column.places >= 0.4 || !namesTeams(column)),
     ),
-    header !== null,
+    header === null && teams.slots.length === 1,
   );
   const points = pointsColumnsOf(columns, teams.slots);
   const [month, length, zone, id] = (["month", "length", "zone", "id"] as const).map(withRole);

@@ -2,13 +2,13 @@ import { type Line, readCell } from "../../cells/facts";
 import { countOf } from "../../counting";
 import { isDated } from "../profiles";
 import type { Plan } from "./plan";
-import { cellAt, nameIn } from "./rowValues";
+import { cellAt, teamIn } from "./rowValues";
 
 /** Where a game takes two rows, a team on each, puts both teams on the first. */
 export function withRowPairsJoined(lines: Line[], { slots, form, basis }: Plan): Line[] {
   const [column, other] = slots.flat();
   if (column === undefined || other !== undefined || form !== "names" || basis === "opponents") return lines;
-  const teamOn = (line: Line = []): string => nameIn(cellAt(line, column));
+  const teamOn = (line: Line = []): string => teamIn(cellAt(line, column));
   const whenOn = (line: Line = []): string =>
     line.flatMap((cell) => (isDated(cell) ? [cell.text] : [])).join();
 

@@ -4,7 +4,7 @@ import { DAY, utcDay } from "@/lib/time";
 
 import { BLANK, type Facts, type Line, oneLine, readCell, soleKindOf, type Status } from "../../cells/facts";
 import { kindOfPhrase, trimmed } from "../../cells/phrases";
-import { isConnector, isUndecided, NUMBERED_PLACE } from "../../cells/words";
+import { isConnector, isNumberedPlace, isUndecided, NUMBERED_PLACE } from "../../cells/words";
 import { type Above, monthIn } from "../above";
 import { saysUtc } from "../headers";
 import type { Plan } from "./plan";
@@ -86,7 +86,11 @@ export function venueIn(line: Line, columns: number[], { headers }: Plan): strin
   const parts: string[] = [];
   for (const at of columns.slice(0, 2)) {
     const cell = cellAt(line, at);
-    const text = trimmed(nameIn(cell).replace(/^(?:@|at )| ?[([](?:map|directions)[)\]].*/gi, ""));
+    const text = trimmed(
+      nameIn(cell)
+        .replace(/^(?:home|away) \((.+)\)$/i, "$1")
+        .replace(/^(?:@|at )| ?[([](?:map|directions)[)\]].*/gi, ""),
+    );
     if (
       !text ||
       isUndecided(text) ||
@@ -115,6 +119,13 @@ export const nameIn = cachedPer(({ text, status, phrases }: Facts): string => {
   const last = lines.at(-1) ?? "";
   return kinds.at(-1) === "number" ? `${words.join(" ")} ${last}` : words.join(" ");
 });
+
+/** No team is called "Court 1", so in the teams' column that heads the games below it. */
+export const headsCourt = cachedPer(
+  ({ text, matchup }: Facts): boolean => !matchup && isNumberedPlace(text.replace(/ [-–—] .*/, "")),
+);
+
+export const teamIn = (cell: Facts): string => (headsCourt(cell) ? "" : nameIn(cell));
 
 export function statusIn(line: Line, plan: Plan, slot: number): Status | null {
   const { text } = cellAt(line, plan.status);

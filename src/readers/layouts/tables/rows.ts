@@ -2,7 +2,7 @@ import { isZone } from "@/lib/time";
 
 import { BLANK, type Facts, filledIn, type Line, oneLine, yearsIn } from "../../cells/facts";
 import { type Phrase, weekdayIn } from "../../cells/phrases";
-import { isBye, isOtherEvent, isTotal, NUMBERED_PLACE } from "../../cells/words";
+import { isBye, isNumberedPlace, isOtherEvent, isTotal } from "../../cells/words";
 import { atEachStart, type Entry, newEntry, unclearParts } from "../../entry";
 import { checkLimit } from "../../limits";
 import {
@@ -130,7 +130,7 @@ function venueOf(
       return isWhere ? { kind: "venue", text: phrase.sides.join() } : phrase;
     });
   const own = venueIn(line, columns, plan);
-  if (own && above.venue && NUMBERED_PLACE.exec(own)?.index === 0) return `${above.venue} ${own}`;
+  if (own && above.venue && isNumberedPlace(own)) return `${above.venue} ${own}`;
   return (
     own ??
     (phrases.find(isPlace) ?? phrases.find(({ kind }) => kind === "name" && plan.hasVenuesInCells))?.text ??

@@ -47,13 +47,17 @@ function byHeaders(columns: Profile[]): TeamColumns | null {
 }
 
 function aroundConnectors(columns: Profile[]): TeamColumns | null {
+  const isNumbered = (column: Profile | undefined): boolean => (column?.numbers ?? 0) >= 0.5;
   const nearest = (side: Profile[]): Profile | undefined =>
     side.slice(0, 3).find(({ names, places }) => names >= 0.5 && places < 0.7) ??
-    side.slice(0, 1).find(({ numbers }) => numbers >= 0.5);
+    side.slice(0, 1).find(isNumbered);
   return named(
     columns.flatMap(({ connectors, scores }, index) => {
       if (connectors === 0 || connectors + scores < 0.6) return [];
       const [left, right] = [nearest(columns.slice(0, index).reverse()), nearest(columns.slice(index + 1))];
+      // A numbered team plays a numbered team, whatever notes stand beyond them.
+      const beside = [index - 1, index + 1].flatMap((at) => columns[at] ?? []).filter(isNumbered);
+      if ([left, right].some(isNumbered) && beside.length === 2) return [beside.map(({ at }) => at)];
       return right ? [left ? [left.at, right.at] : [right.at]] : [];
     }),
   );
