@@ -1,10 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import {
   BandCard,
-  Button,
   Card,
   Columns,
   EmptyState,
@@ -19,7 +17,7 @@ import { useMoment } from "@/lib/hooks";
 import { plural } from "@/lib/text";
 import { useTables } from "@/records/hooks";
 import { loggedGames } from "@/stats";
-import { NextStep } from "@/stats/components";
+import { FirstSteps } from "@/stats/components";
 
 import { type Suggestion, suggestionsFor } from "../suggestions";
 import { Scroller } from "./Scroller";
@@ -79,7 +77,6 @@ function Invitation({ games }: { games: number }): ReactElement {
 }
 
 function NothingLogged(): ReactElement {
-  const navigation = useNavigation();
   return (
     <Card>
       <EmptyState
@@ -87,12 +84,7 @@ function NothingLogged(): ReactElement {
         title="Log a game, then ask away"
         message="“When did I last score?” “What's our record?” The answers come from your own logs, on this device."
       >
-        <NextStep />
-        <Button
-          variant="secondary"
-          label="Import past seasons"
-          onPress={() => navigation.navigate("Import")}
-        />
+        <FirstSteps />
       </EmptyState>
     </Card>
   );

@@ -39,7 +39,7 @@ export { SwitchRow } from "./lists/SwitchRow";
 export { Notice } from "./Notice";
 export { ConfirmSheet } from "./overlays/ConfirmSheet";
 export { FormSheet } from "./overlays/FormSheet";
-export { OneAtATime } from "./overlays/OneAtATime";
+export { Overlay } from "./overlays/Overlay";
 export { Sheet } from "./overlays/Sheet";
 export { SheetFailure } from "./overlays/SheetFailure";
 export { ToastHost } from "./overlays/ToastHost";

@@ -1,12 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
   attempt,
   Button,
-  OneAtATime,
+  Overlay,
   RoundButton,
   SchemeView,
   SheetFailure,
@@ -52,83 +52,74 @@ export function PhotoViewer({ among, startId, onOpenGame, onClose }: Props): Rea
   }
 
   return (
-    <OneAtATime>
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        supportedOrientations={["portrait", "landscape"]}
-        aria-label="Photo"
-        onRequestClose={onClose}
+    <Overlay label="Photo" onClose={onClose}>
+      <StatusBar style="light" />
+      <SchemeView
+        scheme="dark"
+        className="flex-1 bg-page"
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
       >
-        <StatusBar style="light" />
-        <SchemeView
-          scheme="dark"
-          className="flex-1 bg-page"
-          style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
-        >
-          <View className="flex-row items-center gap-3 px-5 py-3">
-            <RoundButton onBand label="Close" icon="close" onPress={onClose} />
-            <View className="flex-1">
-              <Text variant="heading" role="heading" numberOfLines={1} className="text-center">
-                vs {shown.game.opponent}
-              </Text>
-              <Text variant="caption" className="text-center">
-                {dotted(formats.day(day), photos.length > 1 && `${place + 1} of ${photos.length}`)}
-              </Text>
-            </View>
-            <RoundButton
-              onBand
-              label="Share photo"
-              icon="share-outline"
-              onPress={() => attempt(share(), "Couldn't share that photo.")}
-            />
+        <View className="flex-row items-center gap-3 px-5 py-3">
+          <RoundButton onBand label="Close" icon="close" onPress={onClose} />
+          <View className="flex-1">
+            <Text variant="heading" role="heading" numberOfLines={1} className="text-center">
+              vs {shown.game.opponent}
+            </Text>
+            <Text variant="caption" className="text-center">
+              {dotted(formats.day(day), photos.length > 1 && `${place + 1} of ${photos.length}`)}
+            </Text>
           </View>
-          <SheetFailure />
-          <ScrollView key={photoId} maximumZoomScale={4} className="flex-1" contentContainerClassName="grow">
-            <Photo photoId={photoId} fit="contain" />
-          </ScrollView>
-          <View className="w-full max-w-[520px] gap-3 self-center p-5">
-            {text ? (
-              <Text numberOfLines={4} className="text-center">
-                {text}
-              </Text>
-            ) : null}
-            <View className="flex-row items-center justify-center gap-3">
-              {photos.length > 1 && (
-                <RoundButton
-                  onBand
-                  label="Previous photo"
-                  icon="chevron-back"
-                  disabled={place === 0}
-                  onPress={() => step(-1)}
-                />
-              )}
-              {onOpenGame && (
-                <Button
-                  small
-                  variant="secondary"
-                  label="Open game"
-                  onPress={() => {
-                    onClose();
-                    onOpenGame(shown);
-                  }}
-                  className="flex-1"
-                />
-              )}
-              {photos.length > 1 && (
-                <RoundButton
-                  onBand
-                  label="Next photo"
-                  icon="chevron-forward"
-                  disabled={place === photos.length - 1}
-                  onPress={() => step(1)}
-                />
-              )}
-            </View>
+          <RoundButton
+            onBand
+            label="Share photo"
+            icon="share-outline"
+            onPress={() => attempt(share(), "Couldn't share that photo.")}
+          />
+        </View>
+        <SheetFailure />
+        <ScrollView key={photoId} maximumZoomScale={4} className="flex-1" contentContainerClassName="grow">
+          <Photo photoId={photoId} fit="contain" />
+        </ScrollView>
+        <View className="w-full max-w-[520px] gap-3 self-center p-5">
+          {text ? (
+            <Text numberOfLines={4} className="text-center">
+              {text}
+            </Text>
+          ) : null}
+          <View className="flex-row items-center justify-center gap-3">
+            {photos.length > 1 && (
+              <RoundButton
+                onBand
+                label="Previous photo"
+                icon="chevron-back"
+                disabled={place === 0}
+                onPress={() => step(-1)}
+              />
+            )}
+            {onOpenGame && (
+              <Button
+                small
+                variant="secondary"
+                label="Open game"
+                onPress={() => {
+                  onClose();
+                  onOpenGame(shown);
+                }}
+                className="flex-1"
+              />
+            )}
+            {photos.length > 1 && (
+              <RoundButton
+                onBand
+                label="Next photo"
+                icon="chevron-forward"
+                disabled={place === photos.length - 1}
+                onPress={() => step(1)}
+              />
+            )}
           </View>
-        </SchemeView>
-      </Modal>
-    </OneAtATime>
+        </View>
+      </SchemeView>
+    </Overlay>
   );
 }

@@ -6,7 +6,7 @@ import { waitingGames } from "@/games";
 import { useMoment } from "@/lib/hooks";
 import { useTables } from "@/records/hooks";
 
-export function NextStep(): ReactElement {
+function NextStep(): ReactElement {
   const navigation = useNavigation();
   const tables = useTables();
   const { recent, older } = waitingGames(tables, useMoment().now);
@@ -25,8 +25,18 @@ export function NextStep(): ReactElement {
   );
 }
 
-export function NoStats(): ReactElement {
+/** The ways to a first logged game. */
+export function FirstSteps(): ReactElement {
   const navigation = useNavigation();
+  return (
+    <>
+      <NextStep />
+      <Button variant="secondary" label="Import past seasons" onPress={() => navigation.navigate("Import")} />
+    </>
+  );
+}
+
+export function NoStats(): ReactElement {
   return (
     <Columns
       first={
@@ -36,12 +46,7 @@ export function NoStats(): ReactElement {
             title="No stats yet"
             message="Log one game and your career starts here. Enter only what you remember."
           >
-            <NextStep />
-            <Button
-              variant="secondary"
-              label="Import past seasons"
-              onPress={() => navigation.navigate("Import")}
-            />
+            <FirstSteps />
           </EmptyState>
         </Card>
       }

@@ -2,7 +2,7 @@ export { BarChart } from "./BarChart";
 export { FigureTiles } from "./FigureTiles";
 export { FormStrip } from "./FormStrip";
 export { MeasuredGameLine } from "./MeasuredGameLine";
-export { NextStep } from "./NoStats";
+export { FirstSteps } from "./NoStats";
 export { RowsSection } from "./RowsSection";
 export { StatGamesScreen } from "./StatGamesScreen";
 export { StatsScreen } from "./StatsScreen";
