@@ -35,10 +35,10 @@ export const setScores = ({ sets }: Pick<GameLog, "sets">): string =>
 export const featsOf = (role: Role, played: Played): string[] =>
   role.derived.filter((stat) => stat.feat && statValue(stat, played)).map(({ one }) => capitalize(one));
 
-/** The shares that follow from one game's own stats, leaving aside its result and sets: "SV% .933". */
+/** The shares that follow from one game's own stats, leaving aside its result and sets: "Save % .933". */
 export const gameRates = (role: Role, played: Played): string[] =>
   role.rates.flatMap((rate) => {
     const { value } = rateOver(rate, [{ ...played, log: { ...played.log, result: null, sets: [] } }]);
     const isShare = rate.display === "average" || rate.display === "percent";
-    return isShare && value !== null ? `${rate.label.replace(/ %$/, "")} ${formatRate(rate, value)}` : [];
+    return isShare && value !== null ? `${rate.display === "percent" ? rate.label.replace(/ %$/, "") : rate.label} ${formatRate(rate, value)}` : [];
   });

@@ -18,7 +18,7 @@ test("a game is added, edited, cancelled, restored and deleted by hand", async (
   await launchWithTeam(page);
   await addGame(page);
   await radio(page, "In").click();
-  await expect(nextGame(page)).toHaveAccessibleName(/Night Owls 9:15 pm · Wed, Jan 13 Otters/);
+  await expect(nextGame(page)).toHaveAccessibleName(/9:15 pm · Wed, Jan 13 Night Owls Otters/);
   await nextGame(page).click();
   await button(page, "Edit game").click();
   await pick(page, "Time", "22:30");

@@ -29,14 +29,12 @@ function standingOf(
 }
 
 function Side({ name, color }: { name: string; color?: string }): ReactElement {
-  return (
-    <View className="flex-1 items-center gap-2">
-      <Crest name={name} color={color} size={52} />
-      <Text variant="strong" capped numberOfLines={3} className="max-w-full text-center">
-        {name}
-      </Text>
-    </View>
-  );
+  return (<View className="w-[29%] items-center"><Crest name={name} color={color} size={52} /></View>);
+}
+
+/** Centred under its crest, or spreading towards the middle when it is long. */
+function SideName({ name }: { name: string }): ReactElement {
+  return (<Text variant="strong" capped numberOfLines={3} className="min-w-[29%] max-w-[54%] shrink text-center">{name}</Text>);
 }
 
 /** The two teams, with the start between them until there is a score. */
@@ -59,9 +57,9 @@ export function Scoreboard({ game }: { game: Game }): ReactElement {
           {dotted(sport.name, place ? `Game ${place}` : seasonOn(tables, team.id, dayOf(game))?.name)}
         </Text>
       </View>
-      <View className="flex-row gap-1">
+      <View className="-mb-2 flex-row">
         <Side name={team.name} color={team.color} />
-        <View className="max-w-[44%] items-center pt-2">
+        <View className="flex-1 items-center">
           <Text
             variant="figure"
             tone={game.cancelled ? "muted" : "brand"}
@@ -76,6 +74,7 @@ export function Scoreboard({ game }: { game: Game }): ReactElement {
         </View>
         <Side name={game.opponent} />
       </View>
+<View className="flex-row justify-between gap-2"><SideName name={team.name} /><SideName name={game.opponent} /></View>
     </View>
   );
 }

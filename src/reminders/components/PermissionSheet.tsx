@@ -17,7 +17,7 @@ export function PermissionSheet(): ReactElement | null {
   const allow = (): Promise<boolean> =>
     attempt(
       askPermission().then((granted) =>
-        showToast(granted ? "Reminders are on" : "You can turn reminders on later in Settings"),
+        granted || showToast("You can turn reminders on later in Settings"),
       ),
       "Couldn't turn reminders on. Please try again.",
     );

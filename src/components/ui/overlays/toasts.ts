@@ -4,7 +4,13 @@ import { messageFor } from "@/lib/errors";
 
 type Undo = () => Promise<unknown>;
 
+/** A sheet that opens this soon after a toast was not opened by the player, who has yet to see the toast. */
+const UNSEEN_FOR_MS = 1000;
+
+let latest: { message: string; undo?: Undo; at: number } | undefined;
+
 export function showToast(message: string, undo?: Undo): void {
+  latest = { message, undo, at: Date.now() };
   const onUndo =
     undo &&
     (() => {
@@ -27,10 +33,14 @@ function toastFailure(message: string): void {
 
 const failureShowers: (typeof toastFailure)[] = [];
 
-/** Hands failures to `show` in place of a toast, until the returned function is called. */
-export function divertFailures(show: typeof toastFailure): () => void {
+/** Hands failures to `show` until the returned function is called, which offers again an Undo that was covered. */
+export function coverToasts(show: typeof toastFailure): () => void {
   failureShowers.push(show);
-  return () => void failureShowers.splice(failureShowers.indexOf(show), 1);
+  const covered = latest?.undo && Date.now() - latest.at < UNSEEN_FOR_MS ? latest : undefined;
+  return () => {
+    failureShowers.splice(failureShowers.indexOf(show), 1);
+    if (covered && covered === latest) showToast(covered.message, covered.undo);
+  };
 }
 
 /**
