@@ -6,11 +6,18 @@ import { availabilityOf, dayOf, endOf, teamOf } from "./facts";
 
 type GameTables = Pick<Tables, "game" | "team">;
 
+let lastOrder: readonly Game[] = [];
+
+/** It starts from the order that it gave last, because a list that is nearly sorted sorts in one sweep. */
+const sortedGames = derived(["game"], ({ game: table }): readonly Game[] => {
+  const games = new Set(table.values());
+  const unchanged = lastOrder.filter((game) => games.delete(game));
+  return (lastOrder = unchanged.concat([...games]).sort((a, b) => a.startAt - b.startAt || compareText(a.id, b.id)));
+});
+
 /** Every game that has a team, the earliest first. */
-export const gamesInOrder = derived(["game", "team"], ({ game, team }): readonly Game[] =>
-  [...game.values()]
-    .filter(({ teamId }) => team.has(teamId))
-    .sort((a, b) => a.startAt - b.startAt || compareText(a.id, b.id)),
+export const gamesInOrder = derived(["game", "team"], (tables): readonly Game[] =>
+  sortedGames(tables).filter(({ teamId }) => tables.team.has(teamId)),
 );
 
 const gamesByTeam = derived(["game", "team"], (tables) =>

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -41,6 +41,8 @@ export function GroupedList<Item>({
 }: Props<Item>): ReactElement {
   const { isTablet, frame } = useViewport();
   const { bottom } = useSafeAreaInsets();
+  // Rows beyond the edge of the screen are drawn after the first paint.
+  const drawDistance = useDeferredValue(250, 0);
   const cells = groups.flatMap((group) =>
     group.items.map((item, index): Cell<Item> => ({
       group,
@@ -79,7 +81,7 @@ export function GroupedList<Item>({
       )}
       <View className="max-w-[680px] flex-1">
         <FlashList
-          data={cells}
+          data={cells} drawDistance={drawDistance}
           renderItem={renderCell}
           keyExtractor={({ group, item }) => `${group.key}/${keyOf(item)}`}
           ListHeaderComponent={
