@@ -12,7 +12,9 @@ let lastOrder: readonly Game[] = [];
 const sortedGames = derived(["game"], ({ game: table }): readonly Game[] => {
   const games = new Set(table.values());
   const unchanged = lastOrder.filter((game) => games.delete(game));
-  return (lastOrder = unchanged.concat([...games]).sort((a, b) => a.startAt - b.startAt || compareText(a.id, b.id)));
+  return (lastOrder = unchanged
+    .concat([...games])
+    .sort((a, b) => a.startAt - b.startAt || compareText(a.id, b.id)));
 });
 
 /** Every game that has a team, the earliest first. */

@@ -40,5 +40,7 @@ export const gameRates = (role: Role, played: Played): string[] =>
   role.rates.flatMap((rate) => {
     const { value } = rateOver(rate, [{ ...played, log: { ...played.log, result: null, sets: [] } }]);
     const isShare = rate.display === "average" || rate.display === "percent";
-    return isShare && value !== null ? `${rate.display === "percent" ? rate.label.replace(/ %$/, "") : rate.label} ${formatRate(rate, value)}` : [];
+    return isShare && value !== null
+      ? `${rate.display === "percent" ? rate.label.replace(/ %$/, "") : rate.label} ${formatRate(rate, value)}`
+      : [];
   });

@@ -16,7 +16,7 @@ function causeOf(status: number | undefined, host: string): string {
 export async function fetchPage(
   { url, host }: { url: string; host: string },
   signal: AbortSignal,
-): Promise<Uint8Array> {
+): Promise<{ content: Uint8Array; charset?: string }> {
   const { default: axios } = await import("axios");
   const download = new AbortController();
   signal.addEventListener("abort", () => download.abort());
@@ -33,7 +33,8 @@ export async function fetchPage(
         if (tooLarge) download.abort();
       },
     });
-    return new Uint8Array(response.data);
+    const charset = /charset="?([\w-]+)/i.exec(String(response.headers["content-type"]))?.[1];
+    return { content: new Uint8Array(response.data), charset };
   } catch (cause) {
     const status = axios.isAxiosError(cause) ? cause.response?.status : undefined;
     throw new PlayerError(tooLarge ? TOO_LARGE : causeOf(status, host), { cause });

@@ -14,7 +14,7 @@ export async function openHandover(
   if (!address) throw new PlayerError(NOT_AN_ADDRESS);
   options.onProgress({ fraction: 0, label: `Fetching from ${address.host}` });
   return openSource(
-    { kind: "page", address: address.url, content: await fetchPage(address, options.signal) },
+    { kind: "page", address: address.url, ...(await fetchPage(address, options.signal)) },
     options,
   );
 }

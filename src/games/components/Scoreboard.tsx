@@ -29,12 +29,20 @@ function standingOf(
 }
 
 function Side({ name, color }: { name: string; color?: string }): ReactElement {
-  return (<View className="w-[29%] items-center"><Crest name={name} color={color} size={52} /></View>);
+  return (
+    <View className="w-[29%] items-center">
+      <Crest name={name} color={color} size={52} />
+    </View>
+  );
 }
 
 /** Centred under its crest, or spreading towards the middle when it is long. */
 function SideName({ name }: { name: string }): ReactElement {
-  return (<Text variant="strong" capped numberOfLines={3} className="min-w-[29%] max-w-[54%] shrink text-center">{name}</Text>);
+  return (
+    <Text variant="strong" capped numberOfLines={3} className="min-w-[29%] max-w-[54%] shrink text-center">
+      {name}
+    </Text>
+  );
 }
 
 /** The two teams, with the start between them until there is a score. */
@@ -74,7 +82,10 @@ export function Scoreboard({ game }: { game: Game }): ReactElement {
         </View>
         <Side name={game.opponent} />
       </View>
-<View className="flex-row justify-between gap-2"><SideName name={team.name} /><SideName name={game.opponent} /></View>
+      <View className="flex-row justify-between gap-2">
+        <SideName name={team.name} />
+        <SideName name={game.opponent} />
+      </View>
     </View>
   );
 }

@@ -16,9 +16,7 @@ export function PermissionSheet(): ReactElement | null {
 
   const allow = (): Promise<boolean> =>
     attempt(
-      askPermission().then((granted) =>
-        granted || showToast("You can turn reminders on later in Settings"),
-      ),
+      askPermission().then((granted) => granted || showToast("You can turn reminders on later in Settings")),
       "Couldn't turn reminders on. Please try again.",
     );
 

@@ -29,15 +29,18 @@ describe("fetching a page", () => {
   const site = createServer(({ url }, response) => {
     if (url === "/huge")
       return void response.writeHead(200, { "content-length": 30 * 2 ** 20 }).write("x".repeat(100_000));
-    return void response.writeHead(Number(url.slice(1))).end("<table>");
+    return void response
+      .writeHead(Number(url.slice(1)), { "content-type": "text/html; charset=utf-8" })
+      .end("<table>");
   });
   const get = (path) =>
     fetchPage(readAddress(`http://127.0.0.1:${site.address().port}${path}`), new AbortController().signal);
   beforeAll(() => once(site.listen(0, "127.0.0.1"), "listening"));
   afterAll(() => site.close().closeAllConnections());
 
-  it("gives its bytes", async () => {
-    expect(Buffer.from(await get("/200")).toString()).toBe("<table>");
+  it("gives its bytes and charset", async () => {
+    const { content, charset } = await get("/200");
+    expect([Buffer.from(content).toString(), charset]).toEqual(["<table>", "utf-8"]);
   });
 
   it.each([

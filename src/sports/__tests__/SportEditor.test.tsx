@@ -34,6 +34,7 @@ async function withDodgeball() {
   await core.records.commit((draft) => draft.put("log", { id, stats: { k1: 3 }, loggedAt: draft.now }));
   const onClose = jest.fn();
   renderScreen(core, <SportEditor sport={sport} onClose={onClose} />);
+  await screen.findByLabelText("Sport name");
   return { core, tables, onClose };
 }
 

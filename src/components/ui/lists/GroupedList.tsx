@@ -81,7 +81,8 @@ export function GroupedList<Item>({
       )}
       <View className="max-w-[680px] flex-1">
         <FlashList
-          data={cells} drawDistance={drawDistance}
+          data={cells}
+          drawDistance={drawDistance}
           renderItem={renderCell}
           keyExtractor={({ group, item }) => `${group.key}/${keyOf(item)}`}
           ListHeaderComponent={
