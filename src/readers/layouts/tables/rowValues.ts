@@ -109,7 +109,7 @@ export function venueIn(line: Line, columns: number[], { headers }: Plan): strin
 }
 
 /** A cell's text as one name, without the lines that a page puts around it, such as a record or a link. */
-export const nameIn = cachedPer(({ text, status, phrases }: Facts): string => {
+const nameIn = cachedPer(({ text, status, phrases }: Facts): string => {
   if (status) return phrases.map((phrase) => (phrase.kind === "matchup" ? text : phrase.text)).join(" ");
   if (!text.includes("\n")) return /[\p{L}\d?]/u.test(text) && !isConnector(text) ? text : "";
   const lines = [...new Set(text.split("\n"))];
