@@ -9,7 +9,7 @@ import { chromiumOptions } from "./chromium";
 import { serveBuild } from "./serveBuild";
 
 const SCREENS = ["home", "typing", "stats", "celebration"];
-const WITHOUT_PANEL = "[aria-label='Open device panel'] { display: none !important }";
+const UNCLUTTERED = "[aria-label='Open device panel'], [role=status] { display: none !important }";
 
 /** Redraws the README's picture from the production web build. */
 async function main(): Promise<void> {
@@ -23,7 +23,7 @@ async function main(): Promise<void> {
     await leg(page, async (name) => {
       if (!SCREENS.includes(name)) return;
       await page.waitForTimeout(500);
-      shots.set(name, (await page.screenshot({ style: WITHOUT_PANEL })).toString("base64"));
+      shots.set(name, (await page.screenshot({ style: UNCLUTTERED })).toString("base64"));
     });
   }
 

@@ -23,7 +23,7 @@ export function HomeScreen(): ReactElement {
   const following = isTablet ? <Card floating>{list}</Card> : list;
   const waitingComesFirst = isTablet || upcoming.length < 2;
   const headline = next ? (
-    <NextGameCard game={next} />
+    <NextGameCard floating game={next} />
   ) : (
     <Card floating>
       <EmptyState

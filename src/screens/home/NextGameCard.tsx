@@ -14,7 +14,7 @@ import { venueOf } from "@/venues";
 
 import { GameDayControls } from "../game/GameDayControls";
 
-export function NextGameCard({ game }: { game: Game }): ReactElement {
+export function NextGameCard({ game, floating }: { game: Game; floating?: boolean }): ReactElement {
   const navigation = useNavigation();
   const tables = useTables();
   const formats = useFormats();
@@ -24,7 +24,7 @@ export function NextGameCard({ game }: { game: Game }): ReactElement {
   const notes = dotted(game.notes, venue?.notes, record && `${record} against them`);
   const movedFrom = statusOf(tables, game, now) === "changed" ? game.movedFrom : null;
   return (
-    <Card floating role="region" aria-label="Next game">
+    <Card floating={floating} role="region" aria-label="Next game">
       <Touchable
         label={null}
         onPress={() => navigation.navigate("Game", { gameId: game.id })}

@@ -6,11 +6,15 @@ import { GamesByMonth } from "@/games/components";
 import { useMoment } from "@/lib/hooks";
 import { plural } from "@/lib/text";
 import { useTables } from "@/records/hooks";
+import { useViewport } from "@/theme/hooks";
 
 import { AddGamesButton, AddGamesRows } from "../AddGames";
+import { NextGameCard } from "./NextGameCard";
 
 export function UpcomingScreen(): ReactElement {
   const games = upcomingGames(useTables(), useMoment().now);
+  const [next] = games;
+  const { isTablet } = useViewport();
   return (
     <DetailPage
       title="Upcoming"
@@ -18,7 +22,11 @@ export function UpcomingScreen(): ReactElement {
       action={<AddGamesButton />}
       scroll={false}
     >
-      <GamesByMonth games={games} empty={<AddGamesRows />} />
+      <GamesByMonth
+        games={games}
+        aside={isTablet && next ? <NextGameCard game={next} /> : undefined}
+        empty={<AddGamesRows />}
+      />
     </DetailPage>
   );
 }

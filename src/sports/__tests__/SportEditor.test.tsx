@@ -65,7 +65,7 @@ it("makes a sport in the shape of a built-in one", async () => {
 it("refuses a name that is taken", async () => {
   const { tables } = await withDodgeball();
   type("Sport name", "ice  hockey");
-  press(/^Hits /);
+  press(/^Hits/);
   type("Stat name", "catches");
   press("Save sport");
   expect(await screen.findByText("There is already a sport with this name")).toBeOnTheScreen();
@@ -75,10 +75,10 @@ it("refuses a name that is taken", async () => {
 
 it("keeps a logged stat's key and kind when it is renamed, and only hides a removed one", async () => {
   const { tables, onClose } = await withDodgeball();
-  press(/^Catches /);
+  press(/^Catches/);
   expect(screen.queryByRole("radio", { name: "Time" })).toBeNull();
   type("Stat name", "Grabs");
-  press(/^Hits /);
+  press(/^Hits/);
   press("Remove stat");
   expect(screen.getByRole("button", { name: "Bring back Hits" })).toBeOnTheScreen();
   await save(onClose);
