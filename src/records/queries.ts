@@ -7,9 +7,6 @@ const NAMING = `'{"type":' || json_quote(type) || ',"id":' || json_quote(id) || 
 const REF = `${NAMING} || '}'`;
 const VERSION = `${NAMING} || ',"data":' || coalesce(data, 'null') || '}'`;
 
-const parseList = <Item>(items: string | null | undefined): Item[] =>
-  JSON.parse(`[${items ?? ""}]`) as Item[];
-
 /** Rows come back as one JSON text, because crossing to native code costs more for each row than for each byte. */
 async function selectJson<Item>(
   database: Database,
@@ -19,22 +16,19 @@ async function selectJson<Item>(
 ): Promise<Item[]> {
   const sql = `SELECT group_concat(${item}) AS items FROM ${from}`;
   const [row] = await database.getAllAsync<{ items: string | null }>(sql, params);
-  return parseList(row?.items);
+  return JSON.parse(`[${row?.items ?? ""}]`) as Item[];
 }
 
 /** One pass over the pages in order. Going type by type through the index would read each page many times. */
 export async function readTables(database: Database): Promise<Tables> {
-  const lists = RECORD_TYPES.map((type) => `group_concat(data) FILTER (WHERE type = '${type}') AS "${type}"`);
-  const [row] = await database.getAllAsync<Record<string, string | null>>(
-    `SELECT ${lists.join()} FROM records`,
-    [],
-  );
-  const entries = RECORD_TYPES.map((type) => {
-    const table = new Map<string, object>();
-    for (const record of parseList<{ id: string }>(row?.[type])) table.set(record.id, record);
-    return [type, table];
-  });
-  return Object.fromEntries(entries) as Tables;
+  const tables = new Map<unknown, Map<string, object>>(RECORD_TYPES.map((type) => [type, new Map()]));
+  // Each record follows its type in one flat list. A deletion marker's null drops both.
+  const list = await selectJson(database, `'"' || type || '",' || data`, "records");
+  for (let index = 0; index < list.length; index += 2) {
+    const record = list[index + 1] as { id: string };
+    tables.get(list[index])?.set(record.id, record);
+  }
+  return Object.fromEntries(tables) as Tables;
 }
 
 export async function readDeletions(database: Database): Promise<Deletions> {
