@@ -92,7 +92,7 @@ export const applyImport = (
     const isTaken = (row: ReviewRow): boolean => row.tickable && isChosen(row);
     const taken = rows.filter(isTaken);
     const batchId = newId();
-    const idFor = createGameIds(draft, team.id, rows);
+    const idFor = createGameIds(draft, team.id);
     const gameIds = new Map<ReviewRow, string>();
     const applied = { added: 0, changed: 0, removed: 0 };
 

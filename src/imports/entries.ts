@@ -30,7 +30,7 @@ export const isDated = (entry: Entry): entry is DatedEntry => entry.startAt !== 
 export const slotFor = (day: Day | null, opponentKey: string): string => `${day} ${opponentKey}`;
 
 /** Returns a function that says how many times it has been given this text before. */
-function createTally(): (text: string) => number {
+export function createTally(): (text: string) => number {
   const counts = new Map<string, number>();
   return (text) => {
     const before = counts.get(text) ?? 0;

@@ -1,32 +1,20 @@
-import { groupBy } from "@/lib/lists";
 import type { Instant } from "@/lib/time";
 import { type Draft, stableId, UNTOUCHED } from "@/records";
 
-import { type Entry, isDated } from "./entries";
-import { inTimeOrder, slotOf } from "./pairing";
-import type { ReviewRow } from "./rows";
-
-const asListed = (entry: Entry): Entry => (entry.unedited?.day ? entry.unedited : entry);
+import { createTally, type Entry } from "./entries";
 
 /**
- * Gives new games ids that every device derives alike, so that a schedule imported on two is one set of games. As
- * in matching, a game is its date, its opponent and its turn among so many, whatever its time. A game that has
- * since been moved or renamed still holds its id, and the row then takes the next.
+ * Gives new games ids that every device derives alike, so that a schedule imported on two is one set of games. The
+ * time is part of it: without it, two devices that each saw one half of a doubleheader would merge them and lose a
+ * game. A game that has since been moved or renamed still holds its id, and the row then takes the next.
  */
-export function createGameIds(
-  draft: Draft,
-  teamId: string,
-  rows: readonly ReviewRow[],
-): (entry: Entry) => string {
-  const listed = rows.flatMap((row) => ("entry" in row ? asListed(row.entry) : [])).filter(isDated);
-  const turns = new Map<Entry, string>();
-  for (const ofSlot of groupBy(inTimeOrder(listed), slotOf).values())
-    ofSlot.forEach((entry, turn) => turns.set(entry, `${turn}/${ofSlot.length}`));
-
+export function createGameIds(draft: Draft, teamId: string): (entry: Entry) => string {
+  const nextTurn = createTally();
   return (entry) => {
-    const source = asListed(entry);
-    for (let attempt = 0; ; attempt++) {
-      const id = stableId("game", teamId, source.slot, turns.get(source) ?? "", attempt);
+    const { slot, time } = entry.unedited?.day ? entry.unedited : entry;
+    const listed = `${time} ${slot}`;
+    for (;;) {
+      const id = stableId("game", teamId, listed, nextTurn(listed));
       if (!draft.get("game", id)) return id;
     }
   };
