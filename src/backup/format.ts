@@ -4,11 +4,11 @@ import { PlayerError } from "@/lib/errors";
 import type { Instant } from "@/lib/time";
 import {
   isRecordType,
-  MAX_TIMING_MIN,
   RECORD_TYPES,
   schemas,
   type Settings,
   type Tables,
+  timingMinutes,
   type Version,
 } from "@/records";
 
@@ -18,9 +18,12 @@ const FORMAT = 1;
 export const NOT_A_BACKUP = "That isn't a Laceup backup. Choose the .json or .zip file that Export made.";
 
 const stamp = z.int().min(0).max(Date.UTC(3000, 0));
-const minutes = z.int().min(0).max(MAX_TIMING_MIN);
 const header = z.object({ app: z.literal(APP), format: z.int().min(1) });
-const timing = z.object({ reminderLeadMin: minutes, logNudgeMin: minutes, timingUpdatedAt: stamp });
+const timing = z.object({
+  reminderLeadMin: timingMinutes,
+  logNudgeMin: timingMinutes,
+  timingUpdatedAt: stamp,
+});
 const body = z.object({
   exportedAt: z.iso.datetime(),
   settings: timing,

@@ -5,6 +5,6 @@ export { type Draft, UNTOUCHED } from "./draft";
 export type { PhotoStore } from "./photos";
 export type { Committed, ReadableStore, Records } from "./records";
 export * from "./schemas";
-export { type KeyValueStorage, MAX_TIMING_MIN, type Settings } from "./settings";
+export { type KeyValueStorage, MAX_TIMING_MIN, type Settings, timingMinutes } from "./settings";
 export { derived, type Tables } from "./tables";
 export { keyOf, supersedes, type Version, type VersionRef } from "./versions";

@@ -14,9 +14,12 @@ export type KeyValueStorage = {
 
 export const MAX_TIMING_MIN = 7 * 1440;
 
+/** A reminder's lead or a nudge's delay, wherever it comes from. */
+export const timingMinutes = z.int().min(0).max(MAX_TIMING_MIN);
+
 const settingsSchema = z.object({
-  reminderLeadMin: z.int().min(0).max(MAX_TIMING_MIN).default(120),
-  logNudgeMin: z.int().min(0).max(MAX_TIMING_MIN).default(30),
+  reminderLeadMin: timingMinutes.default(120),
+  logNudgeMin: timingMinutes.default(30),
   /** When either of the two above last changed. They sync; every other setting stays on the device. */
   timingUpdatedAt: z.int().default(0),
   remindOnThisDevice: z.boolean().default(true),

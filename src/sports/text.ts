@@ -1,3 +1,5 @@
+import { twoDigits } from "@/lib/time";
+
 import type { Rate, Stat } from "./types";
 
 /** Stands for an unknown value. */
@@ -9,12 +11,11 @@ const LARGEST = 999_999;
 type Kind = Pick<Stat, "type" | "signed">;
 
 const twoPlaces = (value: number): number => Math.round(value * 100) / 100;
-const padded = (value: number): string => `${value < 10 ? "0" : ""}${value}`;
 
 function formatTime(seconds: number): string {
   const rounded = twoPlaces(seconds);
   const minutes = Math.floor(rounded / 60);
-  return `${minutes}:${padded(twoPlaces(rounded - minutes * 60))}`;
+  return `${minutes}:${twoDigits(twoPlaces(rounded - minutes * 60))}`;
 }
 
 /** A total or an average: 12, 1.5, +3, 59:42, 5.2 innings. Yes/no stats come out as a count. */

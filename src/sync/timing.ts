@@ -1,11 +1,10 @@
 import { z } from "zod";
 
-import { type Core, MAX_TIMING_MIN } from "@/records";
+import { type Core, timingMinutes } from "@/records";
 
 const TIMING = { type: "timing", id: "reminders" };
 
-const minutes = z.int().min(0).max(MAX_TIMING_MIN);
-const timing = z.object({ reminderLeadMin: minutes, logNudgeMin: minutes });
+const timing = z.object({ reminderLeadMin: timingMinutes, logNudgeMin: timingMinutes });
 
 /** Keeps the reminder lead and the nudge delay level with a record that stands for them, and syncs as any other. */
 export async function mirrorTiming({ records, settings }: Core): Promise<void> {

@@ -15,7 +15,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const twoDigits = (value: number): string => (value < 10 ? `0${value}` : String(value));
+export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : String(value));
 
 /** The instant at which a day starts in UTC. */
 export const utcMidnight = cached((day: Day): Instant => Date.parse(day));
